@@ -1,0 +1,31 @@
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+/** Packages whose React Native build is ESM, in addition to those that jest-expo lists. */
+const ESM_PACKAGES = ['firebase', '@firebase', '@shopify', 'gifted-charts-core'];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform[SCRIPT_PATTERN];
+  const babelTransform = [
+    'babel-jest',
+    { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
+
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.ts'],
+    transform: { [SCRIPT_PATTERN]: babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+    ),
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // A screen's modules are compiled while its test runs.
+  testTimeout: 180_000,
+};
