@@ -1,0 +1,120 @@
+import type { Point } from '@/core/math/geometry';
+import { getFraction } from '@/core/math/scalar';
+import { SIDES } from '@/core/pose/keypoints';
+import type { Side } from '@/core/pose/types';
+
+import { createSkeletonDetector } from '../skeleton/createSkeletonDetector';
+import { getLimbPosition } from '../skeleton/signals';
+import { MIN_VISIBLE_SCORE, smoothValue } from '../skeleton/skeleton';
+import type { Detector, RacketStroke } from '../types';
+import { getRise, type LimbContext } from './createLimbGestureDetector';
+import { createMotionHistory, type Motion, type PointSelector } from '../skeleton/motionHistory';
+
+interface Swing extends Motion {
+  timestampMs: number;
+  side: Side;
+  stroke: RacketStroke;
+  position: Point;
+}
+
+// Lengths are in body heights from the shoulder centre, and speeds in body heights per second.
+const MIN_SPEED = 1.05;
+/** No backswing is this fast, so a faster movement inwards or upwards counts wherever it starts. */
+const UNAMBIGUOUS_SPEED = 2.3;
+const FULL_SPEED = 4.5;
+/** The hand is at its peak speed, which stands for the contact, once it gains less than this per pose. */
+const PEAK_SPEED_GAIN = 1.1;
+const PEAK_SPEED_WINDOW_MS = 120;
+const SWING_MS = 350;
+const MIN_SIDEWAYS_TRAVEL = 0.16;
+const MIN_DOWNWARD_TRAVEL = 0.1;
+const MIN_UNDERARM_TRAVEL = 0.3;
+const MAX_UNDERARM_OFFSET = 0.25;
+// A swing starts from a backswing. A hanging hand is 0.15 to the side, so the backswing itself does not.
+const MIN_FOREHAND_BACKSWING = 0.2;
+const MIN_BACKHAND_BACKSWING = -0.02;
+const MIN_OVERHEAD_BACKSWING = 0.15;
+const SHOULDER_OFFSET = 0.1;
+const FACING_TIME_MS = 1000;
+
+const MIN_SWING_INTERVAL_MS = 200;
+const FOLLOW_THROUGH_MS = 600;
+const RECOVERY_MS = 1500;
+/** A movement this much faster than the preceding one shows that the preceding one was its backswing. */
+const BACKSWING_SPEED_RATIO = 1.3;
+const MAX_RECOVERY_SPEED_RATIO = 0.85;
+
+/** `outwardSign` is the direction along x from the body's centre line towards the arm's own side. */
+function classifyStroke(context: LimbContext, velocity: Point, outwardSign: number): RacketStroke | null {
+  const { skeleton, history, selectLimb } = context;
+  const position = selectLimb(skeleton);
+  if (velocity.y > Math.abs(velocity.x) / 2) {
+    const height = history.getMaximum((sample) => -selectLimb(sample).y, SWING_MS);
+    if (height >= MIN_OVERHEAD_BACKSWING)
+      return height + position.y >= MIN_DOWNWARD_TRAVEL ? 'overhead' : null;
+  }
+  const direction = Math.sign(velocity.x);
+  const isRisingFast = -velocity.y >= UNAMBIGUOUS_SPEED && outwardSign * velocity.x < MIN_SPEED;
+  if (isRisingFast && getRise(context, selectLimb, SWING_MS) >= MIN_UNDERARM_TRAVEL) {
+    return Math.abs(position.x) <= MAX_UNDERARM_OFFSET ? 'forehand' : null;
+  }
+  const backswing = history.getMaximum((sample) => -direction * selectLimb(sample).x, SWING_MS);
+  if (backswing + direction * position.x < MIN_SIDEWAYS_TRAVEL) return null;
+  if (direction === outwardSign) return backswing >= MIN_BACKHAND_BACKSWING ? 'backhand' : null;
+  // An arm that is raised or dropped sideways also moves inwards, but stays outside its shoulder.
+  const hasPassedShoulder = outwardSign * position.x <= SHOULDER_OFFSET;
+  const isDeliberate = backswing >= MIN_FOREHAND_BACKSWING || Math.abs(velocity.x) >= UNAMBIGUOUS_SPEED;
+  return isDeliberate && hasPassedShoulder ? 'forehand' : null;
+}
+
+function findSwing(context: LimbContext, outwardSign: number): Swing | null {
+  const { skeleton, side, history, selectLimb } = context;
+  if (skeleton[side].wrist.score < MIN_VISIBLE_SCORE) return null;
+  const motion = history.getPeakMotion(selectLimb, PEAK_SPEED_WINDOW_MS);
+  if (motion.speed < MIN_SPEED) return null;
+  if (history.getMotion(selectLimb).speed > history.getMotion(selectLimb, 1).speed * PEAK_SPEED_GAIN)
+    return null;
+  const stroke = classifyStroke(context, motion.velocity, outwardSign);
+  return (
+    stroke && { ...motion, timestampMs: skeleton.timestampMs, side, stroke, position: selectLimb(skeleton) }
+  );
+}
+
+/** Tells a new swing from the follow-through of `previous`, the return to rest and the balancing arm. */
+function isNewSwing(swing: Swing, previous: Swing): boolean {
+  const intervalMs = swing.timestampMs - previous.timestampMs;
+  const isSameStroke = swing.side === previous.side && swing.stroke === previous.stroke;
+  if (intervalMs < MIN_SWING_INTERVAL_MS) return false;
+  if (isSameStroke) return intervalMs > SWING_MS + PEAK_SPEED_WINDOW_MS;
+  if (intervalMs < FOLLOW_THROUGH_MS) return swing.speed >= previous.speed * BACKSWING_SPEED_RATIO;
+  return intervalMs >= RECOVERY_MS || swing.speed >= previous.speed * MAX_RECOVERY_SPEED_RATIO;
+}
+
+/** Fires at the peak speed of a forehand, backhand or overhead swing of either hand. */
+export function createRacketSwingDetector(): Detector {
+  return createSkeletonDetector(() => {
+    const history = createMotionHistory();
+    let previousSwing: Swing | null = null;
+    /** Smoothed, because the shoulders turn side-on during a swing. */
+    let rightShoulderOffset = 0;
+
+    return (skeleton) => {
+      history.addSkeleton(skeleton);
+      const offset = getLimbPosition(skeleton, 'right', 'shoulder').x;
+      rightShoulderOffset = smoothValue(rightShoulderOffset, offset, skeleton.elapsedMs, FACING_TIME_MS);
+      const rightSign = rightShoulderOffset < 0 ? -1 : 1;
+
+      const [swing] = SIDES.flatMap((side) => {
+        const selectLimb: PointSelector = (sample) => getLimbPosition(sample, side, 'wrist');
+        return (
+          findSwing({ skeleton, side, history, selectLimb }, side === 'right' ? rightSign : -rightSign) ?? []
+        );
+      }).sort((first, second) => second.speed - first.speed);
+      if (!swing || (previousSwing && !isNewSwing(swing, previousSwing))) return [];
+
+      previousSwing = swing;
+      const { speed, ...details } = swing;
+      return [{ type: 'repetition', ...details, intensity: getFraction(speed, MIN_SPEED, FULL_SPEED) }];
+    };
+  });
+}

@@ -1,0 +1,112 @@
+import { getAnchorMismatch } from './anchor';
+import { isPlausibleBody, isSameBodyRoi } from './plausibility';
+import { getProminence, getSearchRange } from './searchRange';
+import { releaseTrack, updateTrack } from './tracker';
+import type { Body, Candidate, Detection, InferenceResult, Roi, Tracker, TrackerJob } from './types';
+
+/** A crop that holds only part of a body has a low presence, but still points towards the body. */
+const MIN_CANDIDATE_PRESENCE = 0.2;
+const MAX_REFINEMENT_COUNT = 4;
+const MIN_CONFIRMED_PRESENCE = 0.95;
+const MIN_CONFIRMED_CONFIDENCE = 0.6;
+
+/** Nobody starts upside down. A body that is already tracked may turn any way. */
+const MAX_TILT_RAD = 2.2;
+
+/**
+ * The landmark model also finds bodies in shelves and shadows, but seldom several times in a row.
+ * One confirmation is enough only with other evidence: a clear face, or the looks of a lost player.
+ */
+const REQUIRED_CONFIRMATION_COUNT = 4;
+const MIN_CLEAR_FACE_CONFIDENCE = 0.7;
+
+/** In mean ROI sizes, about 30 cm. Anything closer to a tracked body is a part of it. */
+const MIN_BODY_SEPARATION = 0.14;
+
+/** Somebody takes over from a motionless body by standing this long in a clearly better position. */
+const TAKEOVER_DURATION_MS = 1000;
+const TAKEOVER_PROMINENCE_RATIO = 1.4;
+
+function isTracked(tracker: Tracker, roi: Roi): boolean {
+  'worklet';
+  return tracker.tracks.some(
+    ({ body }) =>
+      body && Math.abs(body.roi.x - roi.x) < (MIN_BODY_SEPARATION * (body.roi.size + roi.size)) / 2,
+  );
+}
+
+function selectCandidate(tracker: Tracker, job: TrackerJob, detections: Detection[]): Candidate | null {
+  'worklet';
+  const range = getSearchRange(tracker, job.trackIndex);
+  const [best] = detections
+    .filter((detection) => getProminence(detection, range) > 0 && !isTracked(tracker, detection.roi))
+    .sort((first, second) => getProminence(second, range) - getProminence(first, range));
+  if (!best) return null;
+  const confirmationCount =
+    best.confidence >= MIN_CLEAR_FACE_CONFIDENCE ? REQUIRED_CONFIRMATION_COUNT - 1 : 0;
+  return { roi: best.roi, refinementCount: 0, confirmationCount, sinceMs: job.timestampMs };
+}
+
+function refineCandidate(tracker: Tracker, job: TrackerJob, body: Body): Candidate | null {
+  'worklet';
+  const isTilted =
+    Math.abs(body.roi.rotationRad) >
+    MAX_TILT_RAD;
+  if (body.presence < MIN_CANDIDATE_PRESENCE || isTilted || isTracked(tracker, body.roi)) return null;
+  const initial = { roi: body.roi, refinementCount: 0, confirmationCount: 0, sinceMs: job.timestampMs };
+  const previous = tracker.tracks[job.trackIndex].candidate ?? initial;
+  const isConfirmed =
+    body.presence >= MIN_CONFIRMED_PRESENCE &&
+    body.confidence >= MIN_CONFIRMED_CONFIDENCE &&
+    isPlausibleBody(body) &&
+    // On a real body the predicted region converges to the crop that it was predicted from.
+    isSameBodyRoi(job.roi, body.roi);
+  if (isConfirmed) return { ...previous, roi: body.roi, confirmationCount: previous.confirmationCount + 1 };
+  return previous.refinementCount < MAX_REFINEMENT_COUNT
+    ? { ...initial, refinementCount: previous.refinementCount + 1 }
+    : null;
+}
+
+/** Decides between a confirmed `body` and the one that the track follows now. */
+function judgeCandidate(
+  tracker: Tracker,
+  job: TrackerJob,
+  body: Body,
+  candidate: Candidate,
+): 'accept' | 'take-over' | 'wait' | 'reject' {
+  'worklet';
+  const { body: trackedBody, anchor, lastMovement } = tracker.tracks[job.trackIndex];
+  const mismatch = anchor ? getAnchorMismatch(anchor, body) : Infinity;
+  if (mismatch >= 1 && candidate.confirmationCount < REQUIRED_CONFIRMATION_COUNT) return 'wait';
+  if (!trackedBody || !anchor) return 'accept';
+
+  const trackedMismatch = getAnchorMismatch(anchor, trackedBody);
+  if (trackedMismatch >= 1) return mismatch < trackedMismatch ? 'accept' : 'reject';
+
+  const range = getSearchRange(tracker, job.trackIndex);
+  const hasTrackedBodyMoved = lastMovement !== null && lastMovement.timestampMs > candidate.sinceMs;
+  const isMoreProminent =
+    getProminence(body, range) > TAKEOVER_PROMINENCE_RATIO * getProminence(trackedBody, range);
+  if (tracker.isPlayerLocked || hasTrackedBodyMoved || !isMoreProminent) return 'reject';
+  return job.timestampMs - candidate.sinceMs >= TAKEOVER_DURATION_MS ? 'take-over' : 'wait';
+}
+
+/** Advances a search: a detection becomes a candidate, and a confirmed candidate becomes the tracked body. */
+export function applySearchResult(tracker: Tracker, job: TrackerJob, result: InferenceResult): void {
+  'worklet';
+  const track = tracker.tracks[job.trackIndex];
+  if (result.model === 'detector') {
+    track.candidate = selectCandidate(tracker, job, result.detections);
+    return;
+  }
+
+  track.candidate = refineCandidate(tracker, job, result.body);
+  if (!track.candidate?.confirmationCount) return;
+  const verdict = judgeCandidate(tracker, job, result.body, track.candidate);
+  if (verdict === 'reject') track.candidate = null;
+  if (verdict === 'take-over') track.anchor = null;
+  if (verdict === 'accept' || verdict === 'take-over') {
+    releaseTrack(track);
+    updateTrack(track, result.body, job.timestampMs);
+  }
+}

@@ -1,0 +1,21 @@
+/** A phone's browser reports the camera's orientation instead of turning the pixels. */
+
+let buffer = new ArrayBuffer(0);
+
+/** Closes `frame`, which returns it to the camera. The image is valid until the next call. */
+export async function readVideoFrame(frame) {
+  const { rotation = 0, flip = false } = frame;
+  const { width, height } = frame.visibleRect;
+  const bytesPerRow = width * 4;
+  if (buffer.byteLength !== bytesPerRow * height) buffer = new ArrayBuffer(bytesPerRow * height);
+  await frame.copyTo(buffer, { format: 'RGBA' }).finally(() => frame.close());
+  return {
+    buffer,
+    width,
+    height,
+    bytesPerRow,
+    channelOrder: 'rgba',
+    rotationDeg: rotation,
+    isMirrored: flip,
+  };
+}
