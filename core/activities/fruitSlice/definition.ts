@@ -1,0 +1,8 @@
+import { defineActivity } from '../defineActivity';
+
+export const FRUIT_SLICE_DEFINITION = defineActivity({
+  textKey: 'fruitSlice',
+  met: 6,
+  playerModes: ['solo', 'cooperative', 'competitive'],
+  maxCountPerSec: 12,
+});

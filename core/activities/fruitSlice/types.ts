@@ -1,0 +1,10 @@
+export const FRUIT_KINDS = [
+  'watermelon',
+  'orange',
+  'apple',
+  'lemon',
+  'plum',
+  'strawberry',
+  'pineapple',
+  'dragonFruit',
+];

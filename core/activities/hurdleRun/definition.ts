@@ -1,0 +1,7 @@
+import { defineActivity } from '../defineActivity';
+
+export const HURDLE_RUN_DEFINITION = defineActivity({
+  textKey: 'funSports.hurdleRun',
+  met: 7.5,
+  cameraView: 'inset',
+});

@@ -1,0 +1,60 @@
+import { TICK_SEC } from '@/core/session/timing';
+
+import { getDifficulty } from './difficulty';
+import { computeDistances, getDotTiles, getExits, OPPOSITE_DIRECTIONS } from './maze';
+import { advanceMover, createMover, getNextTile } from './mover';
+import { getActiveRunners } from './runner';
+
+const RELEASE_DELAY_MS = 3500;
+const RELEASE_INTERVAL_MS = 3000;
+const AMBUSH_TILE_COUNT = 4;
+const FRIGHTENED_SPEED_FACTOR = 0.7;
+/** Every chaser wanders for the last part of each cycle, which lets the player catch their breath. */
+const CYCLE_DURATION_MS = 16_000;
+const CHASE_DURATION_MS = 12_000;
+
+/** `queueIndex` is the number of chasers that leave the den before this one. */
+export function createChaser(strategy, den, elapsedMs, queueIndex) {
+  const releaseMs = elapsedMs + RELEASE_DELAY_MS + queueIndex * RELEASE_INTERVAL_MS;
+  return { ...createMover(den), strategy, releaseMs, frightEndMs: 0 };
+}
+
+function getAmbushTile({ tile, direction }) {
+  let ambushTile = tile;
+  for (let step = 0; step < AMBUSH_TILE_COUNT; step++)
+    ambushTile = getNextTile({ tile: ambushTile, direction, progress: 0 });
+  return ambushTile;
+}
+
+/** A chaser heads for the nearest of its targets, and turns at random when it has none. */
+const TARGET_SELECTORS = {
+  hunter: ({ runners }) => getActiveRunners(runners).map(getNextTile),
+  ambusher: ({ runners }) => getActiveRunners(runners).map(getAmbushTile),
+  guard: ({ maze }) => getDotTiles(maze),
+  wanderer: () => [],
+};
+
+export function chooseChaserDirection(state, chaser, elapsedMs) {
+  // A chaser never turns round, so the corridor behind it is always safe.
+  const exits = getExits(chaser.tile).filter(
+    ({ direction }) => OPPOSITE_DIRECTIONS[direction] !== chaser.direction,
+  );
+  if (exits.length === 1) return exits[0].direction;
+  const isFrightened = elapsedMs < chaser.frightEndMs;
+  const isChasing = (elapsedMs - state.levelStartMs) % CYCLE_DURATION_MS < CHASE_DURATION_MS;
+  const strategy = isFrightened ? 'hunter' : isChasing ? chaser.strategy : 'wanderer';
+  const distances = computeDistances(state.maze, TARGET_SELECTORS[strategy](state));
+  const costs = exits.map(({ tile }) => distances[tile.index] * (isFrightened ? -1 : 1));
+  return state.chaserRandom.pickItem(exits.filter((_, index) => costs[index] === Math.min(...costs)))
+    .direction;
+}
+
+export function moveChasers(state, elapsedMs) {
+  if (elapsedMs < state.chaserFreezeEndMs) return;
+  const { chaserSpeed } = getDifficulty(state.level);
+  for (const chaser of state.chasers) {
+    if (elapsedMs < chaser.releaseMs) continue;
+    const speed = chaserSpeed * (elapsedMs < chaser.frightEndMs ? FRIGHTENED_SPEED_FACTOR : 1);
+    advanceMover(chaser, speed * TICK_SEC, () => chooseChaserDirection(state, chaser, elapsedMs));
+  }
+}

@@ -1,0 +1,9 @@
+import { defineActivity } from '../defineActivity';
+
+export const MAZE_CHASE_DEFINITION = defineActivity({
+  textKey: 'mazeChase',
+  met: 5,
+  cameraView: 'inset',
+  playerModes: ['solo', 'cooperative', 'competitive'],
+  maxCountPerSec: 12,
+});

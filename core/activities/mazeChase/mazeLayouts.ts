@@ -1,0 +1,76 @@
+/**
+ * The mazes in level order, in portrait. `#` is a wall, `.` a dot, `o` a star, `f` a freeze, `m` a magnet, `S` a
+ * start and `C` the chasers' den. Each is symmetric under a half turn, so both starts are equally good, and its
+ * junctions are at least two tiles apart, which leaves a body time to change pose.
+ */
+// prettier-ignore
+export const MAZE_LAYOUTS: readonly (readonly string[])[] = [
+  [
+    'o..S...',
+    '.##.##.',
+    '.##.##.',
+    '...C...',
+    '.##.##.',
+    '.##.##.',
+    '...S..o',
+  ],
+  [
+    'o..S...',
+    '.##.##.',
+    '......m',
+    '.#####.',
+    '...C...',
+    '.#####.',
+    'm......',
+    '.##.##.',
+    '...S..o',
+  ],
+  [
+    '...S..o',
+    '.#.###.',
+    '.#f....',
+    '.###.#.',
+    '...C...',
+    '.#.###.',
+    '....f#.',
+    '.###.#.',
+    'o..S...',
+  ],
+  [
+    'o...S...f',
+    '.###.###.',
+    '.#m....#.',
+    '.#.###.#.',
+    '....C....',
+    '.#.###.#.',
+    '.#....m#.',
+    '.###.###.',
+    'f...S...o',
+  ],
+  [
+    'o...S...f',
+    '.#.###.#.',
+    '....m....',
+    '##.#.#.##',
+    '##.#.#.##',
+    '##..C..##',
+    '##.#.#.##',
+    '##.#.#.##',
+    '....m....',
+    '.#.###.#.',
+    'f...S...o',
+  ],
+  [
+    'f...S....',
+    '.###.#.#.',
+    '....m#..o',
+    '.#.###.##',
+    '.#.###.##',
+    '....C....',
+    '##.###.#.',
+    '##.###.#.',
+    'o..#m....',
+    '.#.#.###.',
+    '....S...f',
+  ],
+];

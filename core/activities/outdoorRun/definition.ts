@@ -1,0 +1,11 @@
+import { defineActivity } from '../defineActivity';
+
+export const OUTDOOR_RUN_DEFINITION = defineActivity({
+  textKey: 'running.outdoorRun',
+  met: 7.5,
+  inputSource: 'pedometer',
+  modes: ['free'],
+  standardMode: null,
+  rankingField: 'count',
+  maxScorePerSec: 0,
+});

@@ -1,0 +1,22 @@
+import { READY_POSTURE } from './moves';
+
+const TRANSITION_DURATION_MS = 360;
+const HOLD_DURATION_MS = 450;
+
+/** Returns the dance that reaches each note's posture on its beat, and relaxes during long rests. */
+export function createChoreography(notes, durationMs) {
+  const keyframes = [{ timeMs: 0, posture: READY_POSTURE }];
+  notes.forEach(({ timeMs, move: { posture } }, index) => {
+    keyframes.push(
+      { timeMs: timeMs - TRANSITION_DURATION_MS, posture: keyframes[keyframes.length - 1].posture },
+      { timeMs, posture },
+    );
+    const releaseMs = timeMs + HOLD_DURATION_MS;
+    if (releaseMs + 2 * TRANSITION_DURATION_MS >= (notes[index + 1]?.timeMs ?? durationMs)) return;
+    keyframes.push(
+      { timeMs: releaseMs, posture },
+      { timeMs: releaseMs + TRANSITION_DURATION_MS, posture: READY_POSTURE },
+    );
+  });
+  return { durationMs, keyframes, easing: 'ease' };
+}

@@ -1,0 +1,43 @@
+import { playSound } from '@/core/session/feedback';
+
+import { isWithinReach } from './athletes';
+import { hitServe } from './hitBall';
+import { getIncomingContact } from './shot';
+
+/** The detector sees the hand's peak speed only once the speed of a later pose has stopped rising. */
+const DETECTION_DELAY_POSE_COUNT = 1.3;
+const MAX_DETECTION_DELAY_MS = 130;
+/** Keeps the celebration of the preceding point from serving. */
+const MIN_SERVE_DELAY_MS = 400;
+
+/** A swing outside the window costs nothing, because a brisk backswing is detected as a swing too. */
+export function applySwing(state, context, sport, player, swing) {
+  const { timestampMs, side = 'right', stroke = 'forehand', intensity = 0, velocity } = swing;
+  const athlete = state.athletes[player.index];
+  if (state.phase === 'serve' && state.serverIndex === player.index) {
+    if (timestampMs - state.phaseStartMs < MIN_SERVE_DELAY_MS) return;
+    athlete.racketHand = side;
+    return hitServe(state, context, sport, true);
+  }
+  const contact = getIncomingContact(state, player.index);
+  if (!contact || !state.shot) return;
+  playSound(context, 'swing');
+  const poseIntervalMs = timestampMs - athlete.lastCaptureTimeMs;
+  const peakMs = timestampMs - Math.min(MAX_DETECTION_DELAY_MS, DETECTION_DELAY_POSE_COUNT * poseIntervalMs);
+  const timing = (peakMs - contact.timeMs) / state.shot.swingWindowMs;
+  if (Math.abs(timing) > 1) {
+    state.missReason = timing < 0 ? 'tooEarly' : 'tooLate';
+  } else if (!isWithinReach(sport, athlete, contact.position)) {
+    state.missReason = 'tooFar';
+  } else {
+    athlete.racketHand = side;
+    state.pendingReturn = {
+      stroke,
+      intensity,
+      timing,
+      direction: velocity && velocity.x > 0 ? 1 : -1,
+      ballOffsetM: contact.position[0] - athlete.stanceXM,
+      leanDeg: player.body.leanDeg,
+    };
+  }
+}

@@ -1,0 +1,9 @@
+import { defineActivity } from '../defineActivity';
+
+export const RUN_IN_PLACE_DEFINITION = defineActivity({
+  textKey: 'running.runInPlace',
+  met: 4.8,
+  cameraView: 'inset',
+  rankingField: 'count',
+  maxScorePerSec: 0,
+});

@@ -1,0 +1,74 @@
+import { createPlayerAssigner } from '@/core/pose/playerAssigner';
+import type { PoseFrame } from '@/core/pose/types';
+
+import { advanceSession } from './advanceSession';
+import { applyInput } from './applyInput';
+import { getPlayerCount } from './stage';
+import { TICK_MS } from './timing';
+import type { Session, SessionInput } from './types';
+
+/** Outside play, a longer gap (the app was suspended) is skipped instead of simulated. */
+const MAX_IDLE_GAP_MS = 5000;
+
+export interface SessionObserver {
+  onInput?(input: SessionInput): void;
+  onTick?(): void;
+}
+
+/** Drives a session from an external clock: every `nowMs` and frame timestamp is on that clock. */
+export interface SessionRunner<State = unknown> {
+  readonly session: Session<State>;
+  advanceTo(nowMs: number): void;
+  processFrame(frame: PoseFrame, nowMs: number): void;
+  dispatchInput(input: SessionInput): void;
+  /** Moves the session's clock ahead of the external clock by `deltaMs`, to follow music. */
+  shiftClock(deltaMs: number): void;
+  /** Returns the time on the external clock at which the latest tick was due. */
+  getTickTimeMs(): number;
+  /** The observer is called after each input and each tick. Returns a function that removes it. */
+  addObserver(observer: SessionObserver): () => void;
+}
+
+export function createSessionRunner<State>(session: Session<State>, startMs: number): SessionRunner<State> {
+  const playerAssigner = createPlayerAssigner(getPlayerCount(session.settings.playerMode));
+  const observers = new Set<SessionObserver>();
+  let originMs = startMs;
+
+  function advanceTo(nowMs: number): void {
+    while (nowMs - originMs - session.clockMs >= TICK_MS / 2) {
+      const gapMs = nowMs - originMs - session.clockMs;
+      const isPlaying = session.phase === 'running' || session.phase === 'countdown';
+      if (!isPlaying && gapMs > MAX_IDLE_GAP_MS) originMs += gapMs - MAX_IDLE_GAP_MS;
+      advanceSession(session);
+      observers.forEach((observer) => observer.onTick?.());
+    }
+  }
+
+  function dispatchInput(input: SessionInput): void {
+    applyInput(session, input);
+    observers.forEach((observer) => observer.onInput?.(input));
+  }
+
+  return {
+    session,
+    advanceTo,
+    dispatchInput,
+    processFrame(frame, nowMs) {
+      advanceTo(nowMs);
+      dispatchInput({
+        type: 'poses',
+        captureClockMs: frame.timestampMs - originMs,
+        aspectRatio: frame.aspectRatio,
+        poses: playerAssigner.assignPlayers(frame, session.phase !== 'setup'),
+      });
+    },
+    shiftClock(deltaMs) {
+      originMs -= deltaMs;
+    },
+    getTickTimeMs: () => originMs + session.clockMs,
+    addObserver(observer) {
+      observers.add(observer);
+      return () => void observers.delete(observer);
+    },
+  };
+}

@@ -1,0 +1,2 @@
+/** The sound effects that rules can play; each has a file in `assets/sounds/`. */
+export type SoundName = 'bounce' | 'cheer' | 'clap' | 'club' | 'combo' | 'countdown' | 'crash' | 'dot' | 'explosion' | 'finish' | 'freeze' | 'go' | 'groan' | 'hit' | 'hole' | 'jump' | 'kick' | 'levelUp' | 'loseLife' | 'milestone' | 'miss' | 'net' | 'paddle' | 'perfect' | 'powerUp' | 'racket' | 'record' | 'rim' | 'shaker' | 'skate' | 'slice' | 'splash' | 'step' | 'stone' | 'sweep' | 'swing' | 'whistle';
