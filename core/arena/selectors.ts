@@ -1,0 +1,25 @@
+import { assignRanks } from '@/core/competition/assignRanks';
+
+export function findParticipant({ participants }, userId) {
+  return participants.find(({ player }) => player?.userId === userId);
+}
+
+/** Whether `userId` can wait in the lobby, or still add to their total. */
+export function canPlayInRoom(room, userId) {
+  if (room.matchTimeMs === null) return room.state === 'waiting';
+  return room.matchTimeMs < room.durationSec * 1000 && findParticipant(room, userId)?.isFinal === false;
+}
+
+/**
+ * Returns `rowCount` rows of the live ranking: the leader, those just ahead of `userId`, and `userId`.
+ * `ownTotal` is the device's count, which is newer than the server's.
+ */
+export function selectLiveRows(room, userId, ownTotal, rowCount) {
+  const isOwn = ({ player }) => player?.userId === userId;
+  const ranking = assignRanks(
+    room.participants.map((row) => (isOwn(row) ? { ...row, total: ownTotal } : row)),
+    ({ total }) => total,
+  );
+  const endIndex = Math.max(rowCount, ranking.findIndex(isOwn) + 1);
+  return [...ranking.slice(0, 1), ...ranking.slice(endIndex - rowCount + 1, endIndex)];
+}
