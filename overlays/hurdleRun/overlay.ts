@@ -1,0 +1,103 @@
+import { COLORS } from '@/constants/theme';
+import { getNextMove } from '@/core/activities/hurdleRun/nextMove';
+import { JUMP_DURATION_MS, SPEED_RANGE_M_PER_SEC } from '@/core/activities/hurdleRun/runner';
+import { mirrorAnimation } from '@/core/animation/animation';
+import { DUCK_ANIMATION } from '@/core/animation/movements/duck';
+import { JUMP_ANIMATION } from '@/core/animation/movements/jump';
+import { RUN_IN_PLACE_ANIMATION } from '@/core/animation/movements/runInPlace';
+import { SIDE_STEP_ANIMATION } from '@/core/animation/movements/sideStep';
+import { getPlayerPose } from '@/core/avatar/retargetPose';
+import { getFraction } from '@/core/math/scalar';
+import { projectPlacement } from '@/core/physics/perspective';
+
+import { drawAvatar } from '../avatar/drawAvatar';
+import { drawGroundShadow } from '../avatar/drawGroundShadow';
+import { drawMoveCue } from '../funSports/drawMoveCue';
+import { PILL_STYLE } from '../hud/drawPill';
+import { drawBurst } from '../painter/drawBurst';
+import { drawCourse, drawTrackside } from './drawCourse';
+import { drawLandscape } from './drawLandscape';
+import { getLaneXM, TRACK_CAMERA } from './trackCamera';
+
+const MOVE_ANIMATIONS = {
+  jump: JUMP_ANIMATION,
+  duck: DUCK_ANIMATION,
+  left: mirrorAnimation(SIDE_STEP_ANIMATION),
+  right: SIDE_STEP_ANIMATION,
+};
+
+const RUNNER_HEIGHT_M = 1.7;
+const JUMP_HEIGHT_M = 0.85;
+const STUMBLE_DURATION_MS = 600;
+const COIN_BURST_DURATION_MS = 350;
+const CUE_CENTER = { x: 270, y: 340 };
+/** A player who jumps when this cue appears takes off in time. */
+const TIMED_CUE_LEAD_MS = 1150;
+const SPEEDOMETER = { center: { x: 62, y: 170 }, radius: 44, startDeg: -130, sweepDeg: 260 };
+
+function drawRunner({ painter, session, appearance }) {
+  const { state, elapsedMs, players } = session;
+  const { lanePosition, jumpMs, crashMs } = state.runner;
+  const placement = projectPlacement(TRACK_CAMERA, [getLaneXM(lanePosition), 0, 0], RUNNER_HEIGHT_M);
+  const { x, floorY, bodyHeight } = placement;
+  const jumpProgress = getFraction(elapsedMs - jumpMs, 0, JUMP_DURATION_MS);
+  const lift = (4 * jumpProgress * (1 - jumpProgress) * JUMP_HEIGHT_M * bodyHeight) / RUNNER_HEIGHT_M;
+  const stumble = getFraction(elapsedMs - crashMs, STUMBLE_DURATION_MS, 0);
+  const pose = getPlayerPose(players[0], { x: 0, floorY: 0, bodyHeight });
+  drawGroundShadow(painter, placement);
+  drawBurst(painter, {
+    center: { x, y: floorY - bodyHeight / 2 },
+    progress: (elapsedMs - state.lastCoinMs) / COIN_BURST_DURATION_MS,
+    radius: bodyHeight * 0.6,
+    colors: [COLORS.highlight],
+    seed: state.coinCount,
+    particleCount: 8,
+    particleRadius: 10,
+  });
+  painter.withTransform(
+    { x, y: floorY - lift, rotationDeg: 20 * stumble * Math.sin(4 * Math.PI * stumble) },
+    () => drawAvatar(painter, pose, bodyHeight, { ...appearance, view: 'back' }),
+  );
+}
+
+function drawSpeedometer({ painter, session, translate }) {
+  const { center, radius, startDeg, sweepDeg } = SPEEDOMETER;
+  const { speedMPerSec, distanceM } = session.state.runner;
+  painter.drawCircle(center, radius + 12, PILL_STYLE);
+  painter.drawArc(center, radius, startDeg, sweepDeg, { stroke: COLORS.track, strokeWidth: 10 });
+  painter.drawArc(center, radius, startDeg, (sweepDeg * speedMPerSec) / SPEED_RANGE_M_PER_SEC.maximum, {
+    stroke: COLORS.success,
+    strokeWidth: 10,
+  });
+  painter.drawText(String(Math.floor(distanceM)), center, { size: 32, maxWidth: 1.5 * radius });
+  painter.drawText(
+    translate({ key: 'funSports.hurdleRun.meters' }),
+    { x: center.x, y: center.y + radius - 10 },
+    { size: 20 },
+  );
+}
+
+function drawNextMove(scene) {
+  const { state, phase } = scene.session;
+  if (phase !== 'running') return;
+  if (state.runner.speedMPerSec === 0)
+    return drawMoveCue(scene, CUE_CENTER, RUN_IN_PLACE_ANIMATION, 'funSports.hurdleRun.moves.run');
+  const { move, remainingMs } = getNextMove(state.course, state.runner);
+  const leadMs = move === 'jump' || move === 'duck' ? TIMED_CUE_LEAD_MS : 2 * TIMED_CUE_LEAD_MS;
+  if (move && remainingMs <= leadMs)
+    drawMoveCue(scene, CUE_CENTER, MOVE_ANIMATIONS[move], `funSports.hurdleRun.moves.${move}`);
+}
+
+export const HURDLE_RUN_OVERLAY = {
+  drawActivity(scene) {
+    const { painter, bounds, session } = scene;
+    painter.drawLayer('hurdle-run-landscape', bounds, () => drawLandscape(painter, bounds));
+    drawTrackside(painter, session.state.runner.distanceM);
+    drawCourse(scene, 'ahead');
+    drawRunner(scene);
+    drawCourse(scene, 'behind');
+    drawSpeedometer(scene);
+    drawNextMove(scene);
+  },
+  getHowToAnimation: () => RUN_IN_PLACE_ANIMATION,
+};

@@ -1,0 +1,57 @@
+import { EMPTY_STAR_ART } from '@/assets/art/party';
+import { STAR_ART } from '@/assets/art/pickups';
+import { COLORS, PLAYER_COLORS } from '@/constants/theme';
+import { getMultiplier } from '@/core/activities/party/scoring';
+import { getAccuracyPercent, STAR_THRESHOLDS_PERCENT } from '@/core/activities/party/stars';
+import { getRectCenter } from '@/core/math/geometry';
+
+import { PILL_STYLE } from '../hud/drawPill';
+import { drawArt } from '../painter/drawArt';
+import { getBeat } from './getBeat';
+
+const METER_WIDTH = 320;
+const METER_HEIGHT = 28;
+const MIN_SHOWN_COMBO = 3;
+
+function drawStarMeter(scene, playerIndex, { x, y }) {
+  const { painter, session } = scene;
+  const accuracyPercent = getAccuracyPercent(session.state, session, playerIndex);
+  const getPoint = (percent) => ({ x: x + (METER_WIDTH - METER_HEIGHT) * (percent / 100 - 0.5), y });
+  const rect = { x: x - METER_WIDTH / 2, y: y - METER_HEIGHT / 2, width: METER_WIDTH, height: METER_HEIGHT };
+  painter.drawRect(rect, PILL_STYLE, METER_HEIGHT / 2);
+  painter.drawLine(getPoint(0), getPoint(accuracyPercent), COLORS.warning, METER_HEIGHT - 10);
+  for (const threshold of STAR_THRESHOLDS_PERCENT) {
+    const isEarned = accuracyPercent >= threshold;
+    drawArt(
+      painter,
+      isEarned ? STAR_ART : EMPTY_STAR_ART,
+      isEarned ? 54 + 10 * getBeat(scene).pulse : 44,
+      getPoint(threshold),
+    );
+  }
+}
+
+/** Draws the player's score, combo, multiplier and progress towards the stars. */
+export function drawScoreboard(scene, player) {
+  const { painter, session, safeArea, translate } = scene;
+  const { x } = getRectCenter(player.area);
+  const isSolo = session.players.length === 1;
+  const size = isSolo ? 132 : 72;
+  const y = safeArea.y + (isSolo ? 144 : 38);
+  drawStarMeter(scene, player.index, { x, y: safeArea.y + (isSolo ? 46 : safeArea.height - 30) });
+  painter.drawText(
+    String(player.score),
+    { x, y },
+    { size, color: isSolo ? COLORS.text : PLAYER_COLORS[player.index], hasOutline: true },
+  );
+  const multiplier = getMultiplier(player, getBeat(scene).section);
+  const texts = [
+    player.combo >= MIN_SHOWN_COMBO && translate({ key: 'activity.combo', values: { combo: player.combo } }),
+    multiplier > 1 && translate({ key: 'party.multiplier', values: { multiplier } }),
+  ];
+  painter.drawText(
+    texts.filter(Boolean).join(' · '),
+    { x, y: y + size * 0.42 + 26 },
+    { size: 44, maxWidth: isSolo ? 420 : 290, color: COLORS.highlight, hasOutline: true },
+  );
+}

@@ -1,0 +1,23 @@
+import { RIVAL_BAR_HEIGHT } from '../hud/drawRivalBar';
+
+/** One player's lane runs along the bottom; two players share one that descends between them. */
+export function getLane({ session: { stage, players, settings }, safeArea }) {
+  const bottom = safeArea.y + safeArea.height - 10 - (settings.rivalTimeline ? RIVAL_BAR_HEIGHT + 16 : 0);
+  if (players.length === 1) {
+    return {
+      rect: { x: 132, y: bottom - 124, width: stage.width - 140, height: 124 },
+      marker: { x: 194, y: bottom - 62 },
+      beatStep: { x: 84, y: 0 },
+      figureHeight: 88,
+      coach: { x: 68, floorY: bottom - 2, bodyHeight: 130 },
+    };
+  }
+  const x = stage.width / 2;
+  return {
+    rect: { x: x - 52, y: 8, width: 104, height: bottom - 148 },
+    marker: { x, y: bottom - 192 },
+    beatStep: { x: 0, y: -84 },
+    figureHeight: 70,
+    coach: { x, floorY: bottom, bodyHeight: 110 },
+  };
+}

@@ -1,0 +1,73 @@
+import { COLORS } from '@/constants/theme';
+
+import { drawHeldArt } from '../funSports/drawHeldArt';
+import { drawMoveCue } from '../funSports/drawMoveCue';
+import { drawAthlete } from './drawAthlete';
+import { drawBall, drawBallShadow, getViewedBallPosition } from './drawBall';
+import { drawStepMarker, drawSwingTiming } from './drawGuides';
+import { drawScoreboard } from './drawScoreboard';
+
+const DIVIDER_WIDTH = 6;
+const MOVE_CUE_CENTER = { x: 160, y: 150 };
+
+/** Two players split the screen at the stage's centre. */
+function getViewBounds({ bounds, session }, playerIndex) {
+  if (session.players.length === 1) return bounds;
+  const centerX = session.stage.width / 2;
+  return playerIndex === 0
+    ? { ...bounds, width: centerX - bounds.x }
+    : { ...bounds, x: centerX, width: bounds.x + bounds.width - centerX };
+}
+
+function drawView(view, bounds) {
+  const { scene, venue, camera, playerIndex } = view;
+  const { painter } = scene;
+  const [, ballHeightM, ballDepthM] = getViewedBallPosition(view);
+  const isBallHidden =
+    ballDepthM > 0 && ballHeightM < venue.sport.court.inBounds.contactHeightM - venue.ballSizeM;
+  painter.drawLayer(`${scene.session.settings.activityId}-hall`, bounds, () =>
+    venue.drawHall(painter, camera, bounds),
+  );
+  drawAthlete(view, 1 - playerIndex);
+  if (isBallHidden) drawBall(view);
+  venue.drawNet(painter, camera);
+  if (venue.hasStepMarker) drawStepMarker(view);
+  drawBallShadow(view);
+  drawAthlete(view, playerIndex);
+  // The ball stays visible through the player's own athlete.
+  drawSwingTiming(view);
+  if (!isBallHidden) drawBall(view);
+}
+
+export function createRallyOverlay(venue) {
+  return {
+    drawActivity(scene) {
+      const { painter, session, bounds } = scene;
+      const { players, state, stage } = session;
+      for (const { index, area } of players) {
+        const viewBounds = getViewBounds(scene, index);
+        painter.withClip(viewBounds, () =>
+          drawView({ scene, venue, camera: venue.getCamera(area), playerIndex: index }, viewBounds),
+        );
+      }
+      if (players.length === 2) {
+        painter.drawRect(
+          { ...bounds, x: (stage.width - DIVIDER_WIDTH) / 2, width: DIVIDER_WIDTH },
+          COLORS.background,
+        );
+      } else if (state.phase === 'serve' && players[0].count === 0) {
+        drawMoveCue(scene, MOVE_CUE_CENTER, venue.howToAnimation, 'funSports.rally.swing');
+      }
+      if (state.phase === 'point' || state.phase === 'gameOver') drawScoreboard(scene);
+    },
+    getHudTexts({ session: { players, state }, translate }) {
+      const [firstText, ...otherTexts] = players.map(({ score }) =>
+        translate({ key: 'funSports.score', values: { score } }),
+      );
+      return [firstText, state.points.join(' : '), ...otherTexts];
+    },
+    getHowToAnimation: () => venue.howToAnimation,
+    drawHowToProps: (painter, pose, bodyHeight) =>
+      drawHeldArt(painter, venue.racketArt, venue.racketSize * bodyHeight, pose, 'right'),
+  };
+}

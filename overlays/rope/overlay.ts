@@ -1,0 +1,79 @@
+import { COLORS, PLAYER_COLORS } from '@/constants/theme';
+import { MILESTONE_INTERVAL, type RopeJump, type RopeState } from '@/core/activities/rope/rules';
+import { ROPE_ANIMATION } from '@/core/animation/movements/rope';
+import { interpolatePoint } from '@/core/math/geometry';
+import { easeOut } from '@/core/math/scalar';
+import { KEYPOINT } from '@/core/pose/keypoints';
+
+import { drawSkeleton } from '../guides/drawSkeleton';
+import { drawBurst } from '../painter/drawBurst';
+import type { ActivityOverlay, Scene } from '../types';
+
+const RIPPLE_DURATION_MS = 700;
+const CONFETTI_DURATION_MS = 1600;
+const CONFETTI_COLORS = [COLORS.highlight, COLORS.accent, COLORS.secondPlayer, COLORS.success, COLORS.text];
+const ROPE_POINT_COUNT = 13;
+
+function drawJump({ painter, session }: Scene<RopeState>, jump: RopeJump): void {
+  const ageMs = session.elapsedMs - jump.timeMs;
+  const { area } = session.players[jump.playerIndex];
+  const seed = jump.timeMs;
+  if (jump.count % MILESTONE_INTERVAL === 0) {
+    const center = { x: area.x + area.width / 2, y: area.height * 0.2 };
+    const progress = ageMs / CONFETTI_DURATION_MS;
+    drawBurst(painter, {
+      center,
+      progress,
+      seed,
+      radius: 300,
+      colors: CONFETTI_COLORS,
+      particleCount: 44,
+      particleRadius: 12,
+      fallDistance: 260,
+    });
+  }
+
+  const progress = ageMs / RIPPLE_DURATION_MS;
+  if (progress >= 1) return;
+  const color = session.players.length === 1 ? COLORS.secondPlayer : PLAYER_COLORS[jump.playerIndex];
+  const center = { x: jump.footPosition.x, y: jump.footPosition.y + area.height * 0.035 };
+  const radius = area.height * (0.07 + 0.15 * easeOut(progress));
+  painter.drawEllipse(center, radius, radius * 0.2, {
+    stroke: color,
+    strokeWidth: 9 - 6 * progress,
+    opacity: 1 - progress,
+  });
+  drawBurst(painter, {
+    center,
+    progress,
+    seed,
+    radius: area.height * 0.09,
+    colors: [color],
+    fallDistance: -area.height * 0.2,
+  });
+}
+
+export const ROPE_OVERLAY: ActivityOverlay<RopeState> = {
+  drawActivity(scene) {
+    for (const { pose, displayPose } of scene.session.players) {
+      if (pose && displayPose) drawSkeleton(scene.painter, displayPose, COLORS.text, 0.3);
+    }
+    for (const jump of scene.session.state.recentJumps) drawJump(scene, jump);
+  },
+
+  getHowToAnimation: () => ROPE_ANIMATION,
+
+  drawHowToProps(painter, pose, bodyHeight, timeMs) {
+    const sag = -Math.cos((2 * Math.PI * timeMs) / ROPE_ANIMATION.durationMs) * bodyHeight * 0.6;
+    const points = Array.from({ length: ROPE_POINT_COUNT }, (_, index) => {
+      const angle = (Math.PI * index) / (ROPE_POINT_COUNT - 1);
+      const { x, y } = interpolatePoint(
+        pose[KEYPOINT.leftWrist],
+        pose[KEYPOINT.rightWrist],
+        (1 - Math.cos(angle)) / 2,
+      );
+      return { x, y: y + Math.sin(angle) * sag };
+    });
+    painter.drawPolygon(points, { stroke: COLORS.accent, strokeWidth: 3 });
+  },
+};

@@ -1,0 +1,30 @@
+import { OUTFIT_TONES } from '@/assets/art/avatar/palettes';
+import { AVATAR_CATALOGUE, parseAvatar } from '@/core/avatar/catalogue';
+
+import { getAppearance } from '../avatar/getAppearance';
+
+const RIVAL_NAME_COUNT = 8;
+/** Neighbouring colours of the catalogue are hard to tell apart from a distance. */
+const COLOR_STEP = 2;
+
+function getColorName({ appearance }, athleteIndex) {
+  const colors = AVATAR_CATALOGUE.color;
+  return colors[
+    (colors.indexOf(parseAvatar(appearance.avatar).color) + COLOR_STEP * athleteIndex) % colors.length
+  ];
+}
+
+/** The colour of the athlete's outfit, equipment and markers; no two athletes share one. */
+export function getAthleteColor(scene, athleteIndex) {
+  return OUTFIT_TONES[getColorName(scene, athleteIndex)].base;
+}
+
+export function getAthleteAppearance(scene, athleteIndex) {
+  const { avatar, hasCrown } = getAppearance(scene, athleteIndex);
+  return { avatar: { ...avatar, color: getColorName(scene, athleteIndex) }, hasCrown };
+}
+
+export function getAthleteName({ session, translate }, athleteIndex) {
+  const nameIndex = (session.settings.seed + athleteIndex) % RIVAL_NAME_COUNT;
+  return translate({ key: athleteIndex === 0 ? 'sportsShow.you' : `sportsShow.rivals.${nameIndex}` });
+}

@@ -1,0 +1,30 @@
+import { COLORS } from '@/constants/theme';
+import { getRivalDistanceM } from '@/core/activities/sportsShow/race';
+import { RIVAL_INDICES } from '@/core/activities/sportsShow/standings';
+import { interpolatePoint } from '@/core/math/geometry';
+import { getFraction } from '@/core/math/scalar';
+
+import { getAthleteColor } from './athletes';
+
+const HALF_WIDTH = 270;
+
+export function drawRaceProgress(scene, race) {
+  const { painter, safeArea, session } = scene;
+  const [start, end] = [-HALF_WIDTH, HALF_WIDTH].map((offset) => ({
+    x: session.stage.width / 2 + offset,
+    y: safeArea.y + 100,
+  }));
+  const getPoint = (distanceM) =>
+    interpolatePoint(start, end, getFraction(distanceM, 0, race.course.lengthM));
+  const drawMarker = (athleteIndex, distanceM, radius) =>
+    painter.drawCircle(getPoint(distanceM), radius, {
+      fill: getAthleteColor(scene, athleteIndex),
+      stroke: COLORS.text,
+      strokeWidth: radius / 4,
+    });
+  painter.drawLine(start, end, COLORS.scrim, 18);
+  painter.drawLine(start, end, COLORS.text, 6, 0.35);
+  painter.drawLine(start, getPoint(race.distanceM), COLORS.text, 6);
+  for (const index of RIVAL_INDICES) drawMarker(index, getRivalDistanceM(race, index, session.elapsedMs), 9);
+  drawMarker(0, race.distanceM, 14);
+}
