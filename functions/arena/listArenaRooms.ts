@@ -1,0 +1,41 @@
+import type { Query } from 'firebase-admin/firestore';
+
+import type { Handler } from '../context';
+import { readFriendList } from '../friends/friendLists';
+import { readTeamIds } from '../teams/readTeamIds';
+import { readRoomSummaries } from './readRoomSummaries';
+import { getRooms, PUBLIC_LIST_ID, type StoredRoom } from './roomDocuments';
+
+const MAX_LIST_LENGTH = 10;
+
+export const listArenaRooms: Handler<'listArenaRooms'> = async (context) => {
+  const { firestore, userId, getNowMs } = context;
+  const rooms = getRooms(firestore);
+
+  async function readOpenRooms(query: Query<StoredRoom>): Promise<StoredRoom[]> {
+    const page = query.where('closesAtMs', '>', getNowMs()).orderBy('closesAtMs', 'desc');
+    const { docs } = await page.limit(MAX_LIST_LENGTH).get();
+    // The query prefers hosts who were seen lately; this order keeps rows in place between refreshes.
+    return docs.map((room) => room.data()).sort((first, second) => first.createdAtMs - second.createdAtMs);
+  }
+
+  async function readTeamRooms(): Promise<StoredRoom[]> {
+    const teamIds = await readTeamIds(firestore, userId);
+    return teamIds.length > 0 ? readOpenRooms(rooms.where('listId', 'in', teamIds)) : [];
+  }
+
+  const [joinedRooms, teamRooms, publicRooms, { blocked }] = await Promise.all([
+    readOpenRooms(rooms.where('playerIds', 'array-contains', userId)),
+    readTeamRooms(),
+    readOpenRooms(rooms.where('listId', '==', PUBLIC_LIST_ID)),
+    readFriendList(context, userId),
+  ]);
+  const otherRooms = [...teamRooms, ...publicRooms].filter(
+    ({ playerIds }) => !playerIds.includes(userId) && !blocked.includes(playerIds[0]),
+  );
+  const [ownRooms, openRooms] = await Promise.all([
+    readRoomSummaries(context, joinedRooms),
+    readRoomSummaries(context, otherRooms),
+  ]);
+  return { ownRooms, openRooms };
+};

@@ -1,0 +1,56 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { ApiError } from '@/core/api/errors';
+import { MAX_TEAMS_PER_USER } from '@/core/teams/team';
+
+import type { UserContext } from '../context';
+import { getUserReference } from '../userDocuments';
+import { requireTeamMember } from './requireTeamMember';
+import { getSearchTerms } from './searchTerms';
+import { getTeams, queryUserTeams, type Team } from './teamDocuments';
+
+export interface TeamContext extends UserContext {
+  transaction: Transaction;
+}
+
+export function runTeamTransaction<Result>(
+  context: UserContext,
+  operation: (teamContext: TeamContext) => Promise<Result>,
+): Promise<Result> {
+  return context.firestore.runTransaction((transaction) => operation({ ...context, transaction }));
+}
+
+/** Runs `operation` in the transaction that verifies that the caller owns the team. */
+export function runOwnerTransaction(
+  context: UserContext,
+  teamId: string,
+  operation: (teamContext: TeamContext, team: Team) => unknown,
+): Promise<void> {
+  return runTeamTransaction(context, async (teamContext) => {
+    const team = await requireTeamMember(teamContext, teamId);
+    if (team.ownerId !== context.userId) {
+      throw new ApiError('forbidden', `The caller does not own team ${teamId}.`);
+    }
+    await operation(teamContext, team);
+  });
+}
+
+export function writeTeam({ firestore, transaction }: TeamContext, team: Team): void {
+  transaction.set(getTeams(firestore).doc(team.id), {
+    ...team,
+    memberCount: team.memberIds.length,
+    searchTerms: team.isListed ? getSearchTerms(team.name) : [],
+  });
+}
+
+/** Throws unless the caller has a profile and fewer than `MAX_TEAMS_PER_USER` teams. */
+export async function requireJoinEligibility({ firestore, transaction, userId }: TeamContext): Promise<void> {
+  const [profile, teams] = await Promise.all([
+    transaction.get(getUserReference(firestore, userId)),
+    transaction.get(queryUserTeams(firestore, userId).select()),
+  ]);
+  if (!profile.exists) throw new ApiError('forbidden', 'A team member must have a profile.');
+  if (teams.size >= MAX_TEAMS_PER_USER) {
+    throw new ApiError('too-many-teams', `The caller is a member of ${teams.size} teams.`);
+  }
+}
