@@ -1,0 +1,23 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useServerMutation } from '@/hooks/useServerMutation';
+import { requestConfirmation } from '@/lib/confirmation';
+
+/** Gives up the player's place when they close the lobby. The host confirms first. */
+export function useLobbyExit(room, isHost) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const leaveMutation = useServerMutation('leaveArenaRoom', { feature: 'arena' });
+  usePreventRemove(room.state === 'waiting', async ({ data }) => {
+    const confirmation = {
+      title: t('arena.leave.title'),
+      message: t(room.participants.length > 1 ? 'arena.leave.handOver' : 'arena.leave.close'),
+      confirmLabel: t('arena.leave.confirm'),
+      isDestructive: true,
+    };
+    if (isHost && !(await requestConfirmation(confirmation))) return;
+    leaveMutation.mutate({ code: room.code });
+    navigation.dispatch(data.action);
+  });
+}

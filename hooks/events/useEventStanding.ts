@@ -1,0 +1,12 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { getScopeKey, type ScheduledEvent } from '@/core/events/scheduledEvent';
+import { type EventStanding, readEventStanding } from '@/lib/events/readEventStanding';
+
+import { useLocalQuery } from '../useLocalQuery';
+
+export function useEventStanding(event: ScheduledEvent): UseQueryResult<EventStanding> {
+  return useLocalQuery(['eventStanding', event.id, getScopeKey(event)], (executor) =>
+    readEventStanding(executor, event, Date.now()),
+  );
+}

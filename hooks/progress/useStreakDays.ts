@@ -1,0 +1,13 @@
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useProfile } from '@/hooks/useProfile';
+import { useToday } from '@/hooks/useToday';
+import { readStreakDays } from '@/lib/db/progressQueries';
+
+export function useStreakDays(): number {
+  const today = useToday();
+  const { dailyGoalMin } = useProfile();
+  const query = useLocalQuery(['streakDays', today, dailyGoalMin], (executor) =>
+    readStreakDays(executor, today, dailyGoalMin),
+  );
+  return query.data ?? 0;
+}

@@ -1,0 +1,13 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { ResultCategory, SessionSummary } from '@/core/history/sessionSummary';
+import { readBestResult } from '@/lib/db/sessionQueries';
+
+import { useLocalQuery } from './useLocalQuery';
+
+export function useBestResult(category: ResultCategory): UseQueryResult<SessionSummary | null> {
+  const { activity, mode, target, variant, players } = category;
+  return useLocalQuery(['bestResult', activity, mode, target, variant, players], (executor) =>
+    readBestResult(executor, category),
+  );
+}

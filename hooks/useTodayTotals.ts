@@ -1,0 +1,14 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { EMPTY_TOTALS, readDailyTotals, type Totals } from '@/lib/db/totalQueries';
+
+import { useLocalQuery } from './useLocalQuery';
+import { useToday } from './useToday';
+
+export function useTodayTotals(): UseQueryResult<Totals> {
+  const today = useToday();
+  return useLocalQuery(['todayTotals', today], async (executor): Promise<Totals> => {
+    const [totals] = await readDailyTotals(executor, { fromDate: today, toDate: today });
+    return totals ?? EMPTY_TOTALS;
+  });
+}

@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+
+import { isMinor, type Profile, type ProfileDetails } from '@/core/schemas/profile';
+import { getLocalDate } from '@/core/time/localDate';
+import { getDatabase } from '@/lib/db/currentDatabase';
+import { getChangedFields, pickFields, writeProfileChanges } from '@/lib/db/profileStore';
+import { writeEdit } from '@/lib/db/recordRows';
+
+/**
+ * Saves what differs from `initialProfile`, with which the form opened, so that changes downloaded since
+ * then survive. A new weight enters the weight history, and a corrected birth year can hide a minor.
+ */
+export function saveProfileEdit(initialProfile: Profile, details: ProfileDetails): Promise<void> {
+  const now = new Date();
+  const editedProfile = { ...initialProfile, ...details };
+  const changes = pickFields(editedProfile, getChangedFields(initialProfile, editedProfile));
+  if (
+    isMinor(details.birthYear, now.getFullYear()) &&
+    !isMinor(initialProfile.birthYear, now.getFullYear())
+  ) {
+    changes.isHidden = true;
+  }
+  return getDatabase().write('edit', async (executor) => {
+    await writeProfileChanges(executor, changes);
+    if (changes.weightKg === undefined) return;
+    const entry = {
+      id: randomUUID(),
+      date: getLocalDate(now),
+      weightKg: changes.weightKg,
+      createdAt: now.toISOString(),
+    };
+    await writeEdit(executor, 'weight', entry.id, entry);
+  });
+}

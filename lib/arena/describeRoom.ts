@@ -1,0 +1,12 @@
+import { t } from 'i18next';
+
+/** Returns, for example, "3/8 players · Team only · Host: Mia". */
+export function describeRoom({ state, playerCount, maxPlayers, visibility, hostNickname }) {
+  return [
+    state === 'running' ? t('arena.underWay') : t('arena.playerCount', { playerCount, maxPlayers }),
+    visibility !== 'public' && t(`arena.visibilities.${visibility}`),
+    hostNickname !== null && t('arena.hostedBy', { nickname: hostNickname }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,0 +1,45 @@
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import { createAccountDatabase } from './accountDatabase';
+import { DATABASE_STORAGE } from './databaseStorage';
+import migrations from './migrations/migrations';
+
+function getFileName(userId) {
+  return `${userId}.db`;
+}
+
+async function executeSql(sqlite, sql, parameters) {
+  const statement = await sqlite.prepareAsync(sql);
+  try {
+    const result = await statement.executeForRawResultAsync(parameters);
+    return await result.getAllAsync();
+  } finally {
+    // Finalizing rejects only after a failed step, and would replace that step's error with a generic one.
+    await Promise.allSettled([statement.finalizeAsync()]);
+  }
+}
+
+export async function openDatabaseFile(userId) {
+  const sqlite = await openDatabaseAsync(getFileName(userId));
+  try {
+    await sqlite.execAsync(DATABASE_STORAGE.pragmas);
+    return await createAccountDatabase(userId, {
+      executeSql: (sql, parameters) => executeSql(sqlite, sql, parameters),
+      // The proxy driver's migrator needs a file system. This one takes bundled SQL, and suits any SQLite driver.
+      applyMigrations: (orm) => migrate(orm, migrations),
+      close: () => sqlite.closeAsync(),
+    });
+  } catch (error) {
+    await sqlite.closeAsync();
+    throw error;
+  }
+}
+
+/** The database must be closed. */
+export async function deleteDatabaseFile(userId) {
+  // Deletion fails for a missing file, and leaves behind a write-ahead log that a terminated app did not merge.
+  const sqlite = await openDatabaseAsync(getFileName(userId));
+  await sqlite.execAsync('PRAGMA journal_mode = DELETE').finally(() => sqlite.closeAsync());
+  await deleteDatabaseAsync(getFileName(userId));
+}

@@ -1,0 +1,10 @@
+const URL_LIFETIME_MS = 60_000;
+
+/** Starts a download. For `.web.ts` modules only. */
+export function downloadBlob(blob, fileName) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), URL_LIFETIME_MS);
+}

@@ -1,0 +1,15 @@
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
+
+import { getFirebaseApp } from '@/lib/firebase';
+import { getServices } from '@/lib/services';
+
+let firestore;
+
+/** Separate from `lib/firebase.ts`, so that the Firestore SDK can load after the first screen. */
+export function getFirebaseFirestore() {
+  if (firestore) return firestore;
+  const { emulators } = getServices().firebase;
+  firestore = getFirestore(getFirebaseApp());
+  if (emulators) connectFirestoreEmulator(firestore, emulators.host, emulators.firestorePort);
+  return firestore;
+}

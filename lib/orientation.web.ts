@@ -1,0 +1,2 @@
+/** A browser tab cannot lock its orientation, so layouts follow the window. */
+export async function lockOrientation(_orientation) {}

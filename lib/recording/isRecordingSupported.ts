@@ -1,0 +1,3 @@
+export function isRecordingSupported(): boolean {
+  return true;
+}

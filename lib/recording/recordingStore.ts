@@ -1,0 +1,12 @@
+import { createStore } from 'zustand';
+
+export type EarlyStopReason = 'duration' | 'longPause' | 'storage' | 'error';
+
+export interface RecordingStatus {
+  step: 'recording' | 'storing' | 'stopped';
+  /** Why the video does not cover the whole session. */
+  earlyStopReason: EarlyStopReason | null;
+}
+
+/** By session id, for the sessions recorded since the app started. */
+export const recordingStore = createStore<Partial<Record<string, RecordingStatus>>>(() => ({}));

@@ -1,0 +1,9 @@
+import { setStringAsync } from 'expo-clipboard';
+import { t } from 'i18next';
+
+import { showToast } from '@/lib/toast';
+
+export async function copyText(text: string): Promise<void> {
+  if (await setStringAsync(text)) showToast(t('common.copied'));
+  else showToast(t('compete.copyFailed'), 'error');
+}

@@ -1,0 +1,50 @@
+import { ACTIVITY_IDS } from '@/core/activities/ids';
+import { getChangeKey } from '@/core/api/syncEndpoints';
+import { isRecordType, RECORD_TYPE_NAMES, RECORD_TYPES } from '@/core/sync/recordTypes';
+import { resolveConflict } from '@/core/sync/resolveConflict';
+import { defineLocalValue } from '@/lib/db/localValue';
+import { readRows, writeRows } from '@/lib/db/recordRows';
+
+/** A release skips the types and activities that it lacks, so one that adds any downloads from the start. */
+const KNOWN_NAMES = [...RECORD_TYPE_NAMES, ...ACTIVITY_IDS].join();
+const downloadPosition = defineLocalValue('downloadPosition');
+
+function parseChange({ type, id, data }) {
+  if (!isRecordType(type)) return [];
+  const record = data === null ? null : RECORD_TYPES[type].schema.safeParse(data).data;
+  if (record === undefined) return [];
+  return [{ type, id, data: record, revision: 0, syncState: 'synced', rejectionCode: null }];
+}
+
+/** An edit that has not been uploaded will arrive after `downloaded`, so it is applied on top. */
+function mergeRows(downloaded, local) {
+  if (local === undefined) return downloaded;
+  if (local.syncState === 'synced' || downloaded.data === null)
+    return { ...downloaded, revision: local.revision };
+  return { ...local, data: resolveConflict(local.type, downloaded.data, local.data) };
+}
+
+async function storeChanges(executor, changes) {
+  const downloadedRows = changes.flatMap(parseChange);
+  const localRows = new Map(
+    (await readRows(executor, downloadedRows)).map((row) => [getChangeKey(row), row]),
+  );
+  await writeRows(
+    executor,
+    downloadedRows.map((row) => mergeRows(row, localRows.get(getChangeKey(row)))),
+  );
+}
+
+/** Each page is stored with its cursor in one transaction, so an interrupted download resumes. */
+export async function downloadRecords(database, transport) {
+  for (let hasMore = true; hasMore;) {
+    const position = await database.read(downloadPosition.read);
+    const page = await transport.downloadChanges(position?.knownNames === KNOWN_NAMES ? position.cursor : 0);
+    if (page.changes.length === 0) return;
+    await database.write('refresh', async (executor) => {
+      await storeChanges(executor, page.changes);
+      await downloadPosition.write(executor, { cursor: page.cursor, knownNames: KNOWN_NAMES });
+    });
+    hasMore = page.hasMore;
+  }
+}
