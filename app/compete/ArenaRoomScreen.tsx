@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ArenaFlow } from '@/components/arena/ArenaFlow';
+import { RoomInvitation } from '@/components/arena/RoomInvitation';
+import { RoomRefusal } from '@/components/arena/RoomRefusal';
+import { RoomStandings } from '@/components/arena/RoomStandings';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { ApiError } from '@/core/api/errors';
+import { getEntryRefusal, getRulesRefusal } from '@/core/arena/getEntryRefusal';
+import { ARENA_RULES_VERSION, ROOM_CODE_FORMAT } from '@/core/arena/room';
+import { canPlayInRoom } from '@/core/arena/selectors';
+import { parseShortCode } from '@/core/competition/shortCode';
+import { useAuthUser } from '@/hooks/useAuthUser';
+import { useServerQuery } from '@/hooks/useServerQuery';
+
+/** Also the destination of a room's link. Opening it does not join the room. */
+
+const REFUSAL_CODES = ['not-found', 'team-room', 'rate-limited'];
+
+function getRefusal({ data, error }) {
+  if (error) return REFUSAL_CODES.includes(error.code) ? error : null;
+  if (!data) return null;
+  const isAdmitted = data.room !== null && data.room.state !== 'expired';
+  return (isAdmitted ? getRulesRefusal : getEntryRefusal)(data.summary, ARENA_RULES_VERSION);
+}
+
+function RoomContent({ code, userId }) {
+  const { t } = useTranslation();
+  // Once the flow is open it has its own connection, and no query result can interrupt it.
+  const [playedRoom, setPlayedRoom] = useState(null);
+  const query = useServerQuery(
+    'getArenaRoom',
+    { code: code ?? '' },
+    { isEnabled: code !== null && !playedRoom },
+  );
+  if (playedRoom)
+    return <ArenaFlow initialRoom={playedRoom} userId={userId} onClose={() => setPlayedRoom(null)} />;
+  const room = query.data?.room;
+  if (room && room.state !== 'expired' && !canPlayInRoom(room, userId)) {
+    return <RoomStandings room={room} userId={userId} />;
+  }
+  const refusal =
+    code === null ? new ApiError('not-found', 'The route has no room code.') : getRefusal(query);
+  // A cached room may have ended since, so the camera waits for a fresh one.
+  if (room && !refusal && !query.error && query.fetchStatus === 'idle') setPlayedRoom(room);
+  return (
+    <Screen title={t('compete.segments.arena')}>
+      {refusal ? (
+        <RoomRefusal error={refusal} />
+      ) : (
+        <QueryState query={query}>
+          {({ summary }) => (room ? <LoadingState /> : <RoomInvitation summary={summary} />)}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}
+
+export function ArenaRoomScreen({ route }) {
+  const code = parseShortCode(route.params.code, ROOM_CODE_FORMAT);
+  return <RoomContent key={code} code={code} userId={useAuthUser()?.uid ?? ''} />;
+}

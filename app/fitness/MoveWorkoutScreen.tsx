@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { MissingContentScreen } from '@/components/fitness/MissingContentScreen';
+import { WorkoutFlow } from '@/components/fitness/WorkoutFlow';
+import { routineMoveSchema } from '@/core/schemas/routine';
+import { useContent } from '@/hooks/useContent';
+import { localizeText } from '@/lib/content/localizeText';
+import type { ScreenProps } from '@/types/navigation';
+
+/** A workout of one move. */
+export function MoveWorkoutScreen({ route }: ScreenProps<{ moveId: string; seconds: string }>): ReactElement {
+  const { moveId, seconds } = route.params;
+  const move = useContent('moves').find(({ id }) => id === moveId);
+  const { data: entry } = routineMoveSchema.safeParse({ moveId, seconds: Number(seconds) });
+  if (!move || !entry) return <MissingContentScreen textKey="fitness.move" />;
+  // No routine id has an underscore.
+  return (
+    <WorkoutFlow
+      title={localizeText(move.name)}
+      sequence={{ moves: [entry], rounds: 1 }}
+      variant={`${moveId}_${entry.seconds}`}
+    />
+  );
+}

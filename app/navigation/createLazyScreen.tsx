@@ -1,0 +1,46 @@
+import { onlineManager } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { type ComponentType, useEffect } from 'react';
+import { create } from 'zustand';
+
+import { LoadingState } from '@/components/ui/LoadingState';
+import { OfflineState } from '@/components/ui/OfflineState';
+import { Screen } from '@/components/ui/Screen';
+
+interface LoadState<Props> {
+  LoadedScreen?: ComponentType<Props>;
+  failure?: { error: unknown; wasOnline: boolean };
+}
+
+/** Unlike `React.lazy`, this retries a download that failed offline, and has no minimum fallback duration. */
+export function createLazyScreen<Props extends object>(
+  loadScreen: () => Promise<ComponentType<Props>>,
+): ComponentType<Props> {
+  const useLoadState = create<LoadState<Props>>(() => ({}));
+
+  function startLoading(): void {
+    loadScreen().then(
+      (LoadedScreen) => useLoadState.setState({ LoadedScreen }),
+      (error: unknown) => useLoadState.setState({ failure: { error, wasOnline: onlineManager.isOnline() } }),
+    );
+  }
+
+  return function LazyScreen(props) {
+    const { LoadedScreen, failure } = useLoadState();
+
+    useEffect(() => {
+      if (LoadedScreen) return undefined;
+      startLoading();
+      return onlineManager.subscribe(startLoading);
+    }, [LoadedScreen]);
+
+    if (LoadedScreen) return <LoadedScreen {...props} />;
+    if (!failure) return <LoadingState />;
+    if (failure.wasOnline) throw failure.error;
+    return (
+      <Screen title={t('common.appName')}>
+        <OfflineState onRetry={startLoading} />
+      </Screen>
+    );
+  };
+}

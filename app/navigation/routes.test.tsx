@@ -1,0 +1,101 @@
+import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions, Linking } from 'react-native';
+
+import { App } from '@/app/App';
+import { createDevServices } from '@/dev/createDevServices';
+import { openMemoryDatabase } from '@/dev/database/openMemoryDatabase';
+import { createSampleSession } from '@/dev/database/sampleRecords';
+import { createTestProfile } from '@/dev/testing/createTestProfile';
+import { switchAccount } from '@/lib/account/accountLifecycle';
+import { getAuthUser } from '@/lib/auth/authUser';
+import { openDatabaseFile } from '@/lib/db/databaseFiles';
+import { saveProfile } from '@/lib/db/profileStore';
+import { saveRecord } from '@/lib/db/recordStore';
+import { initializeI18n } from '@/lib/i18n/initializeI18n';
+import { queryClient } from '@/lib/queryClient';
+import { setServices } from '@/lib/services';
+
+import { AUTH_ROUTES, ONBOARDING_ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes';
+
+jest.mock('@/lib/auth/authUser', () => ({ getAuthUser: jest.fn(), subscribeToAuthUser: () => jest.fn() }));
+jest.mock('@/lib/db/databaseFiles', () => ({ openDatabaseFile: jest.fn() }));
+jest.mock('@/lib/sync/syncAccount', () => ({ syncAccount: async (options) => options.onProfileMissing() }));
+
+const USER = { uid: 'test-user', email: 'player@example.com', phoneNumber: null };
+const SESSION = createSampleSession();
+/** Values of path parameters. Any other parameter names something that does not exist. */
+const PATH_PARAMETERS = {
+  activityId: 'rope',
+  moveId: 'squat',
+  seconds: '30',
+  routineId: 'quick-hiit',
+  planId: 'first-week',
+  sessionId: SESSION.id,
+};
+const IDLE_POSE_SOURCE = { PreviewComponent: () => null, subscribeToFrames: () => jest.fn() };
+
+const CASES = [
+  ['signed-out', AUTH_ROUTES],
+  ['needs-onboarding', ONBOARDING_ROUTES],
+  ['ready', { ...TAB_ROUTES, ...STACK_ROUTES }],
+].flatMap(([status, routes]) => Object.entries(routes).map(([name, { path }]) => ({ name, path, status })));
+
+async function openLink(path, status) {
+  const database = await openMemoryDatabase(USER.uid);
+  if (status === 'ready') {
+    await saveProfile(createTestProfile(), database);
+    await saveRecord('session', SESSION, database);
+  }
+  openDatabaseFile.mockResolvedValue(database);
+  getAuthUser.mockReturnValue(status === 'signed-out' ? null : USER);
+  const concretePath = path.replace(
+    /:(\w+)(\??)/g,
+    (_, name, isOptional) => PATH_PARAMETERS[name] ?? (isOptional ? '' : 'unknown'),
+  );
+  Linking.getInitialURL.mockResolvedValue(`hopcade://${concretePath}`);
+  render(<App />);
+}
+
+/** There is no layout engine, so each view that waits for its size receives the window's. */
+function dispatchLayoutEvents(root) {
+  const layout = { x: 0, y: 0, ...Dimensions.get('window') };
+  for (const view of root.findAll((node) => node.type === 'View' && node.props.onLayout)) {
+    fireEvent(view, 'layout', { persist: jest.fn(), nativeEvent: { layout } });
+  }
+}
+
+function waitForContent(name, minimumTextCount) {
+  return waitFor(
+    () => {
+      const root = screen.getByTestId(`screen-${name}`);
+      expect(queryClient.isFetching() + within(root).queryAllByTestId('loading-state').length).toBe(0);
+      expect(within(root).queryAllByText(/\w/).length).toBeGreaterThanOrEqual(minimumTextCount);
+      return root;
+    },
+    { timeout: 90_000 },
+  );
+}
+
+beforeAll(() => {
+  // The whole app runs on real timers, so it also updates outside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  setServices({ ...createDevServices(), loadPoseSource: async () => IDLE_POSE_SOURCE });
+  initializeI18n();
+  // Garbage collection timers would keep the process alive.
+  queryClient.setQueryDefaults([], { gcTime: Infinity });
+});
+
+afterAll(() => switchAccount(null));
+
+test.each(CASES)('the link to $name shows its content', async ({ name, path, status }) => {
+  const consoleError = jest.spyOn(console, 'error').mockClear();
+  await openLink(path, status);
+
+  dispatchLayoutEvents(await waitForContent(name, 0));
+  await waitForContent(name, 2);
+  // Canvases draw in the next animation frame.
+  await new Promise(requestAnimationFrame);
+
+  expect(screen.queryAllByTestId('error-state').length).toBe(0);
+  expect(consoleError.mock.calls.map(([message]) => String(message))).toEqual([]);
+});

@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import { ActivityFlow } from '@/components/activity/ActivityFlow';
+import { SetupHint } from '@/components/activity/SetupHint';
+import { getRankingValue } from '@/core/session/ranking';
+import { useLobbyExit } from '@/hooks/arena/useLobbyExit';
+import { useRematch } from '@/hooks/arena/useRematch';
+
+import { Lobby } from './Lobby';
+import { MatchLayer } from './MatchLayer';
+import { MatchStandings } from './MatchStandings';
+
+/** Lobby, match and Result of one room. */
+export function ArenaFlow({ initialRoom, userId, onClose }) {
+  const [store] = useState(() =>
+    createStore(() => ({ room: initialRoom, status: 'online', earlierTotal: 0 })),
+  );
+  const { room, status, earlierTotal } = useStore(store);
+  const rematchAction = useRematch(room);
+  const roomProps = { room, userId, isOffline: status === 'offline' };
+  useLobbyExit(room, room.hostId === userId);
+  const closeFlow = useEffectEvent(onClose);
+  useEffect(() => {
+    if (status === 'closed') closeFlow();
+  }, [status]);
+  return (
+    <ActivityFlow
+      activityId={room.activity}
+      fixedSettings={{
+        mode: 'timed',
+        target: room.durationSec,
+        variant: '',
+        playerMode: 'solo',
+        seed: room.seed,
+        arenaRoomId: room.code,
+      }}
+      primaryAction={rematchAction}
+      renderSetupContent={(controller) => (
+        <>
+          <Lobby {...roomProps} />
+          <SetupHint controller={controller} />
+        </>
+      )}
+      renderSessionLayer={(controller) => (
+        <MatchLayer userId={userId} controller={controller} store={store} />
+      )}
+      renderResultHeadline={(record) => (
+        <MatchStandings {...roomProps} deviceTotal={earlierTotal + getRankingValue(record)} />
+      )}
+    />
+  );
+}

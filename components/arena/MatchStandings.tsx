@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { PlayerRow } from '@/components/compete/PlayerRow';
+import { PlayerSection } from '@/components/compete/PlayerSection';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { findParticipant } from '@/core/arena/selectors';
+import { getDeletedPlayer } from '@/lib/competition/getDeletedPlayer';
+import { formatDuration, formatNumber } from '@/lib/format';
+
+import { FinalRank } from './FinalRank';
+
+/** The final ranks, or the live ones while the match goes on without this player. */
+export function MatchStandings({ room, userId, isOffline, deviceTotal }) {
+  const { t } = useTranslation();
+  const isFinished = room.state === 'finished';
+  const ownResult = isFinished ? findParticipant(room, userId) : undefined;
+  const remainingSec = Math.ceil(room.durationSec - Math.max(0, room.matchTimeMs ?? 0) / 1000);
+  const hasPlayed = deviceTotal !== undefined;
+  return (
+    <>
+      {ownResult ? (
+        <FinalRank room={room} participant={ownResult} isSpoken={hasPlayed} />
+      ) : (
+        <Text variant="hero" align="center">
+          {remainingSec > 1 && !isOffline
+            ? t('arena.result.timeLeft', { time: formatDuration(remainingSec) })
+            : t('arena.result.counting')}
+        </Text>
+      )}
+      {isOffline && !isFinished && <Notice tone="warning" message={t('arena.needsConnection')} />}
+      {ownResult && hasPlayed && ownResult.total !== deviceTotal && (
+        <Notice
+          tone="warning"
+          message={t('arena.result.notAccepted', { value: formatNumber(deviceTotal) })}
+        />
+      )}
+      <PlayerSection title={t(isFinished ? 'arena.finalRanks' : 'arena.liveRanking')}>
+        {room.participants.map(({ player, rank, total }, index) => (
+          <PlayerRow
+            key={player?.userId ?? index}
+            player={player ?? getDeletedPlayer()}
+            rank={rank}
+            value={total}
+          />
+        ))}
+      </PlayerSection>
+    </>
+  );
+}

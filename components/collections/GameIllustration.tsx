@@ -1,0 +1,32 @@
+import { Svg } from 'react-native-svg';
+import { View } from 'react-native';
+
+import { renderSvgElements } from '@/components/avatar/renderSvgElements';
+import { createPosture } from '@/core/animation/posture';
+import { projectPosture } from '@/core/animation/projectPosture';
+import { useAppearance } from '@/hooks/activity/useAppearance';
+import { drawAvatar } from '@/overlays/avatar/drawAvatar';
+import { drawShapes } from '@/overlays/avatar/drawShapes';
+import { drawHeldArt } from '@/overlays/funSports/drawHeldArt';
+
+/** The avatar is `BODY_HEIGHT` tall and stands on the origin, between `props` and `foregroundProps`. */
+
+const BODY_HEIGHT = 100;
+
+/** Shows the user's own avatar playing a game. */
+export function GameIllustration({ posture, expression, props, foregroundProps = [], heldArt }) {
+  const appearance = useAppearance();
+  const pose = projectPosture(createPosture(posture), { x: 0, floorY: 0, bodyHeight: BODY_HEIGHT });
+  return (
+    <View aria-hidden>
+      <Svg width={124} height={105} viewBox="-80 -130 160 135">
+        {renderSvgElements((painter) => {
+          for (const [art, transform] of props) drawShapes(painter, art, transform);
+          drawAvatar(painter, pose, BODY_HEIGHT, { ...appearance, expression });
+          heldArt?.hands.forEach((hand) => drawHeldArt(painter, heldArt.art, heldArt.size, pose, hand));
+          for (const [art, transform] of foregroundProps) drawShapes(painter, art, transform);
+        })}
+      </Svg>
+    </View>
+  );
+}

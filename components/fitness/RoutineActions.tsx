@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { COLORS } from '@/constants/theme';
+import { requestConfirmation } from '@/lib/confirmation';
+import { deleteRecord } from '@/lib/db/recordStore';
+import type { DisplayedRoutine } from '@/lib/fitness/displayedRoutine';
+import { showToast } from '@/lib/toast';
+
+/** Any routine can be copied; only the user's own can be edited and deleted. */
+export function RoutineActions({ routine: { id, record } }: { routine: DisplayedRoutine }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deletion = useMutation({
+    mutationFn: () => deleteRecord('routine', id),
+    onSuccess() {
+      showToast(t('fitness.routine.deleted'));
+      navigation.goBack();
+    },
+    onError: () => showToast(t('common.saveFailed'), 'error'),
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('fitness.routine.deleteTitle'),
+      message: t('fitness.routine.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+
+  const buttonProps = { variant: 'secondary', size: 'small', style: styles.button } as const;
+  return (
+    <Row gap="sm">
+      {record && (
+        <Button
+          icon="pencil"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('RoutineBuilder', { routineId: id })}
+          {...buttonProps}
+        />
+      )}
+      <Button
+        icon="copy-outline"
+        label={t(record ? 'fitness.routine.duplicate' : 'fitness.routine.customize')}
+        onPress={() => navigation.navigate('RoutineBuilder', { copyOf: id })}
+        {...buttonProps}
+      />
+      {record && (
+        <IconButton
+          icon="trash-outline"
+          color={COLORS.danger}
+          label={t('common.delete')}
+          onPress={() => void confirmDeletion()}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -1,0 +1,24 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import type { SessionRecord } from '@/core/schemas/session';
+import { speakText } from '@/lib/audio/speech';
+import { formatDuration } from '@/lib/format';
+
+/** Result's large number for a workout that has no counted repetitions. */
+export function TimedWorkoutHeadline({ record }: { record: SessionRecord }): ReactElement {
+  const { t } = useTranslation();
+  useEffect(() => void speakText(t('fitness.result.spoken')), [t]);
+  return (
+    <View>
+      <Text variant="display" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        {formatDuration(record.durationSec)}
+      </Text>
+      <Text variant="labelSmall" color="textSecondary" align="center">
+        {t('fitness.result.spoken')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { FitnessTest } from '@/core/schemas/fitnessTest';
+import { useFitnessTests } from '@/hooks/fitnessTest/useFitnessTests';
+import { speakText } from '@/lib/audio/speech';
+
+import { FitnessTestReport } from './FitnessTestReport';
+
+/** `test` is null when no item was measured. */
+export function TestResultHeadline({ test }: { test: FitnessTest | null }): ReactElement {
+  const { t } = useTranslation();
+  const changes = useFitnessTests().data?.find((entry) => entry.test.id === test?.id)?.changes ?? {};
+  const grade = test?.overallGrade;
+  useEffect(() => {
+    if (grade) void speakText(t('fitnessTest.speech.overall', { grade }));
+  }, [grade, t]);
+
+  if (test) return <FitnessTestReport test={test} changes={changes} />;
+  return (
+    <EmptyState
+      icon="clipboard"
+      title={t('fitnessTest.result.emptyTitle')}
+      message={t('fitnessTest.result.emptyMessage')}
+    />
+  );
+}

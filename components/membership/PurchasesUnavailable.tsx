@@ -1,0 +1,40 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { COLORS } from '@/constants/theme';
+import { useAuthUser } from '@/hooks/useAuthUser';
+import { showToast } from '@/lib/toast';
+
+import { MembershipOffer } from './MembershipOffer';
+
+/** Without a store adapter, the operator grants memberships by account id. */
+export function PurchasesUnavailable(): ReactElement {
+  const { t } = useTranslation();
+  const accountId = useAuthUser()?.uid ?? '';
+
+  async function copyAccountId(): Promise<void> {
+    if (await setStringAsync(accountId)) showToast(t('common.copied'), 'success');
+  }
+
+  return (
+    <>
+      <MembershipOffer />
+      <Card tint={COLORS.gold}>
+        <Text variant="heading">{t('membership.unavailable.title')}</Text>
+        <Text color="textSecondary">{t('membership.unavailable.message')}</Text>
+        <Text variant="overline">{t('membership.unavailable.accountId')}</Text>
+        <Text selectable>{accountId}</Text>
+        <Button
+          label={t('membership.unavailable.copy')}
+          icon="copy-outline"
+          variant="secondary"
+          onPress={() => void copyAccountId()}
+        />
+      </Card>
+    </>
+  );
+}

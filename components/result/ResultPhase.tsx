@@ -1,0 +1,88 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import type { ActivityFlowProps } from '@/components/activity/types';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import type { Action } from '@/components/ui/types';
+import { useScreenSize } from '@/hooks/useScreenSize';
+import { requestConfirmation } from '@/lib/confirmation';
+import type { SessionController } from '@/lib/session/sessionController';
+
+import { PrimaryResultAction } from './PrimaryResultAction';
+import { ResultActions } from './ResultActions';
+import { ResultContent } from './ResultContent';
+import { ResultHeader } from './ResultHeader';
+
+interface ResultPhaseProps extends Pick<
+  ActivityFlowProps,
+  'renderResultHeadline' | 'renderResultSection' | 'renderResultDetails'
+> {
+  controller: SessionController;
+  title: string;
+  primaryAction: Action;
+}
+
+export function ResultPhase({ controller, title, primaryAction, ...props }: ResultPhaseProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ending = useStore(controller.endingStore) ?? { status: 'saving' };
+  const canContinue = ending.status === 'saved' || ending.status === 'discarded';
+  const frame = useScreenSize();
+  const isLandscape = frame.width > frame.height;
+  const actions = ending.status === 'saved' && <ResultActions record={ending.record} />;
+
+  usePreventRemove(ending.status === 'failed', async ({ data }) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('activity.result.saveFailedTitle'),
+      message: t('activity.result.leaveUnsaved'),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  return (
+    <Screen
+      footer={
+        canContinue && (
+          <>
+            <PrimaryResultAction controller={controller} action={primaryAction} />
+            {!isLandscape && actions}
+          </>
+        )
+      }
+    >
+      <ResultHeader title={title} settings={controller.session.settings} />
+      {ending.status === 'saving' && <LoadingState />}
+      {ending.status === 'discarded' && (
+        <EmptyState
+          icon="body"
+          title={t('activity.result.emptyTitle')}
+          message={t('activity.result.emptyMessage')}
+        />
+      )}
+      {ending.status === 'failed' && (
+        <EmptyState
+          icon="warning"
+          title={t('activity.result.saveFailedTitle')}
+          message={t('activity.result.saveFailedMessage')}
+          action={{ label: t('common.retry'), onPress: () => void controller.saveRecord() }}
+        />
+      )}
+      {ending.status === 'saved' && (
+        <ResultContent
+          record={ending.record}
+          outcome={ending.outcome}
+          headline={props.renderResultHeadline?.(ending.record)}
+          section={props.renderResultSection?.(ending.record)}
+          details={props.renderResultDetails?.(ending.record)}
+        />
+      )}
+      {isLandscape && actions}
+    </Screen>
+  );
+}

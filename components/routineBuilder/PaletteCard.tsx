@@ -1,0 +1,87 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { MoveThumbnail } from '@/components/fitness/MoveThumbnail';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { COLORS, RADII, SPACING } from '@/constants/theme';
+import type { Move } from '@/core/schemas/move';
+import type { PaletteDragHandlers } from '@/hooks/fitness/usePaletteDrag';
+import { useMembership } from '@/hooks/useMembership';
+import { localizeText } from '@/lib/content/localizeText';
+
+export const PALETTE_THUMBNAIL_SIZE = 64;
+/** An upward movement drags the card, and a sideways one scrolls the palette. */
+const DRAG_OFFSET_Y = -8;
+const SCROLL_OFFSET_X = 16;
+
+interface PaletteCardProps {
+  move: Move;
+  dragHandlers: PaletteDragHandlers;
+  onPress(): void;
+}
+
+export function PaletteCard({ move, dragHandlers, onPress }: PaletteCardProps): ReactElement {
+  const { t } = useTranslation();
+  const isLocked = !useMembership().isActive && move.premium;
+  const name = localizeText(move.name);
+  // A browser sends a click to the card at the end of a drag.
+  const [wasDragged, setWasDragged] = useState(false);
+  const gesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(DRAG_OFFSET_Y)
+    .failOffsetX([-SCROLL_OFFSET_X, SCROLL_OFFSET_X])
+    .onStart((event) => {
+      setWasDragged(true);
+      dragHandlers.startDrag(move, event);
+    })
+    .onUpdate((event) => dragHandlers.updateDrag(event))
+    .onEnd((event, isReleased) => dragHandlers.endDrag(move, isReleased ? event : null));
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-x">
+      <View collapsable={false}>
+        <Touchable
+          aria-label={[t('fitness.builder.add', { name }), isLocked && t('membership.premium')]
+            .filter(Boolean)
+            .join(', ')}
+          onPressIn={() => setWasDragged(false)}
+          onPress={() => wasDragged || onPress()}
+          style={styles.card}
+        >
+          <MoveThumbnail move={move} size={PALETTE_THUMBNAIL_SIZE} />
+          <View style={[styles.badge, isLocked && styles.lockedBadge]}>
+            <Icon
+              name={isLocked ? 'lock-closed' : 'add'}
+              size={isLocked ? 12 : 16}
+              color={isLocked ? COLORS.textInverse : COLORS.text}
+            />
+          </View>
+          <Text variant="labelSmall" align="center" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+        </Touchable>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: SPACING.xs, paddingTop: 6, width: 78 },
+  name: { fontSize: 11, lineHeight: 14 },
+  badge: {
+    alignItems: 'center',
+    backgroundColor: COLORS.accentStrong,
+    borderRadius: RADII.pill,
+    height: 22,
+    justifyContent: 'center',
+    position: 'absolute',
+    right: 1,
+    top: 0,
+    width: 22,
+  },
+  lockedBadge: { backgroundColor: COLORS.highlight },
+});

@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { isApiError } from '@/core/api/errors';
+import { useAuthUser } from '@/hooks/useAuthUser';
+import { useUnsyncedCount } from '@/hooks/useUnsyncedCount';
+import { deleteCurrentAccount } from '@/lib/account/deleteCurrentAccount';
+import { signOutUser } from '@/lib/auth/signOutUser';
+import { requestConfirmation } from '@/lib/confirmation';
+import { showToast } from '@/lib/toast';
+
+export function AccountSettings(): ReactElement {
+  const { t } = useTranslation();
+  const user = useAuthUser();
+  const unsyncedCount = useUnsyncedCount();
+  const deletion = useMutation({
+    mutationFn: deleteCurrentAccount,
+    onSuccess: () => showToast(t('settings.deleteAccount.done')),
+    onError: (error) =>
+      showToast(
+        t(
+          isApiError(error, 'needs-connection')
+            ? 'settings.deleteAccount.offline'
+            : 'settings.deleteAccount.failed',
+        ),
+        'error',
+      ),
+  });
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.signOut.title'),
+      message: t(unsyncedCount > 0 ? 'settings.signOut.unsyncedMessage' : 'settings.signOut.message'),
+      confirmLabel: t('settings.signOut.action'),
+    });
+    if (isConfirmed) await signOutUser();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.deleteAccount.title'),
+      message: t('settings.deleteAccount.message'),
+      confirmLabel: t('settings.deleteAccount.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('settings.account')} />
+      <ListGroup>
+        <ListRow
+          icon="log-out"
+          title={t('settings.signOut.action')}
+          subtitle={user?.email ?? user?.phoneNumber ?? undefined}
+          onPress={() => void confirmSignOut()}
+        />
+        <ListRow
+          icon="trash"
+          isDestructive
+          title={t(deletion.isPending ? 'settings.deleteAccount.running' : 'settings.deleteAccount.action')}
+          onPress={deletion.isPending ? undefined : () => void confirmDeletion()}
+        />
+      </ListGroup>
+    </>
+  );
+}

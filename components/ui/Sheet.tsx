@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, LAYOUT, RADII, SPACING } from '@/constants/theme';
+
+import { ConfirmationHost } from './ConfirmationHost';
+import { IconButton } from './IconButton';
+import { ModalFrame } from './ModalFrame';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface SheetProps {
+  /** The children are unmounted while this is false. */
+  isVisible: boolean;
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({ isVisible, title, onClose, footer, children }: SheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  if (!isVisible) return null;
+
+  return (
+    <ModalFrame label={title} justify="flex-end" onClose={onClose}>
+      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <Row style={styles.header}>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.content}>{footer}</View> : null}
+      </View>
+      <ConfirmationHost />
+    </ModalFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    backgroundColor: COLORS.card,
+    borderBottomWidth: 0,
+    borderColor: COLORS.border,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: 1,
+    flexShrink: 1,
+    maxWidth: LAYOUT.maxContentWidth,
+    width: '100%',
+  },
+  header: { padding: LAYOUT.gutter, paddingBottom: SPACING.sm },
+  title: { flex: 1 },
+  content: { gap: SPACING.md, paddingBottom: SPACING.lg, paddingHorizontal: LAYOUT.gutter },
+});

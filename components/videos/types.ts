@@ -1,0 +1,4 @@
+export interface VideoExportProps {
+  videoId: string;
+  onDone(): void;
+}

@@ -1,0 +1,4 @@
+import { registerApp } from '@/app/registerApp';
+import { createServices } from '@/lib/createServices';
+
+registerApp(createServices());
