@@ -1,0 +1,18 @@
+import type { Services } from '@/lib/services';
+
+import { DEV_HOST } from './devHost';
+import { createDevFirebaseSettings } from './firebaseSettings';
+import { getDevTimeMs } from './simulator/devClock';
+
+export function createDevServices(): Services {
+  return {
+    firebase: createDevFirebaseSettings(DEV_HOST),
+    getMonotonicTimeMs: getDevTimeMs,
+    loadSocialAuthProvider: async () =>
+      (await import('./auth/fakeSocialAuthProvider')).FAKE_SOCIAL_AUTH_PROVIDER,
+    loadBilling: async () => (await import('./billing/fakeBilling')).FAKE_BILLING,
+    loadMediaStore: async () => (await import('./media/fakeMediaStore')).FAKE_MEDIA_STORE,
+    loadStepSource: async () => (await import('./pedometer/fakeStepSource')).FAKE_STEP_SOURCE,
+    loadPoseSource: async () => (await import('./simulator/createDevPoseSource')).createDevPoseSource(),
+  };
+}

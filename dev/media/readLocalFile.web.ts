@@ -1,0 +1,3 @@
+export async function readLocalFile(uri) {
+  return (await fetch(uri)).arrayBuffer();
+}

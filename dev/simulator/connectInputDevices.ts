@@ -1,0 +1,2 @@
+/** A phone has no keyboard or hovering pointer; its simulated player follows the toolbar. */
+export function connectInputDevices(): void {}

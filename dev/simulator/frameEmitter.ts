@@ -1,0 +1,14 @@
+import { createStore } from 'zustand';
+
+import { getDevTimeMs } from './devClock';
+import { generateFrame } from './frameGenerator';
+
+export const FRAME_INTERVAL_MS = 1000 / 30;
+export const simulatedFrameStore = createStore(() => ({ timestampMs: -1, aspectRatio: 1, poses: [] }));
+
+/** Publishes a frame, unless the clock has not moved since the last one. */
+export function emitFrame() {
+  const timeMs = getDevTimeMs();
+  if (timeMs > simulatedFrameStore.getState().timestampMs)
+    simulatedFrameStore.setState(generateFrame(timeMs), true);
+}

@@ -1,0 +1,25 @@
+import { getDatabase } from '@/lib/db/currentDatabase';
+import { getConnectedController } from '@/lib/session/sessionController';
+
+import { advanceDevClock, setDevClockFrozen } from './devClock';
+import { emitFrame, FRAME_INTERVAL_MS } from './frameEmitter';
+import { setBehavior } from './simulatorStore';
+
+/** Plays `durationMs` of simulated frames at once, stopping early when the session enters `stopPhase`. */
+function advanceTime(durationMs, stopPhase) {
+  for (let index = 0; index < Math.round(durationMs / FRAME_INTERVAL_MS); index++) {
+    if (stopPhase && getConnectedController()?.session.phase === stopPhase) return;
+    advanceDevClock(FRAME_INTERVAL_MS);
+    emitFrame();
+  }
+}
+
+/** Controls the simulated player from the browser console and from tests. */
+export const SIMULATOR_SCRIPT = {
+  setClockFrozen: setDevClockFrozen,
+  setBehavior,
+  advanceTime,
+  /** Resolves once every queued database write has been committed. */
+  waitForDatabase: () => getDatabase().write('silent', async () => undefined),
+  getController: getConnectedController,
+};

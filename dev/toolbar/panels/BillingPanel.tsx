@@ -1,0 +1,79 @@
+import { focusManager, useMutation } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/ui/Button';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Grid } from '@/components/ui/Grid';
+import { Notice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TextField } from '@/components/ui/TextField';
+import { callFakeStore, fakeBillingStore } from '@/dev/billing/fakeBilling';
+
+const BEHAVIOR_OPTIONS = [
+  { value: 'succeed', label: 'Succeed' },
+  { value: 'fail', label: 'Fail' },
+  { value: 'cancel', label: 'Cancel' },
+  { value: 'defer', label: 'Defer' },
+  { value: 'interrupt', label: 'Interrupt' },
+];
+
+const SUBSCRIPTION_ACTIONS = [
+  { action: 'renew', label: 'Renew' },
+  { action: 'cancelRenewal', label: 'Cancel renewal' },
+  { action: 'expire', label: 'Expire' },
+  { action: 'refund', label: 'Refund' },
+];
+
+async function changeSubscription(command) {
+  if (!(await callFakeStore(command))) throw new Error('This store account has no subscription.');
+  // The app learns of the change as it does on a phone: by returning to the foreground.
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+}
+
+export function BillingPanel({ onClose }) {
+  const { behavior, storeAccountId, deferredPeriod } = useStore(fakeBillingStore);
+  const change = useMutation({ mutationFn: changeSubscription, onSuccess: onClose });
+  return (
+    <>
+      <SectionHeader title="Purchases" />
+      <ChipRow
+        label="Purchases"
+        options={BEHAVIOR_OPTIONS}
+        value={behavior}
+        onChange={(value) => fakeBillingStore.setState({ behavior: value })}
+      />
+      {deferredPeriod && (
+        <Button
+          label="Approve deferred purchase"
+          size="small"
+          onPress={() => {
+            fakeBillingStore.setState({ deferredPeriod: null });
+            change.mutate({ action: 'purchase', period: deferredPeriod });
+          }}
+        />
+      )}
+      <SectionHeader title="Subscription" />
+      {change.error && <Notice tone="error" message={change.error.message} />}
+      <Grid>
+        {SUBSCRIPTION_ACTIONS.map(({ action, label }) => (
+          <Button
+            key={action}
+            label={label}
+            variant="secondary"
+            size="small"
+            disabled={change.isPending}
+            onPress={() => change.mutate({ action })}
+          />
+        ))}
+      </Grid>
+      <TextField
+        label="Store account"
+        hint="Empty: one per Hopcade account, named by its id."
+        autoCapitalize="none"
+        value={storeAccountId}
+        onChangeText={(value) => fakeBillingStore.setState({ storeAccountId: value })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { getChromiumLaunchOptions } from '@/scripts/chromium';
+
+import { expect, test } from './support/test';
+
+test.use({
+  permissions: ['camera'],
+  launchOptions: getChromiumLaunchOptions(['--use-fake-device-for-media-stream']),
+});
+
+test('recovers from a failed model download and from a lost camera, and releases the camera', async ({
+  page,
+  context,
+  account: _account,
+}) => {
+  await page.addInitScript(() => {
+    window.cameraTracks = [];
+    document.addEventListener(
+      'loadedmetadata',
+      ({ target }) => window.cameraTracks.push(...(target.srcObject?.getVideoTracks() ?? [])),
+      true,
+    );
+  });
+  const expectCameraReady = async () => {
+    await expect.poll(() => page.evaluate(() => window.cameraTracks.at(-1)?.readyState)).toBe('live');
+    await expect(page.getByRole('progressbar')).toBeHidden();
+  };
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+
+  await context.route(/pose-landmark.*\.tflite/, (route) => route.abort());
+  await page.goto('/');
+  await page.getByTestId('tile-rope').click();
+  await expect(page.getByText('Body tracking could not start')).toBeVisible();
+  await context.unrouteAll();
+  await retryButton.click();
+  await expectCameraReady();
+
+  let startedWorkerCount = 0;
+  page.on('worker', () => startedWorkerCount++);
+  await page.evaluate(() => window.cameraTracks.at(-1).dispatchEvent(new Event('ended')));
+  await expect(page.getByText('The camera is in use')).toBeVisible();
+  await retryButton.click();
+  await expectCameraReady();
+  expect(startedWorkerCount).toBe(0);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('No sessions yet')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => [...new Set(window.cameraTracks.map((track) => track.readyState))]))
+    .toEqual(['ended']);
+});

@@ -1,0 +1,57 @@
+import { enableSimulator, playToResult, readResult, startSession } from './support/activity';
+import { captureScreen } from './support/captureScreen';
+import { pressButton } from './support/controls';
+import { expectAccessible } from './support/expectAccessible';
+import { buyMembership } from './support/membership';
+import { expect, test } from './support/test';
+
+test('the banner leads to a medal, and a premium event opens after a purchase', async ({
+  page,
+  account: _account,
+}) => {
+  const screen = page.getByTestId('screen-Event').last();
+  await enableSimulator(page);
+  await page.goto('/');
+  const banner = page.getByTestId('screen-Home').getByTestId('event-card');
+  await expect(banner).toHaveText(/Official event · \d+ days? left1,000 Jump Sprint/);
+  await banner.click();
+  await expect(screen).toContainText('200 more for bronze');
+  await expect(screen).toContainText('Offline sessions count if they sync within 7 days');
+
+  await pressButton(screen, 'Start Rope');
+  await page.getByRole('radio', { name: '180 s' }).click();
+  await startSession(page);
+  await playToResult(page);
+  const jumpCount = await readResult(page, 'value');
+  await expect(page.getByText('Bronze medal won in 1,000 Jump Sprint!')).toBeVisible();
+
+  await page.goto('/achievements');
+  const medal = page.getByTestId('screen-Achievements').getByTestId('medal-bronze');
+  await expect(medal).toContainText('1,000 Jump Sprint');
+  await medal.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'medals');
+  await pressButton(page, 'Back');
+  await expect(banner.getByRole('progressbar')).toHaveAttribute(
+    'aria-valuenow',
+    `${Math.round(jumpCount / 10)}`,
+  );
+  await captureScreen(page, 'event-banner');
+  await banner.click();
+  await expect(screen.getByTestId('event-count')).toHaveText(`${jumpCount} / 1,000`);
+  await expect(screen.getByTestId('medal-bronze')).toContainText('Won');
+  await expect(screen.getByTestId('medal-silver')).not.toContainText('Won');
+  await expectAccessible(page);
+  await captureScreen(page, 'event');
+
+  const premiumEvent = screen.getByRole('button', { name: 'Orchard Masters' });
+  await expect(premiumEvent).toContainText('Premium');
+  await premiumEvent.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'event-rules');
+  await premiumEvent.click();
+  await buyMembership(page);
+  await expect(screen.getByRole('button', { name: 'Start Fruit Slice' })).toBeVisible();
+  await expect(page).toHaveURL(/\/events\/sample-orchard/);
+  await pressButton(screen, 'Back');
+  await expect(premiumEvent).toBeVisible();
+  await expect(premiumEvent).not.toContainText('Premium');
+});

@@ -1,0 +1,23 @@
+import { captureScreen } from './support/captureScreen';
+import { expectAccessible } from './support/expectAccessible';
+import { signUp } from './support/signUp';
+import { expect, test } from './support/test';
+
+test('a new account opens on an empty Home', { tag: '@acceptance-01' }, async ({ page }) => {
+  const requestedUrls = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+
+  await signUp(page);
+
+  await expect(page.getByRole('progressbar', { name: '0/20 min' })).toContainText('0/20');
+  await expect(page.getByTestId('today-card')).toContainText('0 kcal');
+  await expect(page.getByText('No sessions yet — try Rope')).toBeVisible();
+  await expect(page.getByText('Level 1')).toBeVisible();
+  expect(requestedUrls.filter((url) => /canvaskit|litert|\.tflite/.test(url))).toEqual([]);
+  await captureScreen(page, 'home-empty');
+  await expectAccessible(page);
+
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await expect(page.getByText('Mia', { exact: true })).toBeVisible();
+  await captureScreen(page, 'account');
+});

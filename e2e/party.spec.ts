@@ -1,0 +1,73 @@
+import {
+  advanceTime,
+  enableSimulator,
+  expectPhase,
+  playToResult,
+  setBehavior,
+  startSession,
+} from './support/activity';
+import { captureScreen } from './support/captureScreen';
+import { pressButton } from './support/controls';
+import { expectAccessible } from './support/expectAccessible';
+import { expect, test } from './support/test';
+
+const getUnlockedStages = (page) => page.getByTestId('party-stage').filter({ hasNotText: 'Locked' });
+
+test('wins Party stars, unlocks stages and shows the crown on a second device', async ({
+  page,
+  account,
+  openDevice,
+}) => {
+  const result = page.getByTestId('party-result');
+  await enableSimulator(page);
+
+  await test.step('a link does not open a locked stage', async () => {
+    await page.goto('/party/1-2');
+    await expect(page.getByText('This stage is locked')).toBeVisible();
+    await pressButton(page, 'Show stages');
+    await expect(getUnlockedStages(page)).toHaveCount(1);
+    await expect(page.getByTestId('party-stage').nth(1)).toBeDisabled();
+    await expectAccessible(page);
+    await captureScreen(page, 'party-stages');
+  });
+
+  await test.step('standing still unlocks nothing', async () => {
+    await getUnlockedStages(page).click();
+    await startSession(page);
+    await setBehavior(page, 'standing');
+    await playToResult(page);
+    await expect(result.getByRole('img', { name: '0 of 3 stars' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Next stage' })).toBeHidden();
+    await setBehavior(page, 'skilled');
+    await pressButton(page, 'Again');
+  });
+
+  await test.step('three stars on each stage of a tier win the crown', async () => {
+    for (const nextTrack of ['Sneaker Funk', 'Lantern Night', 'Glitter Floor', 'Midnight Swing']) {
+      await startSession(page);
+      await playToResult(page);
+      await expect(result.getByRole('img', { name: '3 of 3 stars' })).toBeVisible();
+      await expect(result).toContainText(`Unlocked: ${nextTrack}`);
+      const crownCard = page.getByTestId('activity-finished').getByText('The crown is yours!');
+      await expect(crownCard).toBeVisible({ visible: nextTrack === 'Midnight Swing' });
+      await captureScreen(page, 'party-result');
+      await pressButton(page, 'Next stage');
+    }
+    await expectPhase(page, 'setup');
+    await expect(page.getByRole('heading', { name: 'Midnight Swing' })).toBeVisible();
+    await captureScreen(page, 'party-setup');
+    await startSession(page);
+    await advanceTime(page, 24.4);
+    await captureScreen(page, 'party-crown');
+  });
+
+  await test.step('a second device downloads the progress', async () => {
+    const secondPage = await openDevice(account);
+    await secondPage.goto('/');
+    await expect(secondPage.getByTestId('tile-party')).toContainText('12 stars');
+    await secondPage.getByTestId('tile-party').click();
+    await expect(secondPage.getByText('The crown is yours!')).toBeVisible();
+    await expect(getUnlockedStages(secondPage)).toHaveCount(5);
+    await captureScreen(secondPage, 'party-stages-crowned');
+  });
+});

@@ -1,0 +1,98 @@
+import { PORTS } from '@/dev/ports';
+import { getRecordCollection } from '@/functions/sync/syncDocuments';
+
+import { createAccount, getAdminFirestore } from './support/accounts';
+import { enableSimulator, playToResult, setBehavior, startSession } from './support/activity';
+import { captureScreen } from './support/captureScreen';
+import { getField, pressButton } from './support/controls';
+import { expectAccessible } from './support/expectAccessible';
+import { expect, test } from './support/test';
+
+const EMPTY_MESSAGE = 'No sessions yet — try Rope';
+const isDataServer = (url) => [PORTS.functions, PORTS.firestore].includes(Number(url.port));
+const getSessionRow = (page) => page.getByTestId('screen-Home').getByTestId('session-row');
+const countServerSessions = async ({ uid }) => (await getRecordCollection(getAdminFirestore(), uid, 'session').get()).size;
+
+function returnToForeground(page) {
+  return page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+}
+
+async function playRope(page, disconnect) {
+  await enableSimulator(page);
+  await page.goto('/');
+  await page.getByTestId('tile-rope').click();
+  await startSession(page);
+  await setBehavior(page, { movement: 'rope', loopCount: 50 });
+  await disconnect();
+  await playToResult(page);
+  await pressButton(page, 'Close');
+}
+
+async function changeAccount(page, { email, password }, expectedWarning) {
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await pressButton(page, /Settings/);
+  await pressButton(page, /Sign out/);
+  await expect(page.getByRole('dialog')).toContainText(expectedWarning);
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await page.getByRole('radio', { name: 'Password' }).click();
+  await page.context().unroute(isDataServer);
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill(password);
+  await pressButton(page, 'Sign in');
+}
+
+test(
+  'a session finished offline syncs on reconnection, and a second device shows and deletes it',
+  { tag: '@acceptance-04' },
+  async ({ page, context, account, openDevice }) => {
+    await playRope(page, () => context.setOffline(true));
+    await expect(getSessionRow(page)).toContainText(/50 jumps.*Waiting to sync/);
+    await getSessionRow(page).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'home-unsynced');
+    expect(await countServerSessions(account)).toBe(0);
+
+    await context.setOffline(false);
+    await expect(getSessionRow(page)).toContainText('Synced', { timeout: 30_000 });
+    expect(await countServerSessions(account)).toBe(1);
+
+    const secondDevice = await openDevice(account);
+    await secondDevice.goto('/');
+    await expect(getSessionRow(secondDevice)).toContainText(/50 jumps.*Synced/);
+    await getSessionRow(secondDevice).click();
+    await expect(secondDevice.getByText('Personal best')).toBeVisible();
+    await expect(secondDevice.getByTestId('result-time')).toHaveText('1:00');
+    await captureScreen(secondDevice, 'session-detail');
+    await expectAccessible(secondDevice);
+    await pressButton(secondDevice, 'Delete session');
+    await pressButton(secondDevice.getByRole('dialog'), 'Delete');
+    await expect(secondDevice.getByText(EMPTY_MESSAGE)).toBeVisible();
+    await expect.poll(() => countServerSessions(account)).toBe(0);
+
+    await returnToForeground(page);
+    await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
+  },
+);
+
+test('an unsynced session survives a restart and another account, which never sees it', async ({ page, context, account }) => {
+  const otherAccount = await createAccount({ nickname: 'Other' });
+  await playRope(page, () => context.route(isDataServer, (route) => route.abort()));
+
+  const secondTab = await context.newPage();
+  await secondTab.goto('/');
+  await expect(secondTab.getByText('Hopcade is open in another tab')).toBeVisible();
+  await captureScreen(secondTab, 'second-tab');
+  await page.close();
+  await pressButton(secondTab, 'Try again');
+  await expect(getSessionRow(secondTab)).toContainText('Waiting to sync');
+
+  await changeAccount(secondTab, otherAccount, 'not backed up yet');
+  await expect(secondTab.getByText(EMPTY_MESSAGE)).toBeVisible();
+  await changeAccount(secondTab, account, 'Your history is backed up');
+  await expect(getSessionRow(secondTab)).toContainText(/50 jumps.*Synced/);
+  expect([await countServerSessions(account), await countServerSessions(otherAccount)]).toEqual([1, 0]);
+});

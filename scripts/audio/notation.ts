@@ -1,0 +1,41 @@
+import { BEATS_PER_BAR } from '@/core/activities/party/tracks';
+
+const CHORD_INTERVALS = {
+  '': [0, 4, 7],
+  m: [0, 3, 7],
+  7: [0, 4, 7, 10],
+  m7: [0, 3, 7, 10],
+  maj7: [0, 4, 7, 11],
+};
+
+function splitPitchClass(symbol) {
+  const match = /^([A-G])([#b]?)(.*)$/.exec(symbol);
+  if (!match) throw new Error(`"${symbol}" does not start with a note name.`);
+  const [, letter, accidental, suffix] = match;
+  return ['C D EF G A B'.indexOf(letter) + Number(accidental === '#') - Number(accidental === 'b'), suffix];
+}
+
+export function parsePitch(symbol) {
+  const [pitchClass, octave] = splitPitchClass(symbol);
+  return pitchClass + 12 * (Number(octave) + 1);
+}
+
+export function parseChord(symbol) {
+  const [pitchClass, quality] = splitPitchClass(symbol);
+  const intervals = CHORD_INTERVALS[quality];
+  if (!intervals) throw new Error(`Chord "${symbol}" has an unknown quality.`);
+  return { pitchClass, intervals };
+}
+
+export function parseBar(pattern) {
+  const tokens = pattern.split(pattern.includes(' ') ? ' ' : '');
+  if (tokens.length % BEATS_PER_BAR !== 0)
+    throw new Error(`Bar "${pattern}" has ${tokens.length} steps; expected a multiple of ${BEATS_PER_BAR}.`);
+  const stepBeats = BEATS_PER_BAR / tokens.length;
+  const steps = [];
+  tokens.forEach((token, index) => {
+    if (token === '-') steps[steps.length - 1].endBeat += stepBeats;
+    else steps.push({ token, startBeat: index * stepBeats, endBeat: (index + 1) * stepBeats });
+  });
+  return steps.filter(({ token }) => token !== '.');
+}

@@ -1,0 +1,70 @@
+import { hashToFraction } from '@/core/math/random';
+
+export const SAMPLE_RATE_HZ = 32000;
+const VIBRATO_RATE_HZ = 5.5;
+const VIBRATO_ONSET_SEC = 0.3;
+
+function sampleRamp(phase, phaseStep) {
+  const fraction = phase - Math.floor(phase);
+  const ramp = 2 * fraction - 1;
+  if (fraction < phaseStep) return ramp + (1 - fraction / phaseStep) ** 2;
+  return fraction > 1 - phaseStep ? ramp - (1 - (1 - fraction) / phaseStep) ** 2 : ramp;
+}
+
+const WAVEFORMS = {
+  sine: (phase) => Math.sin(2 * Math.PI * phase),
+  triangle: (phase) => 4 * Math.abs(((phase + 0.75) % 1) - 0.5) - 1,
+  square: (phase, phaseStep) => 0.6 * (sampleRamp(phase + 0.5, phaseStep) - sampleRamp(phase, phaseStep)),
+  sawtooth: (phase, phaseStep) => 0.7 * sampleRamp(phase, phaseStep),
+  noise: (phase) => 2 * hashToFraction(Math.floor(phase * 2)) - 1,
+};
+
+export function getNoteFrequencyHz(midiNote) {
+  return 440 * 2 ** ((midiNote - 69) / 12);
+}
+
+function mixVoice(samples, voice, sampleRateHz) {
+  const { frequencyHz, endFrequencyHz = frequencyHz, gain = 1, attackSec = 0.003, decayPower = 2 } = voice;
+  const { durationSec, releaseSec = 0, cutoffHz = 9000, endCutoffHz, vibratoDepth, modulation } = voice;
+  const getFilterWeight = (cornerHz) => 1 - Math.exp((-2 * Math.PI * cornerHz) / sampleRateHz);
+  const sampleWaveform = WAVEFORMS[voice.waveform];
+  const startIndex = Math.round(voice.startSec * sampleRateHz);
+  const sampleCount = Math.floor(durationSec * sampleRateHz);
+  const glideRatio = (endFrequencyHz / frequencyHz) ** (1 / sampleCount);
+  const highPassWeight = getFilterWeight(voice.highPassHz ?? 0);
+  let lowPassWeight = getFilterWeight(cutoffHz);
+  const sweepRatio = (getFilterWeight(endCutoffHz ?? cutoffHz) / lowPassWeight) ** (1 / sampleCount);
+  let phaseStep = frequencyHz / sampleRateHz;
+  let [phase, firstPole, secondPole, lowBand] = [0, 0, 0, 0];
+  for (let index = 0; index < sampleCount; index++) {
+    const timeSec = index / sampleRateHz;
+    const decay = (1 - index / sampleCount) ** decayPower;
+    const vibrato = vibratoDepth
+      ? vibratoDepth * Math.min(1, timeSec / VIBRATO_ONSET_SEC) * WAVEFORMS.sine(VIBRATO_RATE_HZ * timeSec)
+      : 0;
+    phase += phaseStep * (1 + vibrato);
+    const phaseOffset = modulation
+      ? modulation.depthCycles * decay * WAVEFORMS.sine(modulation.ratio * phase)
+      : 0;
+    firstPole += (sampleWaveform(phase + phaseOffset, phaseStep) - firstPole) * lowPassWeight;
+    secondPole += (firstPole - secondPole) * (endCutoffHz ? lowPassWeight : 1);
+    lowBand += (secondPole - lowBand) * highPassWeight;
+    const envelope = Math.min(1, timeSec / attackSec, (durationSec - timeSec) / releaseSec) * decay;
+    samples[startIndex + index] += (secondPole - lowBand) * envelope * gain;
+    phaseStep *= glideRatio;
+    lowPassWeight *= sweepRatio;
+  }
+}
+
+export function mixVoices(voices, durationSec, sampleRateHz) {
+  const samples = new Float32Array(Math.ceil(durationSec * sampleRateHz) + 1);
+  for (const voice of voices) mixVoice(samples, voice, sampleRateHz);
+  return samples;
+}
+
+export function renderVoices(voices, peakLevel) {
+  const durationSec = Math.max(...voices.map((voice) => voice.startSec + voice.durationSec));
+  const samples = mixVoices(voices, durationSec, SAMPLE_RATE_HZ);
+  const peak = samples.reduce((maximum, sample) => Math.max(maximum, Math.abs(sample)), 0);
+  return samples.map((sample) => (sample * peakLevel) / peak);
+}
