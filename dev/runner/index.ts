@@ -8,17 +8,18 @@ import { TEST_LOGINS, TEST_PASSWORD } from '@/dev/testLogins';
 import { checkPortsFree } from './checkPortsFree';
 import { startBackend } from './startBackend';
 import { startMetro } from './startMetro';
+import type { Service } from './startProcess';
 
 const ALL_INTERFACES_HOST = '0.0.0.0';
 
-function getLanUrls() {
+function getLanUrls(): string[] {
   return Object.values(networkInterfaces())
     .flatMap((addresses) => addresses ?? [])
     .filter(({ family, internal }) => family === 'IPv4' && !internal)
     .map(({ address }) => `http://${address}:${PORTS.metro}`);
 }
 
-function printAddresses(isLan) {
+function printAddresses(isLan: boolean): void {
   const phoneAdvice = isLan
     ? `${getLanUrls().join(' or ')} in a development build (open to everyone on this network)`
     : 'restart with `npm run dev -- --lan`';
@@ -32,16 +33,16 @@ Hopcade is running. Ctrl-C stops it and keeps its data.
 `);
 }
 
-async function runDevStack(signal) {
+async function runDevStack(signal: AbortSignal): Promise<void> {
   const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
   const interrupted = once(signal, 'abort');
   await checkPortsFree(PORTS);
-  const services = [];
+  const services: Service[] = [];
   try {
-    console.log('Starting the Firebase emulators\u2026');
+    console.log('Starting the Firebase emulators…');
     const host = isLan ? ALL_INTERFACES_HOST : LOOPBACK_HOST;
     services.push(await startBackend({ persistData: true, host, signal }));
-    console.log('Starting the Expo dev server\u2026');
+    console.log('Starting the Expo dev server…');
     services.push(await startMetro({ isLan, signal }));
     printAddresses(isLan);
     await Promise.race([interrupted, ...services.map(({ exited }) => exited)]);
@@ -52,10 +53,9 @@ async function runDevStack(signal) {
 }
 
 const interruption = new AbortController();
-
 for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signalName, () => interruption.abort());
 
-runDevStack(interruption.signal).catch((error) => {
+runDevStack(interruption.signal).catch((error: unknown) => {
   if (interruption.signal.aborted) return;
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
