@@ -3,7 +3,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
 /** Reports reconnection and foregrounding to TanStack Query, whose managers also trigger sync. */
-export function observeConnectivity() {
+export function observeConnectivity(): void {
   onlineManager.setEventListener((setOnline) => {
     const subscription = addNetworkStateListener((state) => setOnline(state.isConnected !== false));
     return () => subscription.remove();

@@ -1,10 +1,8 @@
-import { randomUUID } from 'expo-crypto';
-
 import { isMinor, type Profile, type ProfileDetails } from '@/core/schemas/profile';
-import { getLocalDate } from '@/core/time/localDate';
 import { getDatabase } from '@/lib/db/currentDatabase';
 import { getChangedFields, pickFields, writeProfileChanges } from '@/lib/db/profileStore';
 import { writeEdit } from '@/lib/db/recordRows';
+import { createEntryIdentity } from '@/lib/health/createEntryIdentity';
 
 /**
  * Saves what differs from `initialProfile`, with which the form opened, so that changes downloaded since
@@ -23,12 +21,7 @@ export function saveProfileEdit(initialProfile: Profile, details: ProfileDetails
   return getDatabase().write('edit', async (executor) => {
     await writeProfileChanges(executor, changes);
     if (changes.weightKg === undefined) return;
-    const entry = {
-      id: randomUUID(),
-      date: getLocalDate(now),
-      weightKg: changes.weightKg,
-      createdAt: now.toISOString(),
-    };
+    const entry = { ...createEntryIdentity(), weightKg: changes.weightKg };
     await writeEdit(executor, 'weight', entry.id, entry);
   });
 }

@@ -1,7 +1,7 @@
 const URL_LIFETIME_MS = 60_000;
 
 /** Starts a download. For `.web.ts` modules only. */
-export function downloadBlob(blob, fileName) {
+export function downloadBlob(blob: Blob, fileName: string): void {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(blob);
   link.download = fileName;

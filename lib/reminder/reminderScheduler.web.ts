@@ -1,9 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 
-let timer;
+import type { ReminderScheduler } from './types';
+
+let timer: ReturnType<typeof setTimeout> | undefined;
 
 /** Browsers cannot schedule a notification without a push service, so the open page keeps the time. */
-export const REMINDER_SCHEDULER = {
+export const REMINDER_SCHEDULER: ReminderScheduler = {
   needsOpenApp: true,
   requestPermission: async () =>
     'Notification' in globalThis && (await Notification.requestPermission()) === 'granted',

@@ -1,7 +1,7 @@
 import { copyText } from './copyText';
 
 /** Most desktop browsers have no share sheet, so the text goes to the clipboard there. */
-export async function shareText(message) {
+export async function shareText(message: string): Promise<void> {
   if (!navigator.share) return copyText(message);
   try {
     await navigator.share({ text: message });

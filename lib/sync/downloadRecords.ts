@@ -1,15 +1,18 @@
 import { ACTIVITY_IDS } from '@/core/activities/ids';
-import { getChangeKey } from '@/core/api/syncEndpoints';
+import { type Change, getChangeKey } from '@/core/api/syncEndpoints';
 import { isRecordType, RECORD_TYPE_NAMES, RECORD_TYPES } from '@/core/sync/recordTypes';
 import { resolveConflict } from '@/core/sync/resolveConflict';
+import type { AccountDatabase, SqlExecutor } from '@/lib/db/accountDatabase';
 import { defineLocalValue } from '@/lib/db/localValue';
-import { readRows, writeRows } from '@/lib/db/recordRows';
+import { readRows, type RecordRow, writeRows } from '@/lib/db/recordRows';
+
+import type { SyncTransport } from './syncTransport';
 
 /** A release skips the types and activities that it lacks, so one that adds any downloads from the start. */
 const KNOWN_NAMES = [...RECORD_TYPE_NAMES, ...ACTIVITY_IDS].join();
-const downloadPosition = defineLocalValue('downloadPosition');
+const downloadPosition = defineLocalValue<{ cursor: number; knownNames: string }>('downloadPosition');
 
-function parseChange({ type, id, data }) {
+function parseChange({ type, id, data }: Change): RecordRow[] {
   if (!isRecordType(type)) return [];
   const record = data === null ? null : RECORD_TYPES[type].schema.safeParse(data).data;
   if (record === undefined) return [];
@@ -17,14 +20,14 @@ function parseChange({ type, id, data }) {
 }
 
 /** An edit that has not been uploaded will arrive after `downloaded`, so it is applied on top. */
-function mergeRows(downloaded, local) {
+function mergeRows(downloaded: RecordRow, local: RecordRow | undefined): RecordRow {
   if (local === undefined) return downloaded;
   if (local.syncState === 'synced' || downloaded.data === null)
     return { ...downloaded, revision: local.revision };
   return { ...local, data: resolveConflict(local.type, downloaded.data, local.data) };
 }
 
-async function storeChanges(executor, changes) {
+async function storeChanges(executor: SqlExecutor, changes: Change[]): Promise<void> {
   const downloadedRows = changes.flatMap(parseChange);
   const localRows = new Map(
     (await readRows(executor, downloadedRows)).map((row) => [getChangeKey(row), row]),
@@ -36,7 +39,7 @@ async function storeChanges(executor, changes) {
 }
 
 /** Each page is stored with its cursor in one transaction, so an interrupted download resumes. */
-export async function downloadRecords(database, transport) {
+export async function downloadRecords(database: AccountDatabase, transport: SyncTransport): Promise<void> {
   for (let hasMore = true; hasMore;) {
     const position = await database.read(downloadPosition.read);
     const page = await transport.downloadChanges(position?.knownNames === KNOWN_NAMES ? position.cursor : 0);

@@ -1,11 +1,27 @@
 import { isApiError } from '@/core/api/errors';
+import type { AccountDatabase } from '@/lib/db/accountDatabase';
 
 import { downloadRecords } from './downloadRecords';
 import { syncProfile } from './syncProfile';
+import type { SyncTransport } from './syncTransport';
 import { uploadRecords } from './uploadRecords';
 
+export interface SyncOptions {
+  database: AccountDatabase;
+  transport: SyncTransport;
+
+  /** Identifies `database`, whose revision numbers the server compares. */
+  deviceId: string;
+  onProfileMissing?(): void;
+}
+
 /** Runs one full exchange. Unless the connection is lost, a step that fails does not stop the later ones. */
-export async function syncAccount({ database, transport, deviceId, onProfileMissing }) {
+export async function syncAccount({
+  database,
+  transport,
+  deviceId,
+  onProfileMissing,
+}: SyncOptions): Promise<void> {
   const steps = [
     async () => {
       if (!(await syncProfile(database, transport))) onProfileMissing?.();
@@ -13,7 +29,7 @@ export async function syncAccount({ database, transport, deviceId, onProfileMiss
     () => uploadRecords(database, transport, deviceId),
     () => downloadRecords(database, transport),
   ];
-  let lastError;
+  let lastError: unknown;
   for (const runStep of steps) {
     try {
       await runStep();

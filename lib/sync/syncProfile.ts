@@ -1,6 +1,9 @@
+import type { AccountDatabase } from '@/lib/db/accountDatabase';
 import { getChangedFields, pickFields, storedProfile } from '@/lib/db/profileStore';
 
-async function uploadProfile(database, transport) {
+import type { SyncTransport } from './syncTransport';
+
+async function uploadProfile(database: AccountDatabase, transport: SyncTransport): Promise<void> {
   const sent = await database.read(storedProfile.read);
   if (sent === null || sent.pendingFields.length === 0) return;
   await transport.uploadProfile(pickFields(sent.profile, sent.pendingFields));
@@ -12,7 +15,7 @@ async function uploadProfile(database, transport) {
 }
 
 /** Uploads the changed fields and takes all others from the server. Returns whether the server has a profile. */
-export async function syncProfile(database, transport) {
+export async function syncProfile(database: AccountDatabase, transport: SyncTransport): Promise<boolean> {
   await uploadProfile(database, transport);
   const serverProfile = await transport.downloadProfile();
   if (serverProfile === null) return false;

@@ -1,13 +1,22 @@
 import { and, eq, gt, or, sql } from 'drizzle-orm';
 
 import { ApiError } from '@/core/api/errors';
+import type { ChangeResult } from '@/core/api/syncEndpoints';
 import { MAX_UPLOAD_CHANGE_COUNT, takeBatch } from '@/core/sync/batching';
-import { matchRecordKey } from '@/lib/db/recordRows';
+import type { AccountDatabase, SqlExecutor } from '@/lib/db/accountDatabase';
+import { matchRecordKey, type RecordRow } from '@/lib/db/recordRows';
 import { records } from '@/lib/db/schema';
 
-function readPendingChanges(executor, afterRowId) {
+import type { SyncTransport } from './syncTransport';
+
+type PendingChange = Pick<RecordRow, 'type' | 'id' | 'revision' | 'data'>;
+
+function readPendingChanges(
+  executor: SqlExecutor,
+  afterRowId: number,
+): Promise<{ rowId: number; change: PendingChange }[]> {
   const { type, id, revision, data } = records;
-  const rowId = sql`rowid`;
+  const rowId = sql<number>`rowid`;
   return executor
     .select({ rowId, change: { type, id, revision, data } })
     .from(records)
@@ -17,7 +26,11 @@ function readPendingChanges(executor, afterRowId) {
 }
 
 /** A record that was edited during its upload has a newer revision, and so stays pending. */
-async function updateSyncState(executor, changes, state) {
+async function updateSyncState(
+  executor: SqlExecutor,
+  changes: PendingChange[],
+  state: Partial<Pick<RecordRow, 'syncState' | 'rejectionCode'>>,
+): Promise<void> {
   if (changes.length === 0) return;
   const conditions = changes.map((change) =>
     and(matchRecordKey(change), eq(records.revision, change.revision)),
@@ -28,7 +41,11 @@ async function updateSyncState(executor, changes, state) {
     .where(or(...conditions));
 }
 
-async function storeResults(executor, changes, results) {
+async function storeResults(
+  executor: SqlExecutor,
+  changes: PendingChange[],
+  results: ChangeResult[],
+): Promise<void> {
   const appliedChanges = changes.filter((_, index) => results[index].status === 'applied');
   await updateSyncState(executor, appliedChanges, { syncState: 'synced' });
   for (const [index, { status, rejectionCode }] of results.entries()) {
@@ -38,7 +55,11 @@ async function storeResults(executor, changes, results) {
 }
 
 /** Offers every pending record to the server once, oldest first. Rejects when any of them needs a retry. */
-export async function uploadRecords(database, transport, deviceId) {
+export async function uploadRecords(
+  database: AccountDatabase,
+  transport: SyncTransport,
+  deviceId: string,
+): Promise<void> {
   let lastRowId = 0;
   let failedCount = 0;
   for (;;) {
