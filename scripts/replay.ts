@@ -7,17 +7,26 @@ import { createSettings } from '@/core/session/createSettings';
 import { replayFrames } from '@/core/session/replayFrames';
 import { getPlayerCount } from '@/core/session/stage';
 
-import { readTrace } from './replay/readTrace';
+import { readTrace, type Trace } from './replay/readTrace';
+
+/** Players are listed from left to right in the image, which reverses their indices. */
+interface ReplayResult {
+  counts: number[];
+  scores?: number[];
+  distanceCm?: number;
+}
+
+type Replay = (trace: Trace) => ReplayResult | Promise<ReplayResult>;
 
 const USAGE =
   'Usage: npm run replay -- (--detector <name> | --activity <id> [--seed <integer>]) <trace.json>...';
 
-function parseKey(option, value, registry) {
-  if (Object.hasOwn(registry, value)) return value;
+function parseKey<Key extends string>(option: string, value: string, registry: Record<Key, unknown>): Key {
+  if (Object.hasOwn(registry, value)) return value as Key;
   throw new Error(`Unknown ${option} "${value}". Valid values: ${Object.keys(registry).join(', ')}`);
 }
 
-function createDetectorReplay(name) {
+function createDetectorReplay(name: string): Replay {
   const createDetector = DETECTORS[parseKey('--detector', name, DETECTORS)];
   return ({ frames, playerCount, subjectHeightCm }) => {
     const repetitions = replayDetector(
@@ -33,7 +42,7 @@ function createDetectorReplay(name) {
   };
 }
 
-function createActivityReplay(id, seedText) {
+function createActivityReplay(id: string, seedText: string): Replay {
   const activityId = parseKey('--activity', id, ACTIVITY_DEFINITIONS);
   if (!/^\d{1,10}$/.test(seedText))
     throw new Error(`--seed must be a non-negative integer, not "${seedText}"`);
@@ -52,7 +61,7 @@ function createActivityReplay(id, seedText) {
   };
 }
 
-async function replayTraces() {
+async function replayTraces(): Promise<void> {
   const { values, positionals: paths } = parseArgs({
     allowPositionals: true,
     options: {
@@ -67,7 +76,7 @@ async function replayTraces() {
   for (const path of paths) console.log(JSON.stringify(await replay(readTrace(path))));
 }
 
-replayTraces().catch((error) => {
+replayTraces().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 2;
 });

@@ -1,6 +1,14 @@
 import { createPlayerAssigner } from '@/core/pose/playerAssigner';
+import type { PoseFrame } from '@/core/pose/types';
 
-export function replayDetector(createDetector, frames, playerCount = 1) {
+import type { Detector, RepetitionEvent } from './types';
+
+/** Passes `frames` through player assignment and one detector per player; the result is by player index. */
+export function replayDetector(
+  createDetector: () => Detector,
+  frames: readonly PoseFrame[],
+  playerCount: 1 | 2 = 1,
+): RepetitionEvent[][] {
   const assigner = createPlayerAssigner(playerCount);
   const posesByFrame = frames.map((frame) => assigner.assignPlayers(frame, true));
   return Array.from({ length: playerCount }, (_, playerIndex) => {

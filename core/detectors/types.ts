@@ -10,11 +10,12 @@ export interface RepetitionEvent {
   side?: Side;
   /** Position of that limb relative to the shoulder centre, in body heights. */
   position?: Point;
-  /** Velocity of that limb, in body heights per second. */
+  /** Velocity of that limb, or of the trunk in a whole-body input, in body heights per second. */
   velocity?: Point;
   /** Effort in [0, 1]: 0 barely counts and 1 is a full-strength movement. */
   intensity?: number;
   stroke?: RacketStroke;
+  /** The result of a long jump or a sit-and-reach attempt. */
   distanceCm?: number;
 }
 
@@ -27,7 +28,35 @@ export interface RejectionEvent {
   reason: RejectionReason;
 }
 
-export type RejectionReason = 'goLower' | 'goHigher' | 'armsHigher' | 'kneesHigher' | 'legsHigher' | 'hipsHigher' | 'hipsLower' | 'feetWider' | 'feetTogether' | 'feetSideBySide' | 'stepForward' | 'elbowToKnee' | 'reachFurther' | 'bendFurther' | 'straightenKnees' | 'straightenBody' | 'straightenBack' | 'jumpUp' | 'jumpForward' | 'landOnFeet' | 'liftFoot' | 'kneeOut' | 'holdStill' | 'standUp' | 'getIntoPlank' | 'faceCamera' | 'turnSideways' | 'stayInView';
+export type RejectionReason =
+  | 'goLower'
+  | 'goHigher'
+  | 'armsHigher'
+  | 'kneesHigher'
+  | 'legsHigher'
+  | 'hipsHigher'
+  | 'hipsLower'
+  | 'feetWider'
+  | 'feetTogether'
+  | 'feetSideBySide'
+  | 'stepForward'
+  | 'elbowToKnee'
+  | 'reachFurther'
+  | 'bendFurther'
+  | 'straightenKnees'
+  | 'straightenBody'
+  | 'straightenBack'
+  | 'jumpUp'
+  | 'jumpForward'
+  | 'landOnFeet'
+  | 'liftFoot'
+  | 'kneeOut'
+  | 'holdStill'
+  | 'standUp'
+  | 'getIntoPlank'
+  | 'faceCamera'
+  | 'turnSideways'
+  | 'stayInView';
 
 export type DetectorEvent = RepetitionEvent | RejectionEvent;
 

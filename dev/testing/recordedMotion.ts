@@ -5,7 +5,17 @@ import { z } from 'zod';
 
 import { createRandom } from '@/core/math/random';
 import { estimateBodyHeight } from '@/core/pose/measurements';
+import type { Pose, PoseFrame } from '@/core/pose/types';
 import { readTrace } from '@/scripts/replay/readTrace';
+
+export interface LabelledTrace {
+  id: string;
+  frames: PoseFrame[];
+  /** From left to right in the image. */
+  expectedCounts: number[];
+  /** The decisive moment of each movement, where the label has them. */
+  eventTimesMs: number[];
+}
 
 const labelSchema = z.object({
   id: z.string(),
@@ -16,7 +26,8 @@ const labelSchema = z.object({
   }),
 });
 
-export function readLabelledTraces(movementPattern) {
+/** Returns the traces in `MOTION_DATA_DIRECTORY` whose `movement` matches `movementPattern`. */
+export function readLabelledTraces(movementPattern: RegExp): LabelledTrace[] {
   const dataDirectory = process.env.MOTION_DATA_DIRECTORY;
   if (!dataDirectory) throw new Error('MOTION_DATA_DIRECTORY is not set; use `npm run test:motion`.');
   const traces = readdirSync(join(dataDirectory, 'traces')).flatMap((fileName) => {
@@ -34,7 +45,8 @@ export function readLabelledTraces(movementPattern) {
   return traces;
 }
 
-export function limitPoseRate(frames, poseRateHz, seed) {
+/** Drops frames at irregular intervals, as a device that reaches only `poseRateHz` does. */
+export function limitPoseRate(frames: readonly PoseFrame[], poseRateHz: number, seed: number): PoseFrame[] {
   const random = createRandom(seed);
   const intervalMs = 1000 / poseRateHz;
   let dueMs = frames[0].timestampMs + random.getNumber(0, intervalMs);
@@ -45,10 +57,12 @@ export function limitPoseRate(frames, poseRateHz, seed) {
   });
 }
 
-export function addNoise(frames, deviation, seed) {
+/** Adds keypoint noise with a standard deviation of `deviation` body heights. */
+export function addNoise(frames: readonly PoseFrame[], deviation: number, seed: number): PoseFrame[] {
   const random = createRandom(seed);
-  const getStandardNormal = () => random.getNumber(-1, 1) + random.getNumber(-1, 1) + random.getNumber(-1, 1);
-  const addPoseNoise = (pose) => {
+  const getStandardNormal = (): number =>
+    random.getNumber(-1, 1) + random.getNumber(-1, 1) + random.getNumber(-1, 1);
+  const addPoseNoise = (pose: Pose): Pose => {
     const scale = deviation * estimateBodyHeight(pose);
     return pose.map(({ x, y, score }) => ({
       x: x + scale * getStandardNormal(),

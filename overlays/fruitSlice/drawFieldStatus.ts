@@ -2,20 +2,26 @@ import { JAR_ART, JAR_PATH } from '@/assets/art/fruitSlice';
 import { applyOpacity, COLORS, TINTS } from '@/constants/theme';
 import { BONUS_DURATIONS_MS, JAR_CAPACITY } from '@/core/activities/fruitSlice/bonuses';
 import { STUN_DURATION_MS } from '@/core/activities/fruitSlice/cutting';
+import type { BonusKind, FruitSliceState } from '@/core/activities/fruitSlice/types';
+import type { Rect } from '@/core/math/geometry';
 import { getFraction, interpolate } from '@/core/math/scalar';
 import { KEYPOINT } from '@/core/pose/keypoints';
+import type { SessionPlayer } from '@/core/session/types';
 
 import { drawDizzyStars } from '../guides/drawDizzyStars';
 import { drawArt } from '../painter/drawArt';
+import type { Painter } from '../painter/types';
+import type { Scene } from '../types';
 import { PROJECTILE_ART } from './projectileArt';
 
+const BONUS_KINDS: readonly BonusKind[] = ['freeze', 'frenzy'];
 const BORDER_WIDTH = 70;
 const BORDER_FADE_MS = 500;
 const BADGE_RADIUS = 36;
 const JAR_SIZE = 120;
 
 /** Returns the player's share of the whole screen. */
-function getScreenArea({ bounds, session }, { index }) {
+function getScreenArea({ bounds, session }: Scene<FruitSliceState>, { index }: SessionPlayer): Rect {
   if (session.players.length === 1) return bounds;
   const centerX = session.stage.width / 2;
   return index === 0
@@ -23,7 +29,7 @@ function getScreenArea({ bounds, session }, { index }) {
     : { ...bounds, x: centerX, width: bounds.x + bounds.width - centerX };
 }
 
-function drawBorder(painter, rect, color, opacity) {
+function drawBorder(painter: Painter, rect: Rect, color: string, opacity: number): void {
   const colors = [color, applyOpacity(color, 0)];
   for (const [edgeX, innerX] of [
     [rect.x, rect.x + BORDER_WIDTH],
@@ -40,12 +46,13 @@ function drawBorder(painter, rect, color, opacity) {
 }
 
 /** Shows the player's running bonuses with their remaining time, and the stun after a bomb. */
-export function drawFieldStatus(scene, player) {
+export function drawFieldStatus(scene: Scene<FruitSliceState>, player: SessionPlayer): void {
   const { painter, session } = scene;
   const { area, displayPose, body } = player;
   const field = session.state.fields[player.index];
   const screenArea = getScreenArea(scene, player);
-  ['freeze', 'frenzy'].forEach((kind, rowIndex) => {
+
+  BONUS_KINDS.forEach((kind, rowIndex) => {
     const remainingMs = field.bonusEndMs[kind] - session.elapsedMs;
     if (remainingMs <= 0) return;
     const { whole, juiceColor } = PROJECTILE_ART[kind];
@@ -58,6 +65,7 @@ export function drawFieldStatus(scene, player) {
     });
     drawArt(painter, whole, BADGE_RADIUS * 1.3, center);
   });
+
   const stunRemainingMs = field.stunEndMs - session.elapsedMs;
   if (stunRemainingMs <= 0) return;
   drawBorder(painter, screenArea, COLORS.accent, stunRemainingMs / STUN_DURATION_MS);
@@ -67,7 +75,7 @@ export function drawFieldStatus(scene, player) {
 }
 
 /** Draws the jar that cooperative players fill, on the centre line. */
-export function drawJar({ painter, session: { stage, state } }) {
+export function drawJar({ painter, session: { stage, state } }: Scene<FruitSliceState>): void {
   const surfaceY = interpolate(46, -34, state.jarFruitCount / JAR_CAPACITY);
   painter.withTransform({ x: stage.width / 2, y: stage.height * 0.6, scale: JAR_SIZE / 100 }, () => {
     painter.drawPath(JAR_PATH, COLORS.cardRaised);

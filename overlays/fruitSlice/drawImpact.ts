@@ -1,20 +1,26 @@
 import { DROPLETS_PATH, EXPLOSION_ART, SPLAT_PATH } from '@/assets/art/fruitSlice';
 import { COLORS } from '@/constants/theme';
 import { IMPACT_DURATION_MS } from '@/core/activities/fruitSlice/field';
+import type { Impact } from '@/core/activities/fruitSlice/types';
 import { toRadians } from '@/core/math/geometry';
 import { easeOut, getFraction } from '@/core/math/scalar';
 
 import { drawArt } from '../painter/drawArt';
+import type { Painter } from '../painter/types';
 import { ART_SIZE_RATIO, drawProjectileArt, PROJECTILE_ART } from './projectileArt';
 
 const SLASH_PATH = 'M-50 0Q0-5 50 0Q0 5-50 0Z';
 const SLASH_END_PROGRESS = 0.22;
 
-function getProgress(impact, elapsedMs) {
+function getProgress(impact: Impact, elapsedMs: number): number {
   return getFraction(elapsedMs - impact.timeMs, 0, IMPACT_DURATION_MS);
 }
 
-function drawHalves(painter, { kind, position, radius, directionDeg }, progress) {
+function drawHalves(
+  painter: Painter,
+  { kind, position, radius, directionDeg }: Impact,
+  progress: number,
+): void {
   const separation = radius * (0.12 + 1.3 * easeOut(progress));
   for (const sign of [-1, 1]) {
     // A half at rotation 0 lies below its cut, so it moves along its own +y axis.
@@ -30,7 +36,7 @@ function drawHalves(painter, { kind, position, radius, directionDeg }, progress)
   }
 }
 
-function drawExplosion(painter, { position, radius }, progress) {
+function drawExplosion(painter: Painter, { position, radius }: Impact, progress: number): void {
   const expansion = easeOut(getFraction(progress, 0, 0.4));
   const opacity = 1 - getFraction(progress, 0.3, 0.7);
   painter.drawCircle(position, radius * 6 * easeOut(progress), {
@@ -46,7 +52,7 @@ function drawExplosion(painter, { position, radius }, progress) {
 }
 
 /** Draws the juice that an impact leaves behind the fruit: a splash in the air, or a puddle on the floor. */
-export function drawStain(painter, impact, elapsedMs) {
+export function drawStain(painter: Painter, impact: Impact, elapsedMs: number): void {
   const { type, kind, position, radius, directionDeg } = impact;
   if (type === 'vanished' || kind === 'bomb') return;
   const progress = getProgress(impact, elapsedMs);
@@ -60,7 +66,7 @@ export function drawStain(painter, impact, elapsedMs) {
   painter.withTransform(transform, () => painter.drawPath(SPLAT_PATH, PROJECTILE_ART[kind].juiceColor));
 }
 
-export function drawImpact(painter, impact, elapsedMs) {
+export function drawImpact(painter: Painter, impact: Impact, elapsedMs: number): void {
   const { type, kind, position, radius, directionDeg } = impact;
   const progress = getProgress(impact, elapsedMs);
   if (type === 'cut' && kind === 'bomb') return drawExplosion(painter, impact, progress);

@@ -8,10 +8,12 @@ import {
   isFruit,
   LAUNCH_SIGNAL_MS,
 } from '@/core/activities/fruitSlice/projectile';
+import type { Projectile } from '@/core/activities/fruitSlice/types';
 import { hashToFraction } from '@/core/math/random';
 import { easeOut, getFraction, interpolate } from '@/core/math/scalar';
 
 import { drawArt } from '../painter/drawArt';
+import type { Painter } from '../painter/types';
 import { ART_SIZE_RATIO, drawProjectileArt, PROJECTILE_ART } from './projectileArt';
 
 const ORIGIN = { x: 0, y: 0 };
@@ -21,7 +23,7 @@ const SQUASH_DURATION_MS = 220;
 const MAX_SPIN_DEG_PER_MS = 0.2;
 const SPARK_PATH = createSparklePath(0, 0, 18);
 
-function drawLaunchSignal(painter, { kind, startX, baseY, radius, ageMs }) {
+function drawLaunchSignal(painter: Painter, { kind, startX, baseY, radius, ageMs }: Projectile): void {
   const progress = getFraction(ageMs, -LAUNCH_SIGNAL_MS, GROW_DURATION_MS);
   const color = kind === 'bomb' ? COLORS.accent : PROJECTILE_ART[kind].juiceColor;
   const ringRadius = radius * 1.3 * easeOut(progress);
@@ -33,7 +35,7 @@ function drawLaunchSignal(painter, { kind, startX, baseY, radius, ageMs }) {
   });
 }
 
-function getRotationDeg({ kind, ageMs, launchTimeMs }) {
+function getRotationDeg({ kind, ageMs, launchTimeMs }: Projectile): number {
   if (!isFruit(kind) || kind === 'giantMelon') return 14 * Math.sin(ageMs / 220);
   return (
     ageMs * interpolate(-MAX_SPIN_DEG_PER_MS, MAX_SPIN_DEG_PER_MS, hashToFraction(Math.round(launchTimeMs)))
@@ -41,7 +43,7 @@ function getRotationDeg({ kind, ageMs, launchTimeMs }) {
 }
 
 /** Draws in the art's units, centred on the origin. */
-function drawBody(painter, { kind, ageMs, remainingCutCount }) {
+function drawBody(painter: Painter, { kind, ageMs, remainingCutCount }: Projectile): void {
   if (kind === 'bomb')
     painter.drawCircle(ORIGIN, 58 + 6 * Math.sin(ageMs / 70), { fill: COLORS.accent, opacity: 0.3 });
   else if (!isFruit(kind) || kind === 'giantMelon')
@@ -59,7 +61,7 @@ function drawBody(painter, { kind, ageMs, remainingCutCount }) {
 }
 
 /** Draws the two clouds between which overhead fruit flies. */
-export function drawClouds(painter, projectiles) {
+export function drawClouds(painter: Painter, projectiles: readonly Projectile[]): void {
   const overheadProjectiles = projectiles.filter(({ isOverhead }) => isOverhead);
   if (overheadProjectiles.length === 0) return;
   const [{ startX, endX, baseY, apexY, ageMs }] = overheadProjectiles;
@@ -67,7 +69,12 @@ export function drawClouds(painter, projectiles) {
   for (const x of [startX, endX]) drawArt(painter, CLOUD_ART, size, { x, y: baseY + (baseY - apexY) / 4 });
 }
 
-export function drawProjectile(painter, projectile, elapsedMs, isFrozen) {
+export function drawProjectile(
+  painter: Painter,
+  projectile: Projectile,
+  elapsedMs: number,
+  isFrozen: boolean,
+): void {
   const { ageMs, radius, lastCutMs } = projectile;
   if (ageMs < GROW_DURATION_MS && !projectile.isOverhead) drawLaunchSignal(painter, projectile);
   if (ageMs <= 0) return;

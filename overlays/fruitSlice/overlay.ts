@@ -1,14 +1,17 @@
 import { FRUIT_ART } from '@/assets/art/fruit';
 import { COLORS } from '@/constants/theme';
 import { isBonusActive } from '@/core/activities/fruitSlice/field';
+import type { FruitSliceState, Impact } from '@/core/activities/fruitSlice/types';
 import { createAnimation } from '@/core/animation/animation';
 import { easeOut, interpolate } from '@/core/math/scalar';
 import { getHipCenter } from '@/core/pose/measurements';
+import type { SessionPlayer } from '@/core/session/types';
 
 import { drawLimbCursors, getCursorColor } from '../guides/drawLimbCursors';
 import { drawLimbTrail } from '../guides/drawLimbTrail';
 import { drawHud } from '../hud/drawHud';
 import { drawArt } from '../painter/drawArt';
+import type { ActivityOverlay, Scene } from '../types';
 import { drawFieldStatus, drawJar } from './drawFieldStatus';
 import { drawImpact, drawStain } from './drawImpact';
 import { drawClouds, drawProjectile } from './drawProjectile';
@@ -32,7 +35,7 @@ const HOW_TO_ANIMATION = createAnimation(
 
 const STUNNED_CURSOR_OPACITY = 0.3;
 
-function drawField(scene, player) {
+function drawField(scene: Scene<FruitSliceState>, player: SessionPlayer): void {
   const { painter, session } = scene;
   const { elapsedMs } = session;
   const field = session.state.fields[player.index];
@@ -42,6 +45,7 @@ function drawField(scene, player) {
   for (const impact of field.impacts) drawImpact(painter, impact, elapsedMs);
   for (const projectile of field.projectiles) drawProjectile(painter, projectile, elapsedMs, isFrozen);
   drawClouds(painter, field.projectiles);
+
   const color = isBonusActive(field, 'frenzy', elapsedMs)
     ? COLORS.highlight
     : getCursorColor(session, player.index);
@@ -52,15 +56,17 @@ function drawField(scene, player) {
   });
 }
 
-export const FRUIT_SLICE_OVERLAY = {
+export const FRUIT_SLICE_OVERLAY: ActivityOverlay<FruitSliceState> = {
   drawActivity(scene) {
     // Overhead fruit crosses the score, so the standard HUD is drawn here, below the fruit.
     if (scene.session.phase !== 'paused') drawHud(scene, undefined);
     if (scene.session.settings.playerMode === 'cooperative') drawJar(scene);
     for (const player of scene.session.players) drawField(scene, player);
   },
+
   getHudTexts: () => [],
   getHowToAnimation: () => HOW_TO_ANIMATION,
+
   drawHowToProps(painter, pose, bodyHeight, timeMs) {
     const hip = getHipCenter(pose);
     const radius = bodyHeight * 0.14;
@@ -73,7 +79,7 @@ export const FRUIT_SLICE_OVERLAY = {
         rotationDeg: timeMs / 6,
       });
     }
-    const impact = {
+    const impact: Impact = {
       type: 'cut',
       kind: 'watermelon',
       position,

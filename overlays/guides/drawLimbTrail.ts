@@ -1,9 +1,11 @@
 import { COLORS } from '@/constants/theme';
-import { TRAIL_DURATION_MS } from '@/core/activities/limbTrail';
-import { getDistance, interpolatePoint } from '@/core/math/geometry';
+import { TRAIL_DURATION_MS, type LimbTrail } from '@/core/activities/limbTrail';
+import { getDistance, interpolatePoint, type Point } from '@/core/math/geometry';
+
+import type { Painter } from '../painter/types';
 
 /** Chaikin's corner cutting, which turns the few points of a slow camera into a curve. */
-function smoothPath(points) {
+function smoothPath(points: readonly Point[]): Point[] {
   const innerPoints = points
     .slice(1)
     .flatMap((point, index) =>
@@ -13,8 +15,8 @@ function smoothPath(points) {
 }
 
 /** Returns the outline of a ribbon that widens from 0 at the first point to `width` at the last. */
-function createRibbon(points, width) {
-  const getEdge = (sign) =>
+function createRibbon(points: readonly Point[], width: number): Point[] {
+  const getEdge = (sign: number): Point[] =>
     points.map((point, index) => {
       const previous = points[index - 1] ?? point;
       const next = points[index + 1] ?? point;
@@ -25,7 +27,13 @@ function createRibbon(points, width) {
 }
 
 /** Draws a glowing, tapered stroke that fades with age. `nowMs` is on the clock of the trail's points. */
-export function drawLimbTrail(painter, trail, nowMs, color, width = 20) {
+export function drawLimbTrail(
+  painter: Painter,
+  trail: LimbTrail,
+  nowMs: number,
+  color: string,
+  width = 20,
+): void {
   const points = trail.filter(({ timeMs }) => nowMs - timeMs < TRAIL_DURATION_MS);
   if (points.length < 2) return;
   const strength = 1 - (nowMs - points[points.length - 1].timeMs) / TRAIL_DURATION_MS;

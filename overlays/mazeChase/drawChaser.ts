@@ -4,9 +4,11 @@ import { COLORS } from '@/constants/theme';
 import { getDifficulty } from '@/core/activities/mazeChase/difficulty';
 import { DIRECTION_VECTORS } from '@/core/activities/mazeChase/maze';
 import { getMoverPosition } from '@/core/activities/mazeChase/mover';
+import type { Chaser, MazeChaseState } from '@/core/activities/mazeChase/types';
 import { getFraction, interpolate } from '@/core/math/scalar';
 
 import { drawArt } from '../painter/drawArt';
+import type { Scene } from '../types';
 
 /** In tiles. */
 const CHASER_SIZE = 1.08;
@@ -16,12 +18,15 @@ const FRIGHTENED_SIZE = 0.85;
 const WARNING_DURATION_MS = 1500;
 const BLINK_INTERVAL_MS = 375;
 
-function isBlinking(remainingMs) {
+function isBlinking(remainingMs: number): boolean {
   return remainingMs < WARNING_DURATION_MS && remainingMs % BLINK_INTERVAL_MS < BLINK_INTERVAL_MS / 2;
 }
 
 /** Draws in tiles. */
-export function drawChaser({ painter, session: { state, elapsedMs } }, chaser) {
+export function drawChaser(
+  { painter, session: { state, elapsedMs } }: Scene<MazeChaseState>,
+  chaser: Chaser,
+): void {
   const sleepRemainingMs = chaser.releaseMs - elapsedMs;
   const frightRemainingMs = chaser.frightEndMs - elapsedMs;
   const freezeRemainingMs = state.chaserFreezeEndMs - elapsedMs;
@@ -32,6 +37,7 @@ export function drawChaser({ painter, session: { state, elapsedMs } }, chaser) {
       : wakefulness * Math.sin(sleepRemainingMs / (sleepRemainingMs > 0 || frightRemainingMs > 0 ? 45 : 130));
   const size = interpolate(SLEEPING_SIZE, frightRemainingMs > 0 ? FRIGHTENED_SIZE : CHASER_SIZE, wakefulness);
   const { path, color } = CHASER_BODIES[chaser.strategy];
+
   painter.withTransform({ ...getMoverPosition(chaser), scale: size / 100 }, () => {
     if (frightRemainingMs > 0) {
       const sweepDeg = (360 * frightRemainingMs) / getDifficulty(state.level).powerUpDurationMs;

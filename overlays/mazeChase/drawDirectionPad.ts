@@ -1,13 +1,16 @@
 import { COLORS } from '@/constants/theme';
 import { PORTRAIT_AREA } from '@/core/activities/mazeChase/board';
-import { DIRECTION_VECTORS, DIRECTIONS } from '@/core/activities/mazeChase/maze';
+import { DIRECTION_VECTORS, DIRECTIONS, type Direction } from '@/core/activities/mazeChase/maze';
 import { STEERING_POSTURES } from '@/core/activities/mazeChase/steeringPostures';
+import type { MazeChaseState, Runner } from '@/core/activities/mazeChase/types';
 import { projectPosture } from '@/core/animation/projectPosture';
 
 import { drawFigure } from '../guides/drawFigure';
 import { getCursorColor } from '../guides/drawLimbCursors';
 import { PILL_STYLE } from '../hud/drawPill';
 import { RIVAL_BAR_HEIGHT } from '../hud/drawRivalBar';
+import type { Painter, Transform } from '../painter/types';
+import type { Scene } from '../types';
 import { drawArrow } from './drawArrow';
 import { getPanelX } from './drawPlayerPanel';
 
@@ -18,7 +21,7 @@ const MAZE_BOTTOM_Y = PORTRAIT_AREA.y + PORTRAIT_AREA.height;
 const CROSS = { centerY: 307, spacingX: 57, spacingY: 41, scale: 0.63 };
 
 /** Draws the pose that steers in `direction` above its arrow, centred on the origin. */
-function drawKey(painter, direction, activeColor) {
+function drawKey(painter: Painter, direction: Direction, activeColor: string | null): void {
   painter.drawRect(
     KEY_RECT,
     activeColor ? { fill: activeColor, stroke: COLORS.text, strokeWidth: 4 } : PILL_STYLE,
@@ -37,7 +40,7 @@ function drawKey(painter, direction, activeColor) {
 }
 
 /** One player gets a row beside the camera image, and two players each get a cross beside the maze. */
-function getKeyPlacement(scene, playerIndex, direction) {
+function getKeyPlacement(scene: Scene<MazeChaseState>, playerIndex: number, direction: Direction): Transform {
   const { session, safeArea } = scene;
   if (session.players.length === 2) {
     const { x, y } = DIRECTION_VECTORS[direction];
@@ -55,7 +58,7 @@ function getKeyPlacement(scene, playerIndex, direction) {
 }
 
 /** Shows the four steering poses, and lights the one that the tracker reads. */
-export function drawDirectionPad(scene, { playerIndex, heldDirection }) {
+export function drawDirectionPad(scene: Scene<MazeChaseState>, { playerIndex, heldDirection }: Runner): void {
   const { painter, session } = scene;
   for (const direction of DIRECTIONS) {
     const isActive = direction === heldDirection && session.players[playerIndex].pose !== null;

@@ -1,17 +1,19 @@
 import { MAGNET_ART, SHINE_ART, SNOWFLAKE_ART, STAR_ART } from '@/assets/art/pickups';
 import { COLORS } from '@/constants/theme';
 import { getMoverPosition } from '@/core/activities/mazeChase/mover';
+import type { MazeChaseState } from '@/core/activities/mazeChase/types';
 import { interpolatePoint } from '@/core/math/geometry';
 import { easeOut, getFraction } from '@/core/math/scalar';
 
 import { drawArt } from '../painter/drawArt';
+import type { Scene } from '../types';
 
 const POWER_UP_ART = { star: STAR_ART, freeze: SNOWFLAKE_ART, magnet: MAGNET_ART };
 const DOT_RADIUS = 0.15;
 const PICKUP_DURATION_MS = 280;
 
 /** Draws in tiles. A collected item leaves a ring and flies to its runner. */
-export function drawItems({ painter, session }) {
+export function drawItems({ painter, session }: Scene<MazeChaseState>): void {
   const { state, elapsedMs } = session;
   for (const tile of state.maze.tiles) {
     const { x, y, item, pickup } = tile;

@@ -1,6 +1,10 @@
-import { MAZE_THEMES } from '@/assets/art/mazeChase';
-import { BOARD_MARGIN } from '@/core/activities/mazeChase/board';
+import { MAZE_THEMES, type MazeTheme } from '@/assets/art/mazeChase';
+import { BOARD_MARGIN, type Board } from '@/core/activities/mazeChase/board';
+import type { Maze } from '@/core/activities/mazeChase/maze';
+import type { Rect } from '@/core/math/geometry';
 import { hashToFraction } from '@/core/math/random';
+
+import type { Painter } from '../painter/types';
 
 /** Lengths are in tiles. A wall is thinner than its tile, which widens the corridors. */
 const WALL_RADIUS = 0.36;
@@ -9,7 +13,7 @@ const WALL_HEIGHT = 0.12;
 const FRAME_WIDTH = 0.14;
 const SKY_MOTIF_SPACING = 120;
 
-function drawSky(painter, bounds, theme) {
+function drawSky(painter: Painter, bounds: Rect, theme: MazeTheme): void {
   const to = { x: bounds.x, y: bounds.y + bounds.height };
   painter.drawRect(bounds, { fill: { type: 'linear', from: bounds, to, colors: theme.sky } });
   let key = 0;
@@ -29,8 +33,8 @@ function drawSky(painter, bounds, theme) {
 }
 
 /** Returns the spans between the centres of each 1x1, 2x1, 1x2 and 2x2 group of wall tiles. */
-function getWallSpans({ rows }) {
-  const isWall = (x, y) => rows[y]?.[x] === '#';
+function getWallSpans({ rows }: Maze): Rect[] {
+  const isWall = (x: number, y: number): boolean => rows[y]?.[x] === '#';
   return rows
     .flatMap((row, y) =>
       [...row].flatMap((_, x) =>
@@ -43,9 +47,9 @@ function getWallSpans({ rows }) {
     );
 }
 
-function drawWalls(painter, maze, theme) {
+function drawWalls(painter: Painter, maze: Maze, theme: MazeTheme): void {
   const spans = getWallSpans(maze);
-  const drawSpans = (radius, offsetY, color) => {
+  const drawSpans = (radius: number, offsetY: number, color: string): void => {
     for (const { x, y, width, height } of spans) {
       const rect = {
         x: x - radius,
@@ -67,7 +71,7 @@ function drawWalls(painter, maze, theme) {
   }
 }
 
-function drawFloor(painter, { rows, den }, theme) {
+function drawFloor(painter: Painter, { rows, den }: Maze, theme: MazeTheme): void {
   const margin = 0.5 + BOARD_MARGIN - FRAME_WIDTH / 2;
   const frame = {
     x: -margin,
@@ -88,7 +92,7 @@ function drawFloor(painter, { rows, den }, theme) {
 }
 
 /** Draws everything that stays the same throughout a level, as one cached layer. */
-export function drawMaze(painter, bounds, maze, { origin, tileSize }) {
+export function drawMaze(painter: Painter, bounds: Rect, maze: Maze, { origin, tileSize }: Board): void {
   const theme = MAZE_THEMES[maze.layoutIndex];
   painter.drawLayer(`maze-${maze.layoutIndex}`, bounds, () => {
     drawSky(painter, bounds, theme);

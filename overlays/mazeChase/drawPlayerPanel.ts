@@ -2,9 +2,13 @@ import { EMPTY_HEART_ART, HEART_ART } from '@/assets/art/pickups';
 import { COLORS, PLAYER_COLORS } from '@/constants/theme';
 import { LANDSCAPE_AREA, PORTRAIT_AREA } from '@/core/activities/mazeChase/board';
 import { MAX_LIFE_COUNT } from '@/core/activities/mazeChase/rules';
+import type { MazeChaseState, Runner } from '@/core/activities/mazeChase/types';
+import type { Point } from '@/core/math/geometry';
 import { clamp } from '@/core/math/scalar';
 
 import { drawArt } from '../painter/drawArt';
+import type { Painter } from '../painter/types';
+import type { Scene } from '../types';
 
 const HEART_SIZE = 42;
 const PANEL_WIDTH = LANDSCAPE_AREA.x;
@@ -12,13 +16,13 @@ const TOP_ROW_HEIGHT = 82;
 const MIN_SHOWN_COMBO = 3;
 
 /** Returns the centre of the space between a landscape maze and the player's edge of the screen. */
-export function getPanelX({ session, safeArea }, playerIndex) {
+export function getPanelX({ session, safeArea }: Scene<MazeChaseState>, playerIndex: number): number {
   return playerIndex === 0
     ? (safeArea.x + PANEL_WIDTH) / 2
     : (safeArea.x + safeArea.width + session.stage.width - PANEL_WIDTH) / 2;
 }
 
-function drawLives(painter, lifeCount, center) {
+function drawLives(painter: Painter, lifeCount: number, center: Point): void {
   for (let index = 0; index < MAX_LIFE_COUNT; index++) {
     const x = center.x + (index - (MAX_LIFE_COUNT - 1) / 2) * HEART_SIZE;
     drawArt(painter, index < lifeCount ? HEART_ART : EMPTY_HEART_ART, HEART_SIZE - 2, { x, y: center.y });
@@ -26,7 +30,7 @@ function drawLives(painter, lifeCount, center) {
 }
 
 /** Draws the player's score, lives and combo above a portrait maze, or beside a landscape one. */
-export function drawPlayerPanel(scene, { playerIndex, lives }) {
+export function drawPlayerPanel(scene: Scene<MazeChaseState>, { playerIndex, lives }: Runner): void {
   const { painter, session, safeArea, translate } = scene;
   const { score, combo } = session.players[playerIndex];
   const comboText = combo >= MIN_SHOWN_COMBO ? translate({ key: 'activity.combo', values: { combo } }) : '';

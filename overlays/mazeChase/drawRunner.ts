@@ -4,11 +4,23 @@ import { MAGNET_RADIUS } from '@/core/activities/mazeChase/collisions';
 import { DIRECTION_VECTORS } from '@/core/activities/mazeChase/maze';
 import { getMoverPosition } from '@/core/activities/mazeChase/mover';
 import { DIZZY_DURATION_MS } from '@/core/activities/mazeChase/runner';
+import type { MazeChaseState, Runner } from '@/core/activities/mazeChase/types';
+import type { Point } from '@/core/math/geometry';
 
 import { drawDizzyStars } from '../guides/drawDizzyStars';
 import { getCursorColor } from '../guides/drawLimbCursors';
 import { drawArt } from '../painter/drawArt';
+import type { Painter } from '../painter/types';
+import type { Scene } from '../types';
 import { drawArrow } from './drawArrow';
+
+interface HopperPose {
+  /** A unit vector, or zero for a look at the viewer. */
+  gaze: Point;
+  /** 0 on the floor and 1 at the top of a running hop. */
+  lift: number;
+  isDizzy: boolean;
+}
 
 /** In tiles. */
 const RUNNER_SIZE = 1.12;
@@ -18,7 +30,7 @@ const VICTORY_HOP_MS = 450;
 const ELIMINATED_OPACITY = 0.35;
 
 /** Draws in the art's units, centred on the origin. */
-function drawHopper(painter, color, { gaze, lift, isDizzy }) {
+function drawHopper(painter: Painter, color: string, { gaze, lift, isDizzy }: HopperPose): void {
   painter.withTransform(
     { y: -16 * lift, rotationDeg: 8 * gaze.x, scaleX: 1.05 - 0.1 * lift, scaleY: 0.95 + 0.1 * lift },
     () => {
@@ -41,7 +53,7 @@ function drawHopper(painter, color, { gaze, lift, isDizzy }) {
 }
 
 /** Draws in tiles: the runner, which hops once per tile, its power-ups and its buffered turn. */
-export function drawRunner({ painter, session }, runner) {
+export function drawRunner({ painter, session }: Scene<MazeChaseState>, runner: Runner): void {
   const { state, elapsedMs } = session;
   const { direction, bufferedDirection } = runner;
   const position = getMoverPosition(runner);
@@ -49,6 +61,7 @@ export function drawRunner({ painter, session }, runner) {
   const isEliminated = runner.lives.count === 0;
   const isDizzy = isEliminated || elapsedMs - runner.caughtMs < DIZZY_DURATION_MS;
   const isCelebrating = state.phase === 'cleared';
+
   if (elapsedMs < runner.magnetEndMs) {
     const progress = (elapsedMs % MAGNET_PULSE_MS) / MAGNET_PULSE_MS;
     painter.drawCircle(position, MAGNET_RADIUS, { fill: color, opacity: 0.14 });
@@ -58,6 +71,7 @@ export function drawRunner({ painter, session }, runner) {
       opacity: 1 - progress,
     });
   }
+
   let lift = direction ? Math.sin(Math.PI * runner.progress) : 0.15 + 0.15 * Math.sin(elapsedMs / 200);
   if (isCelebrating)
     lift = 2 * Math.abs(Math.sin((Math.PI * (elapsedMs - state.phaseStartMs)) / VICTORY_HOP_MS));
@@ -69,6 +83,7 @@ export function drawRunner({ painter, session }, runner) {
     if (isDizzy) drawDizzyStars(painter, { x: 0, y: -52 }, 50, elapsedMs);
     if (elapsedMs < runner.freezeEndMs) drawArt(painter, ICE_BLOCK_ART, 125, { y: -8 });
   });
+
   if (!bufferedDirection || bufferedDirection === direction || isEliminated || isCelebrating) return;
   const { x, y } = DIRECTION_VECTORS[bufferedDirection];
   drawArrow(

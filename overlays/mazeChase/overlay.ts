@@ -1,14 +1,17 @@
 import { COLORS, TINTS } from '@/constants/theme';
 import { getBoard } from '@/core/activities/mazeChase/board';
+import type { Direction } from '@/core/activities/mazeChase/maze';
 import { SCENE_DURATION_MS } from '@/core/activities/mazeChase/rules';
 import { STEERING_POSTURES } from '@/core/activities/mazeChase/steeringPostures';
+import type { MazeChaseState } from '@/core/activities/mazeChase/types';
 import { createAnimation } from '@/core/animation/animation';
 import { getMidpoint } from '@/core/math/geometry';
 import { KEYPOINT } from '@/core/pose/keypoints';
-import { getTargetProgress, getTotal } from '@/core/session/selectors';
+import { getTargetProgress, getTotal, isLiveRankingVisible } from '@/core/session/selectors';
 
 import { getTimerText } from '../hud/drawHud';
 import { drawBurst } from '../painter/drawBurst';
+import type { ActivityOverlay, Scene } from '../types';
 import { drawArrow } from './drawArrow';
 import { drawChaser } from './drawChaser';
 import { drawDirectionPad } from './drawDirectionPad';
@@ -19,7 +22,7 @@ import { drawRunner } from './drawRunner';
 
 /** In tiles: two runners on one spot both stay visible. */
 const RUNNER_SEPARATION = 0.24;
-const HOW_TO_DIRECTIONS = ['left', 'right', 'up', 'down'];
+const HOW_TO_DIRECTIONS: readonly Direction[] = ['left', 'right', 'up', 'down'];
 const HOW_TO_STEP_MS = 1100;
 const HOW_TO_HOLD_MS = 750;
 
@@ -36,7 +39,7 @@ const HOW_TO_ANIMATION = createAnimation(
 );
 
 /** Draws in tiles. */
-function drawCharacters(scene) {
+function drawCharacters(scene: Scene<MazeChaseState>): void {
   const { state, elapsedMs } = scene.session;
   // The chaser that leaves the den next is drawn on top.
   const chasers =
@@ -61,7 +64,7 @@ function drawCharacters(scene) {
   });
 }
 
-export const MAZE_CHASE_OVERLAY = {
+export const MAZE_CHASE_OVERLAY: ActivityOverlay<MazeChaseState> = {
   drawActivity(scene) {
     const { painter, session, bounds } = scene;
     const { maze, runners } = session.state;
@@ -69,13 +72,14 @@ export const MAZE_CHASE_OVERLAY = {
     drawMaze(painter, bounds, maze, board);
     for (const runner of runners) {
       drawPlayerPanel(scene, runner);
-      drawDirectionPad(scene, runner);
+      if (!isLiveRankingVisible(session)) drawDirectionPad(scene, runner);
     }
     painter.withTransform({ ...board.origin, scale: board.tileSize }, () => {
       drawItems(scene);
       drawCharacters(scene);
     });
   },
+
   getHudTexts(scene) {
     const { session, translate } = scene;
     const { mode, target, playerMode } = session.settings;
@@ -88,7 +92,9 @@ export const MAZE_CHASE_OVERLAY = {
       texts.push(translate({ key: 'mazeChase.teamScore', values: { score: getTotal(session, 'score') } }));
     return texts;
   },
+
   getHowToAnimation: () => HOW_TO_ANIMATION,
+
   drawHowToProps(painter, pose, bodyHeight, timeMs) {
     if (timeMs % HOW_TO_STEP_MS > HOW_TO_HOLD_MS) return;
     const direction = HOW_TO_DIRECTIONS[Math.floor(timeMs / HOW_TO_STEP_MS)];

@@ -3,8 +3,16 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import { COCO_KEYPOINT_COUNT } from '@/core/pose/keypoints';
+import type { PoseFrame } from '@/core/pose/types';
+
+export interface Trace {
+  frames: PoseFrame[];
+  playerCount: 1 | 2;
+  subjectHeightCm: number;
+}
 
 const DEFAULT_HEIGHT_CM = 170;
+/** In image sizes. The model places hidden keypoints outside the image, but never this far. */
 const MAX_COORDINATE = 20;
 
 const coordinateSchema = z.number().max(MAX_COORDINATE, 'Expected a fraction of the image size, not pixels');
@@ -24,7 +32,7 @@ const traceSchema = z.object({
   ),
 });
 
-function parseTrace(text) {
+function parseTrace(text: string): Trace {
   const { data, error } = traceSchema.safeParse(JSON.parse(text));
   if (error) {
     const [{ path, message }] = error.issues;
@@ -48,10 +56,12 @@ function parseTrace(text) {
   };
 }
 
-export function readTrace(path) {
+/** Reads a trace file, and converts its coordinates from image fractions to image heights. */
+export function readTrace(path: string): Trace {
   try {
+    // TextDecoder removes a byte order mark.
     return parseTrace(new TextDecoder().decode(readFileSync(path)));
   } catch (error) {
-    throw new Error(`Cannot read trace ${path}: ${error.message}`, { cause: error });
+    throw new Error(`Cannot read trace ${path}: ${(error as Error).message}`, { cause: error });
   }
 }

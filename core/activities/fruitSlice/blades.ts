@@ -1,6 +1,9 @@
+import type { BodyState, LimbState } from '@/core/detectors/types';
 import { getDistance, getDistanceToSegment } from '@/core/math/geometry';
+import type { Side } from '@/core/pose/types';
 
 import { getProjectilePosition } from './projectile';
+import type { Projectile } from './types';
 
 /** In body heights per second. */
 const MIN_CUT_SPEED = 0.9;
@@ -12,7 +15,7 @@ const BOMB_RADIUS_FACTOR = 0.85;
 const MAX_SWAP_RESIDUAL_RATIO = 0.25;
 
 /** The pose model sometimes exchanges left and right for a frame, which looks like two very fast strokes. */
-function hasSwappedSides({ left, right }) {
+function hasSwappedSides({ left, right }: Record<Side, LimbState>): boolean {
   const travel =
     getDistance(left.previousPosition, left.position) + getDistance(right.previousPosition, right.position);
   const residual =
@@ -21,7 +24,7 @@ function hasSwappedSides({ left, right }) {
 }
 
 /** Returns the hands and feet in the order of `Field.trails`, with null for each that is too slow to cut. */
-export function getBlades({ hands, feet }) {
+export function getBlades({ hands, feet }: BodyState): (LimbState | null)[] {
   return [hands, feet].flatMap((pair) =>
     [pair.left, pair.right].map((limb) =>
       limb.speed >= MIN_CUT_SPEED && !hasSwappedSides(pair) ? limb : null,
@@ -33,7 +36,12 @@ export function getBlades({ hands, feet }) {
  * Tests the blade's path between two poses against the projectile's position at capture, `latencyMs` of flight
  * ago, and its position on screen now. Doubt favours the player: fruit needs either, and a bomb needs both.
  */
-export function isProjectileHit(projectile, blade, bodyHeight, latencyMs) {
+export function isProjectileHit(
+  projectile: Projectile,
+  blade: LimbState,
+  bodyHeight: number,
+  latencyMs: number,
+): boolean {
   const { kind, ageMs, radius, baseY } = projectile;
   if (ageMs <= latencyMs) return false;
   const positions = [getProjectilePosition(projectile, ageMs - latencyMs), getProjectilePosition(projectile)];

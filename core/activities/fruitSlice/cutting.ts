@@ -1,11 +1,15 @@
-import { getDirectionDeg } from '@/core/math/geometry';
+import type { LimbState } from '@/core/detectors/types';
+import { getDirectionDeg, type Point } from '@/core/math/geometry';
 import { addBonus, addHit, addMiss, announceHint, getComboMultiplier } from '@/core/session/feedback';
+import type { ActivityContext, SessionPlayer } from '@/core/session/types';
 
 import { fillJar, startBonus } from './bonuses';
 import { isBonusActive, removeProjectile } from './field';
 import { getProjectilePosition } from './projectile';
+import type { FruitSliceState, Projectile } from './types';
 
 export const STUN_DURATION_MS = 1200;
+
 const FRUIT_POINTS = 10;
 const GIANT_CUT_POINTS = 5;
 const GIANT_POINTS = 50;
@@ -19,11 +23,17 @@ const MIN_CUT_INTERVAL_MS = 180;
 /** In stage units: keeps a swipe's label clear of the points of its first fruit. */
 const SWIPE_LABEL_OFFSET = 44;
 
-function getMultiplier(player) {
+function getMultiplier(player: SessionPlayer): number {
   return getComboMultiplier(player.combo, FRUIT_PER_MULTIPLIER);
 }
 
-function scoreFruit(state, context, player, position, isGiant) {
+function scoreFruit(
+  state: FruitSliceState,
+  context: ActivityContext,
+  player: SessionPlayer,
+  position: Point,
+  isGiant: boolean,
+): void {
   const field = state.fields[player.index];
   addHit(context, player.index, {
     points: (isGiant ? GIANT_POINTS : FRUIT_POINTS) * getMultiplier(player),
@@ -36,13 +46,20 @@ function scoreFruit(state, context, player, position, isGiant) {
   if (context.settings.playerMode === 'cooperative') fillJar(state, context);
 }
 
-export function cutProjectile(state, context, player, projectile, blade) {
+export function cutProjectile(
+  state: FruitSliceState,
+  context: ActivityContext,
+  player: SessionPlayer,
+  projectile: Projectile,
+  blade: LimbState,
+): void {
   const { elapsedMs } = context;
   if (elapsedMs - projectile.lastCutMs < MIN_CUT_INTERVAL_MS) return;
   projectile.lastCutMs = elapsedMs;
   projectile.remainingCutCount -= 1;
   if (projectile.remainingCutCount > 0)
     return addBonus(context, player.index, { points: GIANT_CUT_POINTS, sound: 'slice' });
+
   const { kind } = projectile;
   const field = state.fields[player.index];
   const position = getProjectilePosition(projectile);
@@ -76,7 +93,7 @@ export function cutProjectile(state, context, player, projectile, blade) {
 }
 
 /** Ends the player's swipe once its time is over, and doubles the points of one that cut several fruits. */
-export function completeSwipe(state, context, player) {
+export function completeSwipe(state: FruitSliceState, context: ActivityContext, player: SessionPlayer): void {
   const field = state.fields[player.index];
   if (!field.swipe || context.elapsedMs - field.swipe.startMs < SWIPE_DURATION_MS) return;
   const { fruitCount, position } = field.swipe;

@@ -1,18 +1,21 @@
 import { createRandom } from '@/core/math/random';
 import { announceHint, showHint } from '@/core/session/feedback';
+import type { ActivityContext } from '@/core/session/types';
 
 import { extendLimbTrail } from '../limbTrail';
+import type { ActivityRules } from '../types';
 import { getBlades, isProjectileHit } from './blades';
 import { completeSwipe, cutProjectile } from './cutting';
 import { advanceField, createField, getTimeScale } from './field';
-import { createWave } from './waves';
+import type { FruitSliceState } from './types';
+import { createWave, type Wave } from './waves';
 
 const WAVE_SEED_OFFSET = 101;
 /** Later hints are only shown, so that the voice does not talk through a whole game. */
 const SPOKEN_WAVE_COUNT = 6;
 const HINT_DURATION_MS = 1300;
 
-function getHintName({ name, sideSign, launches }, waveIndex) {
+function getHintName({ name, sideSign, launches }: Wave, waveIndex: number): string | null {
   if (name === 'step') return sideSign < 0 ? 'stepLeft' : 'stepRight';
   if (name === 'stretch' || name === 'squat' || name === 'giant') return name;
   if (waveIndex === 0) return 'start';
@@ -20,7 +23,7 @@ function getHintName({ name, sideSign, launches }, waveIndex) {
 }
 
 /** Two players get the same wave, not its mirror image, so that they never step towards each other. */
-function startWave(state, context) {
+function startWave(state: FruitSliceState, context: ActivityContext): void {
   const wave = createWave(state.waveCount, state.nextWaveMs, state.waveRandom);
   for (const field of state.fields) field.pendingLaunches.push(...wave.launches);
   const hintName = getHintName(wave, state.waveCount);
@@ -30,7 +33,7 @@ function startWave(state, context) {
   state.nextWaveMs = wave.endMs;
 }
 
-export const FRUIT_SLICE_RULES = {
+export const FRUIT_SLICE_RULES: ActivityRules<FruitSliceState> = {
   createState: ({ settings, players }) => ({
     waveRandom: createRandom(settings.seed + WAVE_SEED_OFFSET),
     waveCount: 0,
@@ -39,6 +42,7 @@ export const FRUIT_SLICE_RULES = {
     jarFruitCount: 0,
     bestSwipeCount: 0,
   }),
+
   applyPose(state, context, player, captureTimeMs) {
     const { elapsedMs } = context;
     const field = state.fields[player.index];
@@ -56,6 +60,7 @@ export const FRUIT_SLICE_RULES = {
       }
     });
   },
+
   advanceState(state, context) {
     if (context.elapsedMs >= state.nextWaveMs) startWave(state, context);
     for (const player of context.players) {
@@ -63,5 +68,6 @@ export const FRUIT_SLICE_RULES = {
       completeSwipe(state, context, player);
     }
   },
+
   getResult: (state) => ({ statistics: { bestSwipeCount: state.bestSwipeCount } }),
 };

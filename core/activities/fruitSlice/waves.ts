@@ -1,13 +1,38 @@
+import type { Random } from '@/core/math/random';
 import { getFraction, interpolate } from '@/core/math/scalar';
 
 import { isFruit } from './projectile';
-import { FRUIT_KINDS } from './types';
+import { FRUIT_KINDS, type Launch, type ProjectileKind } from './types';
 
-function createCenteredArc(apexLane, drift, apexHeight) {
+type PatternName = 'volley' | 'row' | 'stretch' | 'squat' | 'step' | 'cross' | 'giant';
+
+/** In the units of `Launch`. */
+type Arc = readonly [startLane: number, endLane: number, apexHeight: number];
+
+interface Pattern {
+  /** At the lowest and at the highest difficulty. */
+  fruitCounts: readonly [number, number];
+  intervalMs: number;
+  /** `fraction` is 0 for the wave's first fruit and 1 for its last. */
+  getArc: (fraction: number, index: number, random: Random) => Arc;
+  /** The path of a bomb or a bonus, away from the fruit. */
+  extraArc: Arc;
+}
+
+export interface Wave {
+  name: PatternName;
+  /** -1 when the pattern is mirrored to the left, and otherwise 1. */
+  sideSign: number;
+  launches: Launch[];
+  /** The start of the next wave. */
+  endMs: number;
+}
+
+function createCenteredArc(apexLane: number, drift: number, apexHeight: number): Arc {
   return [apexLane - drift, apexLane + drift, apexHeight];
 }
 
-const PATTERNS = {
+const PATTERNS: Record<PatternName, Pattern> = {
   volley: {
     fruitCounts: [2, 5],
     intervalMs: 420,
@@ -57,7 +82,7 @@ const PATTERNS = {
 };
 
 /** One round; each wave is listed with what flies on its extra arc. */
-const ROUND = [
+const ROUND: readonly (readonly [PatternName, ProjectileKind?])[] = [
   ['volley'],
   ['row'],
   ['stretch'],
@@ -82,21 +107,25 @@ const ROUND = [
 
 const MAX_DIFFICULTY_WAVE_INDEX = 36;
 /** At the lowest and at the highest difficulty. */
-const FLIGHT_DURATIONS_MS = [2600, 1900];
-const WAVE_GAPS_MS = [2300, 1500];
+const FLIGHT_DURATIONS_MS = [2600, 1900] as const;
+const WAVE_GAPS_MS = [2300, 1500] as const;
 const GIANT_DURATION_FACTOR = 2;
 /** After the first round, a free extra arc carries a bomb with this probability. */
 const EXTRA_BOMB_PROBABILITY = 0.5;
 const FRENZY_INTERVAL_MS = 260;
 
 /** The result depends only on the arguments, so every player of a seed gets the same waves. */
-export function createWave(waveIndex, startMs, random) {
+export function createWave(waveIndex: number, startMs: number, random: Random): Wave {
   const [name, listedKind] = ROUND[waveIndex % ROUND.length];
   const { fruitCounts, intervalMs, getArc, extraArc } = PATTERNS[name];
   const difficulty = getFraction(waveIndex, 0, MAX_DIFFICULTY_WAVE_INDEX);
   const durationFactor = name === 'giant' ? GIANT_DURATION_FACTOR : 1;
   const sideSign = random.pickItem([-1, 1]);
-  const createLaunch = (kind, delayMs, [startLane, endLane, apexHeight]) => ({
+  const createLaunch = (
+    kind: ProjectileKind,
+    delayMs: number,
+    [startLane, endLane, apexHeight]: Arc,
+  ): Launch => ({
     kind,
     timeMs: startMs + delayMs,
     startLane: startLane * sideSign,
@@ -105,6 +134,7 @@ export function createWave(waveIndex, startMs, random) {
     isOverhead: name === 'stretch' && isFruit(kind),
     durationMs: interpolate(...FLIGHT_DURATIONS_MS, difficulty) * durationFactor,
   });
+
   const fruitCount = Math.round(interpolate(...fruitCounts, difficulty));
   const launches = Array.from({ length: fruitCount }, (_, index) => {
     const kind = name === 'giant' ? 'giantMelon' : random.pickItem(FRUIT_KINDS);
@@ -118,7 +148,7 @@ export function createWave(waveIndex, startMs, random) {
 }
 
 /** Returns a fountain of fruit from alternating sides, all of which has peaked by `endMs`. */
-export function createFrenzyLaunches(startMs, endMs, random) {
+export function createFrenzyLaunches(startMs: number, endMs: number, random: Random): Launch[] {
   const durationMs = FLIGHT_DURATIONS_MS[1];
   return Array.from(
     { length: Math.floor((endMs - startMs - durationMs) / FRENZY_INTERVAL_MS) },

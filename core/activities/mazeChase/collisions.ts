@@ -1,11 +1,14 @@
 import { getDistance } from '@/core/math/geometry';
 import { addBonus, addHit, addMiss, getComboMultiplier, speakMessage } from '@/core/session/feedback';
+import type { ActivityContext } from '@/core/session/types';
 
 import { getBoard, getEffectPosition } from './board';
 import { createChaser } from './chasers';
 import { getDifficulty } from './difficulty';
+import type { PowerUpKind } from './maze';
 import { getMoverPosition } from './mover';
 import { getActiveRunners } from './runner';
+import type { MazeChaseState, Runner } from './types';
 
 const DOT_POINTS = 10;
 const POWER_UP_POINTS = 30;
@@ -17,7 +20,12 @@ const CATCH_RADIUS = 0.55;
 export const MAGNET_RADIUS = 2.05;
 
 /** A cooperative partner shares a magnet, and a rival is briefly frozen with the chasers. */
-function applyPowerUp(state, context, runner, kind) {
+function applyPowerUp(
+  state: MazeChaseState,
+  context: ActivityContext,
+  runner: Runner,
+  kind: PowerUpKind,
+): void {
   const { elapsedMs, settings } = context;
   const durationMs = getDifficulty(state.level).powerUpDurationMs;
   if (kind === 'star') {
@@ -33,7 +41,7 @@ function applyPowerUp(state, context, runner, kind) {
 }
 
 /** An item that both runners reach in the same tick rewards both. */
-export function collectItems(state, context) {
+export function collectItems(state: MazeChaseState, context: ActivityContext): void {
   const pickups = getActiveRunners(state.runners).flatMap((runner) => {
     const position = getMoverPosition(runner);
     const dotRadius = context.elapsedMs < runner.magnetEndMs ? MAGNET_RADIUS : PICKUP_RADIUS;
@@ -67,7 +75,7 @@ export function collectItems(state, context) {
 }
 
 /** A caught runner stays where it is and the chasers restart, so the player never has to search for it. */
-export function resolveChaserContacts(state, context, runner) {
+export function resolveChaserContacts(state: MazeChaseState, context: ActivityContext, runner: Runner): void {
   const { elapsedMs } = context;
   const { maze, chasers } = state;
   const runnerPosition = getMoverPosition(runner);

@@ -1,7 +1,9 @@
 import { createRandom } from '@/core/math/random';
 import { addBonus, announceHint, playSound, speakMessage } from '@/core/session/feedback';
 import { TICK_MS, TICK_SEC } from '@/core/session/timing';
+import type { ActivityContext } from '@/core/session/types';
 
+import type { ActivityRules } from '../types';
 import { getBoard, getEffectPosition } from './board';
 import { createChaser, moveChasers } from './chasers';
 import { collectItems, resolveChaserContacts } from './collisions';
@@ -10,9 +12,11 @@ import { computeDistances, createMaze, getDotTiles, getExits } from './maze';
 import { getMoverPosition } from './mover';
 import { createRunner, DIZZY_DURATION_MS, getActiveRunners, moveRunner, steerRunner } from './runner';
 import { createSteeringReader } from './steering';
+import type { LevelState, MazeChaseState, Runner } from './types';
 
 export const MAX_LIFE_COUNT = 3;
 export const SCENE_DURATION_MS = 1800;
+
 const LEVEL_POINTS = 200;
 /** Extra time to learn the steering before the first chaser wakes. */
 const FIRST_LEVEL_DELAY_MS = 3000;
@@ -21,7 +25,11 @@ const CHASER_SEED_OFFSET = 200;
 const COACHING_DELAY_MS = 1200;
 
 /** Returns the part of the state that starts afresh with each level. */
-function createLevel({ stage, settings, elapsedMs }, level, lives) {
+function createLevel(
+  { stage, settings, elapsedMs }: ActivityContext,
+  level: number,
+  lives: readonly Runner['lives'][],
+): LevelState {
   const maze = createMaze(level, stage.width > stage.height);
   return {
     level,
@@ -40,7 +48,7 @@ function createLevel({ stage, settings, elapsedMs }, level, lives) {
   };
 }
 
-function coachPlayer({ maze, level, runners }, context) {
+function coachPlayer({ maze, level, runners }: MazeChaseState, context: ActivityContext): void {
   const [{ tile, lastMoveMs }] = runners;
   if (level > 1 || runners.length > 1 || context.elapsedMs - lastMoveMs < COACHING_DELAY_MS) return;
   const distances = computeDistances(maze, getDotTiles(maze));
@@ -50,7 +58,7 @@ function coachPlayer({ maze, level, runners }, context) {
 }
 
 /** A cleared maze gives back one life, which also revives a rival who was out. */
-function clearLevel(state, context) {
+function clearLevel(state: MazeChaseState, context: ActivityContext): void {
   const board = getBoard(state.maze, context.stage);
   for (const runner of getActiveRunners(state.runners)) {
     const position = getEffectPosition(board, getMoverPosition(runner));
@@ -61,7 +69,7 @@ function clearLevel(state, context) {
   startScene(state, context, 'cleared');
 }
 
-function startScene(state, context, phase) {
+function startScene(state: MazeChaseState, context: ActivityContext, phase: 'cleared' | 'lost'): void {
   state.phase = phase;
   state.phaseStartMs = context.elapsedMs;
   playSound(context, phase === 'cleared' ? 'levelUp' : 'groan');
@@ -72,11 +80,11 @@ function startScene(state, context, phase) {
   );
 }
 
-function hasSceneEnded(state, { elapsedMs }) {
+function hasSceneEnded(state: MazeChaseState, { elapsedMs }: ActivityContext): boolean {
   return elapsedMs - state.phaseStartMs >= SCENE_DURATION_MS;
 }
 
-function advancePlay(state, context) {
+function advancePlay(state: MazeChaseState, context: ActivityContext): void {
   const { elapsedMs } = context;
   moveChasers(state, elapsedMs);
   for (const runner of getActiveRunners(state.runners)) {
@@ -91,7 +99,7 @@ function advancePlay(state, context) {
   else coachPlayer(state, context);
 }
 
-export const MAZE_CHASE_RULES = {
+export const MAZE_CHASE_RULES: ActivityRules<MazeChaseState> = {
   createState(context) {
     const teamLives = { count: MAX_LIFE_COUNT };
     const lives = context.players.map(() =>
@@ -99,9 +107,11 @@ export const MAZE_CHASE_RULES = {
     );
     return { ...createLevel(context, 1, lives), steeringReaders: context.players.map(createSteeringReader) };
   },
+
   applyPose(state, _context, { index, pose, body }, captureTimeMs) {
     steerRunner(state.runners[index], state.steeringReaders[index].readDirection(pose, body, captureTimeMs));
   },
+
   advanceState(state, context) {
     if (state.phase === 'playing') return advancePlay(state, context);
     if (state.phase === 'lost' || !hasSceneEnded(state, context)) return;
@@ -115,6 +125,7 @@ export const MAZE_CHASE_RULES = {
     );
     speakMessage(context, { key: 'mazeChase.level', values: { level: state.level } });
   },
+
   isFinished: (state, context) => state.phase === 'lost' && hasSceneEnded(state, context),
   getResult: ({ level }) => ({ statistics: { level } }),
 };

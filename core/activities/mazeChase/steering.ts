@@ -1,6 +1,8 @@
 import { createJumpDetector } from '@/core/detectors/inputs/jump';
+import type { BodyState } from '@/core/detectors/types';
+import type { Pose } from '@/core/pose/types';
 
-import { DIRECTIONS } from './maze';
+import { DIRECTIONS, type Direction } from './maze';
 import {
   createLeanReader,
   createStepReader,
@@ -9,8 +11,13 @@ import {
   RELEASE_STRENGTH,
 } from './steeringSignals';
 
+export interface SteeringReader {
+  /** Returns the direction that the body shows, or `null` for a neutral stance. */
+  readDirection(pose: Pose, body: BodyState, timeMs: number): Direction | null;
+}
+
 /** A squat must outlast the dip before a jump, and a lean a single noisy pose. */
-const MIN_HOLD_MS = { left: 60, right: 60, up: 0, down: 190 };
+const MIN_HOLD_MS: Record<Direction, number> = { left: 60, right: 60, up: 0, down: 190 };
 /** A jump or a step is an instant, which reads as a direction for this long. */
 const PULSE_DURATION_MS = 600;
 /** The knees bend on landing, which is no squat. */
@@ -19,18 +26,21 @@ const LANDING_DURATION_MS = 850;
 const SQUAT_RECOVERY_MS = 200;
 
 /** The signal that started last wins, so a player need not return to neutral between two turns. */
-export function createSteeringReader() {
+export function createSteeringReader(): SteeringReader {
   const jumpDetector = createJumpDetector();
   const readLeanStrength = createLeanReader();
   const readStepSign = createStepReader();
   const signals = DIRECTIONS.map((direction) => ({ direction, startMs: Infinity, hasFired: false }));
   const lastEventMs = { jump: -Infinity, squat: -Infinity, leftStep: -Infinity, rightStep: -Infinity };
-  let heldDirection = null;
-  function readStrengths(pose, body, timeMs) {
-    const isRecent = (event, durationMs = PULSE_DURATION_MS) => timeMs - lastEventMs[event] < durationMs;
+  let heldDirection: Direction | null = null;
+
+  function readStrengths(pose: Pose, body: BodyState, timeMs: number): Record<Direction, number> {
+    const isRecent = (event: keyof typeof lastEventMs, durationMs = PULSE_DURATION_MS): boolean =>
+      timeMs - lastEventMs[event] < durationMs;
     if (jumpDetector.processPose(pose, timeMs).length > 0) lastEventMs.jump = timeMs;
     const stepSign = readStepSign(pose, body, timeMs);
     if (stepSign !== 0) lastEventMs[stepSign < 0 ? 'leftStep' : 'rightStep'] = timeMs;
+
     const squatStrength = isRecent('jump', LANDING_DURATION_MS) ? 0 : getSquatStrength(body);
     if (squatStrength >= 1) lastEventMs.squat = timeMs;
     const leanStrength = readLeanStrength(body, timeMs) * (isRecent('squat', SQUAT_RECOVERY_MS) ? 0 : 1);
@@ -44,6 +54,7 @@ export function createSteeringReader() {
       down: squatStrength,
     };
   }
+
   return {
     readDirection(pose, body, timeMs) {
       const strengths = readStrengths(pose, body, timeMs);

@@ -1,9 +1,13 @@
 import { createAnimation } from '../animation';
 import { setFeet, setHands, turnAnimation } from '../keyframeHelpers';
-import { ANKLE_HEIGHT } from '../posture';
+import { ANKLE_HEIGHT, type Posture } from '../posture';
 
-const HOLDING = { ...setFeet(0.09, ANKLE_HEIGHT, 0), ...setHands(-0.03, -0.13, 0.17) };
-const FOLLOW_THROUGH = { ...HOLDING, leftHand: [0.02, 0.2, 0.12], rightHand: [-0.02, 0.31, 0.1] };
+const HOLDING: Partial<Posture> = { ...setFeet(0.09, ANKLE_HEIGHT, 0), ...setHands(-0.03, -0.13, 0.17) };
+const FOLLOW_THROUGH: Partial<Posture> = {
+  ...HOLDING,
+  leftHand: [0.02, 0.2, 0.12],
+  rightHand: [-0.02, 0.31, 0.1],
+};
 
 /** A right-handed shot, with the release at 1,100 ms. */
 export const BASKETBALL_SHOT_ANIMATION = turnAnimation(

@@ -1,3 +1,6 @@
+import type { DetectorName } from '@/core/detectors/registry';
+
+import type { Animation } from '../animation';
 import { BASKETBALL_SHOT_ANIMATION } from './basketballShot';
 import { DUCK_ANIMATION } from './duck';
 import { GLUTE_BRIDGE_ANIMATION } from './gluteBridge';
@@ -30,8 +33,14 @@ import { TOE_TOUCH_ANIMATION } from './toeTouch';
 import { TREE_POSE_ANIMATION } from './treePose';
 import { WALL_SIT_ANIMATION } from './wallSit';
 
+export interface Movement {
+  animation: Animation;
+  /** Per loop of `animation`; a hold counts one per second. */
+  repetitionCount: number;
+}
+
 /** The movement that each detector counts. */
-export const MOVEMENTS = {
+export const MOVEMENTS: Record<DetectorName, Movement> = {
   rope: { animation: ROPE_ANIMATION, repetitionCount: 1 },
   jump: { animation: JUMP_ANIMATION, repetitionCount: 1 },
   duck: { animation: DUCK_ANIMATION, repetitionCount: 1 },
