@@ -1,5 +1,6 @@
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineSecret, defineString } from 'firebase-functions/params';
+
 import { createFunctions } from './createFunctions';
 
 const region = defineString('DEPLOY_REGION', { default: 'us-central1' });
@@ -11,6 +12,7 @@ const smsRouteUrl = defineString('SMS_ROUTE_URL', { description: 'HTTPS endpoint
 const codeHashKey = defineSecret('CODE_HASH_KEY');
 const smtpUrl = defineSecret('SMTP_URL');
 const smsRouteToken = defineSecret('SMS_ROUTE_TOKEN');
+
 setGlobalOptions({ region });
 
 export const functions = createFunctions(

@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { FONTS, SPACING } from '@/constants/theme';
+import { isEmailTarget } from '@/core/auth/emailAddress';
 import { CODE_LENGTH, CODE_LIFETIME_MIN } from '@/core/auth/signInCode';
-import { formatTarget, isEmailTarget } from '@/core/auth/signInTarget';
 import { useCodeEntry } from '@/hooks/auth/useCodeEntry';
 import { describeSignInError } from '@/lib/auth/describeSignInError';
 
@@ -23,7 +23,7 @@ export function CodeForm({ target }: { target: string }): ReactElement {
       <Text color="textSecondary">
         {t('auth.code.sentTo', { length: CODE_LENGTH })}
         {'\n'}
-        <Text variant="label">{formatTarget(target)}</Text>
+        <Text variant="label">{target}</Text>
       </Text>
       <TextField
         label={t('auth.code.label')}

@@ -4,23 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { OptionPicker } from '@/components/ui/OptionPicker';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { NO_SCHOOL_GRADE } from '@/core/input/profileForm';
-import { GENDERS, SCHOOL_GRADE_RANGE } from '@/core/schemas/profile';
+import { GENDERS } from '@/core/schemas/profile';
 import type { ProfileForm } from '@/hooks/useProfileForm';
 
 import { BodySizeFields } from './BodySizeFields';
 import { LabeledControl } from './LabeledControl';
+import { SchoolGradePicker } from './SchoolGradePicker';
 
 export function ProfileFields({ form, onSubmit }: { form: ProfileForm; onSubmit(): void }): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const integerFieldProps = { control, inputMode: 'numeric', onSubmitEditing: onSubmit } as const;
-  const gradeOptions = Array.from({ length: SCHOOL_GRADE_RANGE.maximum + 1 }, (_, grade) => ({
-    value: grade,
-    label: grade === NO_SCHOOL_GRADE ? t('profile.gradeByAge') : t('profile.grade', { grade }),
-  }));
 
   return (
     <>
@@ -53,14 +48,7 @@ export function ProfileFields({ form, onSubmit }: { form: ProfileForm; onSubmit(
           name="schoolGrade"
           render={({ field }) => (
             <ListGroup>
-              <OptionPicker
-                variant="row"
-                icon="school"
-                label={t('profile.schoolGrade')}
-                options={gradeOptions}
-                value={field.value}
-                onChange={field.onChange}
-              />
+              <SchoolGradePicker value={field.value} onChange={field.onChange} />
             </ListGroup>
           )}
         />

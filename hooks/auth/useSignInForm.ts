@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 
 import { emailAddressSchema } from '@/core/auth/emailAddress';
 import { existingPasswordSchema } from '@/core/auth/password';
-import { createTargetSchema } from '@/core/auth/signInTarget';
+import { createTargetSchema, formatTarget } from '@/core/auth/signInTarget';
 import { getResendDelaySec, requestCode } from '@/lib/auth/codeSignIn';
 import { signInWithPassword } from '@/lib/auth/passwordSignIn';
 
@@ -23,9 +23,10 @@ export function useSignInForm(method: SignInMethod, onCodeSent: (target: string)
       : {
           addressSchema: createTargetSchema(getLocales()[0].regionCode ?? undefined),
           async onSubmit({ address }) {
+            const target = formatTarget(address);
             // A user who went back by mistake continues with the code that is already on its way.
-            if (getResendDelaySec(address) === 0) await requestCode(address);
-            onCodeSent(address);
+            if (getResendDelaySec(target) === 0) await requestCode(target);
+            onCodeSent(target);
           },
         },
   );
