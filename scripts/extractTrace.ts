@@ -22,7 +22,7 @@ const argumentsSchema = z.object({
   framing: z.enum(['full-body', 'upper-body', 'floor']).default('full-body'),
 });
 
-async function extractTrace() {
+async function extractTrace(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: { players: { type: 'string' }, framing: { type: 'string' } },
@@ -33,9 +33,8 @@ async function extractTrace() {
     video: positionals[0],
     output: positionals[1],
   });
-  if (error)
-    throw new Error(`${z.prettifyError(error)}
-${USAGE}`);
+  if (error) throw new Error(`${z.prettifyError(error)}\n${USAGE}`);
+
   const { width, height, frames } = await extractVideoPoses(data.video, {
     playerCount: data.players,
     framing: data.framing,
@@ -59,7 +58,7 @@ ${USAGE}`);
   console.log(`Wrote ${data.output}: ${frames.length} frames, ${trackedFrameCount} with a body.`);
 }
 
-extractTrace().catch((error) => {
+extractTrace().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 2;
 });

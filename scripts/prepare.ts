@@ -1,3 +1,4 @@
+// Runs after `npm install`, and derives the untracked assets from the installed packages.
 import { mkdirSync } from 'node:fs';
 
 import { copyWebRuntimes } from './prepare/copyWebRuntimes';

@@ -16,15 +16,37 @@ import {
   TENSOR_TYPES,
 } from './tfliteSchema';
 
-export function createModelWriter() {
+interface TensorDescription {
+  name: string;
+  shape: number[];
+  type?: keyof typeof TENSOR_TYPES;
+}
+
+/** Each `add` method returns the index of the new tensor. */
+interface ModelWriter {
+  addInput(tensor: TensorDescription): number;
+  addConstant(tensor: TensorDescription, values: Int32Array | Float32Array): number;
+  addOperator(
+    name: keyof typeof BUILTIN_OPERATORS,
+    inputs: number[],
+    output: TensorDescription,
+    activation?: keyof typeof ACTIVATIONS,
+  ): number;
+  /** Returns a .tflite file whose only output is the tensor added last. */
+  finishModel(): Uint8Array;
+}
+
+export function createModelWriter(): ModelWriter {
   const builder = new Builder();
-  const tensors = [];
-  const operators = [];
-  const operatorCodes = [];
-  const inputIndices = [];
+  const tensors: number[] = [];
+  const operators: number[] = [];
+  const operatorCodes: number[] = [];
+  const inputIndices: number[] = [];
+  // Buffer 0 is empty, and belongs to every tensor that is not a constant.
   const buffers = [writeTable(builder, BUFFER, {})];
-  const writeIntegers = (values) => writeScalarVector(builder, Int32Array.from(values));
-  function addTensor({ name, shape, type = 'float32' }, bufferIndex = 0) {
+  const writeIntegers = (values: number[]): number => writeScalarVector(builder, Int32Array.from(values));
+
+  function addTensor({ name, shape, type = 'float32' }: TensorDescription, bufferIndex = 0): number {
     const tensor = writeTable(builder, TENSOR, {
       shape: writeIntegers(shape),
       type: { int8: TENSOR_TYPES[type] },
@@ -33,7 +55,7 @@ export function createModelWriter() {
     });
     return tensors.push(tensor) - 1;
   }
-  addTensor;
+
   return {
     addInput(tensor) {
       inputIndices.push(tensors.length);

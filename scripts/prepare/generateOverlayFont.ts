@@ -1,7 +1,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import subset_font from 'subset-font';
+import subsetFont from 'subset-font';
 
 import moves from '@/content/moves.json';
 
@@ -15,13 +15,14 @@ const SOURCE_FONT_PATH = join(
 const LOCALE_DIRECTORY = join(PROJECT_DIRECTORY, 'assets/locales/zh-CN');
 const PRINTABLE_ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index));
 
-export async function generateOverlayFont() {
+/** Keeps only the characters of the Chinese translations and move names, for text that games draw. */
+export async function generateOverlayFont(): Promise<void> {
   const fileNames = (await readdir(LOCALE_DIRECTORY)).filter((fileName) => fileName.endsWith('.json'));
   const texts = await Promise.all(
     fileNames.map((fileName) => readFile(join(LOCALE_DIRECTORY, fileName), 'utf8')),
   );
   texts.push(...moves.map(({ name }) => name['zh-CN']));
-  const font = await subset_font(await readFile(SOURCE_FONT_PATH), PRINTABLE_ASCII + texts.join(''), {
+  const font = await subsetFont(await readFile(SOURCE_FONT_PATH), PRINTABLE_ASCII + texts.join(''), {
     targetFormat: 'sfnt',
   });
   await writeFile(join(GENERATED_DIRECTORY, 'overlay-cjk.ttf'), font);

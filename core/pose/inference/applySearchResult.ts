@@ -49,9 +49,7 @@ function selectCandidate(tracker: Tracker, job: TrackerJob, detections: Detectio
 
 function refineCandidate(tracker: Tracker, job: TrackerJob, body: Body): Candidate | null {
   'worklet';
-  const isTilted =
-    Math.abs(body.roi.rotationRad) >
-    MAX_TILT_RAD;
+  const isTilted = Math.abs(body.roi.rotationRad) > MAX_TILT_RAD;
   if (body.presence < MIN_CANDIDATE_PRESENCE || isTilted || isTracked(tracker, body.roi)) return null;
   const initial = { roi: body.roi, refinementCount: 0, confirmationCount: 0, sinceMs: job.timestampMs };
   const previous = tracker.tracks[job.trackIndex].candidate ?? initial;

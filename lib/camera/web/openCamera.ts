@@ -1,7 +1,9 @@
+import type { CameraErrorReason, CameraFacing } from '../types';
+
 const IDEAL_HEIGHT_PX = 540;
 const IDEAL_FRAME_RATE = 30;
 
-const ERROR_REASONS = {
+const ERROR_REASONS: Record<string, CameraErrorReason | undefined> = {
   NotAllowedError: 'denied',
   SecurityError: 'denied',
   NotReadableError: 'busy',
@@ -9,12 +11,12 @@ const ERROR_REASONS = {
 };
 
 /** Classifies a rejection of `openCamera`. A page without HTTPS has no camera API, which counts as absent. */
-export function getCameraErrorReason(error) {
+export function getCameraErrorReason(error: unknown): CameraErrorReason {
   return (error instanceof DOMException && ERROR_REASONS[error.name]) || 'absent';
 }
 
 /** Tells why the browser ended a camera track: revoked permission, an unplugged device or another program. */
-export async function getTrackEndReason() {
+export async function getTrackEndReason(): Promise<CameraErrorReason> {
   const cameras = (await navigator.mediaDevices.enumerateDevices()).filter(
     ({ kind }) => kind === 'videoinput',
   );
@@ -23,7 +25,7 @@ export async function getTrackEndReason() {
 }
 
 /** Opens a camera with its whole field of view, and closes it when `signal` aborts. */
-export async function openCamera(facing, signal) {
+export async function openCamera(facing: CameraFacing, signal: AbortSignal): Promise<MediaStream> {
   const constraints = {
     facingMode: facing === 'front' ? 'user' : 'environment',
     height: IDEAL_HEIGHT_PX,

@@ -2,19 +2,13 @@
 const DEFAULT_WORKER_COUNT = 2;
 
 /** Each worker serves requests on its `port`, which can be transferred to another thread. */
-export function startInferenceWorkers(workerCount = DEFAULT_WORKER_COUNT) {
+export function startInferenceWorkers(workerCount = DEFAULT_WORKER_COUNT): {
+  workers: Worker[];
+  ports: MessagePort[];
+} {
   const workers = Array.from(
     { length: workerCount },
-    () =>
-      new (require(_dependencyMap[1], 'expo/internal/async-require-module').unstable_createWorker)(
-        new URL(
-          require(_dependencyMap[1], 'expo/internal/async-require-module').unstable_resolve(
-            _dependencyMap[0],
-            _dependencyMap.paths,
-          ),
-          window.location.href,
-        ),
-      ),
+    () => new Worker(new URL('./inferenceWorker', window.location.href)),
   );
   const ports = workers.map((worker) => {
     const { port1, port2 } = new MessageChannel();

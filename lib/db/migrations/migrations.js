@@ -1,11 +1,11 @@
 import journal from './meta/_journal.json';
+import m0000 from './0000_tables.sql';
+import m0001 from './0001_totalTriggers.sql';
 
-/* babel-plugin-inline-import './0000_tables.sql' */
-const m0000 =
-  'CREATE TABLE `dailyTotals` (\n\t`localDate` text NOT NULL,\n\t`activity` text NOT NULL,\n\t`sessionCount` integer NOT NULL,\n\t`durationSec` integer NOT NULL,\n\t`count` integer NOT NULL,\n\t`calories` real NOT NULL,\n\tPRIMARY KEY(`localDate`, `activity`)\n);\n--> statement-breakpoint\nCREATE TABLE `lifetimeTotals` (\n\t`activity` text PRIMARY KEY NOT NULL,\n\t`sessionCount` integer NOT NULL,\n\t`durationSec` integer NOT NULL,\n\t`count` integer NOT NULL,\n\t`calories` real NOT NULL\n);\n--> statement-breakpoint\nCREATE TABLE `localValues` (\n\t`key` text PRIMARY KEY NOT NULL,\n\t`value` text NOT NULL\n);\n--> statement-breakpoint\nCREATE TABLE `records` (\n\t`type` text NOT NULL,\n\t`id` text NOT NULL,\n\t`sortKey` text,\n\t`revision` integer NOT NULL,\n\t`syncState` text NOT NULL,\n\t`rejectionCode` text,\n\t`data` text,\n\tPRIMARY KEY(`type`, `id`)\n);\n--> statement-breakpoint\nCREATE INDEX `recordsBySortKey` ON `records` (`type`,`sortKey`);--> statement-breakpoint\nCREATE INDEX `recordsBySyncState` ON `records` (`syncState`);--> statement-breakpoint\nCREATE TABLE `sessionSummaries` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`activity` text NOT NULL,\n\t`mode` text NOT NULL,\n\t`target` integer NOT NULL,\n\t`variant` text NOT NULL,\n\t`players` integer NOT NULL,\n\t`startedAt` text NOT NULL,\n\t`localDate` text NOT NULL,\n\t`durationSec` integer NOT NULL,\n\t`count` integer NOT NULL,\n\t`ownCount` integer NOT NULL,\n\t`score` integer NOT NULL,\n\t`maxCombo` integer NOT NULL,\n\t`calories` real NOT NULL,\n\t`measurement` text,\n\t`recordValue` real\n);\n--> statement-breakpoint\nCREATE INDEX `sessionsByStart` ON `sessionSummaries` (`startedAt`,`id`);--> statement-breakpoint\nCREATE INDEX `sessionsByActivity` ON `sessionSummaries` (`activity`,`startedAt`,`id`);--> statement-breakpoint\nCREATE INDEX `sessionsByRecordValue` ON `sessionSummaries` (`activity`,`mode`,`target`,`variant`,`players`,`recordValue`);';
-
-/* babel-plugin-inline-import './0001_totalTriggers.sql' */
-const m0001 =
-  'CREATE TRIGGER addSessionToTotals AFTER INSERT ON sessionSummaries BEGIN\n  INSERT INTO dailyTotals (localDate, activity, sessionCount, durationSec, count, calories)\n  VALUES (NEW.localDate, NEW.activity, 1, NEW.durationSec, NEW.ownCount, NEW.calories)\n  ON CONFLICT (localDate, activity) DO UPDATE SET\n    sessionCount = sessionCount + 1,\n    durationSec = durationSec + NEW.durationSec,\n    count = count + NEW.ownCount,\n    calories = calories + NEW.calories;\n  INSERT INTO lifetimeTotals (activity, sessionCount, durationSec, count, calories)\n  VALUES (NEW.activity, 1, NEW.durationSec, NEW.ownCount, NEW.calories)\n  ON CONFLICT (activity) DO UPDATE SET\n    sessionCount = sessionCount + 1,\n    durationSec = durationSec + NEW.durationSec,\n    count = count + NEW.ownCount,\n    calories = calories + NEW.calories;\nEND;\n--> statement-breakpoint\nCREATE TRIGGER subtractSessionFromTotals AFTER DELETE ON sessionSummaries BEGIN\n  UPDATE dailyTotals SET\n    sessionCount = sessionCount - 1,\n    durationSec = durationSec - OLD.durationSec,\n    count = count - OLD.ownCount,\n    calories = max(0, calories - OLD.calories)\n  WHERE localDate = OLD.localDate AND activity = OLD.activity;\n  DELETE FROM dailyTotals WHERE localDate = OLD.localDate AND activity = OLD.activity AND sessionCount = 0;\n  UPDATE lifetimeTotals SET\n    sessionCount = sessionCount - 1,\n    durationSec = durationSec - OLD.durationSec,\n    count = count - OLD.ownCount,\n    calories = max(0, calories - OLD.calories)\n  WHERE activity = OLD.activity;\n  DELETE FROM lifetimeTotals WHERE activity = OLD.activity AND sessionCount = 0;\nEND;\n';
-
-var _default = { journal, migrations: { m0000, m0001 } };
+export default {
+  journal,
+  migrations: {
+    m0000,
+    m0001,
+  },
+};

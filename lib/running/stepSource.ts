@@ -1,0 +1,16 @@
+export type StepSourceAccess = 'granted' | 'denied' | 'unavailable';
+
+export interface StepSubscription {
+  /** Returns the steps from the subscription until the epoch time `untilMs`, including undelivered ones. */
+  readStepCount(untilMs: number): Promise<number>;
+  remove(): void;
+}
+
+export interface StepSource {
+  /** When false, steps are counted only while the screen is on. */
+  readonly countsInBackground: boolean;
+  /** Shows the system's permission prompt only if `canPrompt` is true. */
+  checkAccess(canPrompt: boolean): Promise<StepSourceAccess>;
+  /** `onStepCount` receives the total since the subscription. */
+  subscribeToSteps(onStepCount: (stepCount: number) => void): StepSubscription;
+}
