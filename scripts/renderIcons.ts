@@ -15,7 +15,7 @@ const IMAGES = [
   { name: 'favicon', sizePx: 64, logoScale: 0.9, background: ICON_BACKGROUND },
 ];
 
-function createMarkup({ logoScale, background }) {
+function createMarkup({ logoScale, background }: (typeof IMAGES)[number]): string {
   const paths = LOGO_ART.map(
     ({ path, fill = 'none', stroke = 'none', strokeWidth = 0 }) =>
       `<path d="${path}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`,
@@ -25,7 +25,7 @@ function createMarkup({ logoScale, background }) {
   </svg>`;
 }
 
-async function renderIcons() {
+async function renderIcons(): Promise<void> {
   const browser = await chromium.launch(getChromiumLaunchOptions());
   const page = await browser.newPage();
   for (const image of IMAGES) {
