@@ -6,16 +6,16 @@ import { useStore } from 'zustand';
 import type { ActivityFlowProps } from '@/components/activity/types';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { Screen } from '@/components/ui/Screen';
 import type { Action } from '@/components/ui/types';
-import { useScreenSize } from '@/hooks/useScreenSize';
 import { requestConfirmation } from '@/lib/confirmation';
 import type { SessionController } from '@/lib/session/sessionController';
 
 import { PrimaryResultAction } from './PrimaryResultAction';
 import { ResultActions } from './ResultActions';
-import { ResultContent } from './ResultContent';
+import { ResultFigures } from './ResultFigures';
 import { ResultHeader } from './ResultHeader';
+import { ResultLayout } from './ResultLayout';
+import { ResultSummary } from './ResultSummary';
 
 interface ResultPhaseProps extends Pick<
   ActivityFlowProps,
@@ -31,9 +31,6 @@ export function ResultPhase({ controller, title, primaryAction, ...props }: Resu
   const navigation = useNavigation();
   const ending = useStore(controller.endingStore) ?? { status: 'saving' };
   const canContinue = ending.status === 'saved' || ending.status === 'discarded';
-  const frame = useScreenSize();
-  const isLandscape = frame.width > frame.height;
-  const actions = ending.status === 'saved' && <ResultActions record={ending.record} />;
 
   usePreventRemove(ending.status === 'failed', async ({ data }) => {
     const isConfirmed = await requestConfirmation({
@@ -45,17 +42,8 @@ export function ResultPhase({ controller, title, primaryAction, ...props }: Resu
     if (isConfirmed) navigation.dispatch(data.action);
   });
 
-  return (
-    <Screen
-      footer={
-        canContinue && (
-          <>
-            <PrimaryResultAction controller={controller} action={primaryAction} />
-            {!isLandscape && actions}
-          </>
-        )
-      }
-    >
+  const summary = (
+    <>
       <ResultHeader title={title} settings={controller.session.settings} />
       {ending.status === 'saving' && <LoadingState />}
       {ending.status === 'discarded' && (
@@ -74,15 +62,22 @@ export function ResultPhase({ controller, title, primaryAction, ...props }: Resu
         />
       )}
       {ending.status === 'saved' && (
-        <ResultContent
-          record={ending.record}
-          outcome={ending.outcome}
-          headline={props.renderResultHeadline?.(ending.record)}
-          section={props.renderResultSection?.(ending.record)}
-          details={props.renderResultDetails?.(ending.record)}
-        />
+        <ResultSummary {...ending} headline={props.renderResultHeadline?.(ending.record, ending.outcome)} />
       )}
-      {isLandscape && actions}
-    </Screen>
+    </>
   );
+  const figures = ending.status === 'saved' && (
+    <ResultFigures
+      {...ending}
+      section={props.renderResultSection?.(ending.record)}
+      details={props.renderResultDetails?.(ending.record)}
+    />
+  );
+  const actions = canContinue && (
+    <>
+      <PrimaryResultAction controller={controller} action={primaryAction} />
+      {ending.status === 'saved' && <ResultActions record={ending.record} />}
+    </>
+  );
+  return <ResultLayout summary={summary} figures={figures} actions={actions} />;
 }
