@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { requestConfirmation } from './confirmation';
 
 /** A page cannot open the browser's settings, so this explains where they are. */
-export async function openPermissionSettings() {
+export async function openPermissionSettings(): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: t('activity.browserSettings.title'),
     message: t('activity.browserSettings.message'),

@@ -26,10 +26,10 @@ function drawPlayerAreas({ painter, session }: Scene): void {
 }
 
 /** The height that the pause buttons, the arena's live ranking or the rival bar take at the bottom. */
-function getReservedHeight({ phase, settings }: Scene['session']): number {
+function getReservedHeight({ phase, settings, stage }: Scene['session']): number {
   if (phase === 'setup') return 0;
   if (phase === 'paused') return 90;
-  if (settings.arenaRoomId) return 165;
+  if (settings.arenaRoomId) return stage.height > stage.width ? 165 : 115;
   return settings.rivalTimeline ? RIVAL_BAR_HEIGHT + 16 : 0;
 }
 

@@ -5,7 +5,8 @@ import { RULES_LOADERS } from '@/core/activities/rulesRegistry';
 import { playerModeSchema } from '@/core/schemas/session';
 import { createSession } from '@/core/session/createSession';
 import { createSettings } from '@/core/session/createSettings';
-import { SKILLED_PLAYERS } from '@/dev/bots/botRegistry';
+import type { Session } from '@/core/session/types';
+import { SKILLED_PLAYERS, type GameId } from '@/dev/bots/botRegistry';
 import { createTranslator } from '@/dev/rendering/createTranslator';
 import { drawSessionPreview } from '@/dev/rendering/drawSessionPreview';
 import { createNodeRenderer } from '@/dev/rendering/nodeRenderer';
@@ -18,7 +19,7 @@ Games: ${Object.keys(SKILLED_PLAYERS).join(', ')}`;
 
 const CELL_GAP = 8;
 
-async function renderContactSheet() {
+async function renderContactSheet(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
@@ -29,7 +30,7 @@ async function renderContactSheet() {
       language: { type: 'string', default: 'en' },
     },
   });
-  const [gameId, outputPath] = positionals;
+  const [gameId, outputPath] = positionals as [GameId, string?];
   if (!(gameId in SKILLED_PLAYERS) || !outputPath) throw new Error(USAGE);
   const { createBot, settings: overrides } = SKILLED_PLAYERS[gameId];
   const settings = createSettings(gameId, {
@@ -56,7 +57,7 @@ async function renderContactSheet() {
   };
   const image = renderImage(size, (painter) => {
     let cellIndex = 0;
-    const drawCell = (session) => {
+    const drawCell = (session: Session): void => {
       const origin = {
         x: (cellIndex % columnCount) * cellWidth,
         y: Math.floor(cellIndex / columnCount) * cellHeight,
@@ -80,7 +81,7 @@ async function renderContactSheet() {
   writeFileSync(outputPath, image.encodePng());
 }
 
-renderContactSheet().catch((error) => {
+renderContactSheet().catch((error: unknown) => {
   console.error(error instanceof Error && error.message === USAGE ? USAGE : error);
   process.exitCode = 1;
 });

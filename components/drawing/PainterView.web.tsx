@@ -1,10 +1,12 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 
 import { useAnimationFrames } from '@/hooks/useAnimationFrames';
 import { canvasLayers, createCanvasPainter, getCanvasPixelRatio } from '@/overlays/painter/canvasPainter';
 
-export function PainterView({ size, draw }) {
-  const canvasRef = useRef(null);
+import type { PainterViewProps } from './types';
+
+export function PainterView({ size, draw }: PainterViewProps): ReactElement {
+  const canvasRef = useRef<HTMLCanvasElement>(null);
   const pixelRatio = getCanvasPixelRatio();
   useEffect(() => canvasLayers.clear, []);
   useAnimationFrames(() => {

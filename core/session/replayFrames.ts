@@ -1,9 +1,15 @@
 import { RULES_LOADERS } from '@/core/activities/rulesRegistry';
+import type { PoseFrame } from '@/core/pose/types';
 
 import { createSession } from './createSession';
 import { createSessionRunner } from './sessionRunner';
+import type { Session, SessionSettings } from './types';
 
-export async function replayFrames(settings, frames) {
+/** Plays recorded frames through an activity, without Setup, countdown or drawing. */
+export async function replayFrames(
+  settings: SessionSettings,
+  frames: readonly PoseFrame[],
+): Promise<Session> {
   const session = createSession(settings, await RULES_LOADERS[settings.activityId]());
   const runner = createSessionRunner(session, frames[0]?.timestampMs ?? 0);
   runner.dispatchInput({ type: 'start', countdownMs: 0 });

@@ -1,5 +1,6 @@
 import type { ActivitySegment } from '@/core/activities/types';
 
+import { COUNTDOWN_DURATION_MS } from './timing';
 import type { ActivityContext, Session, SessionPlayer } from './types';
 
 const SLOW_FRAME_INTERVAL_MS = 1000 / 8;
@@ -28,6 +29,16 @@ export function getTimerSec({ settings, elapsedMs }: ActivityContext): number {
 export function findMissingPlayer(session: Session, minAbsenceMs: number): SessionPlayer | undefined {
   const player = session.players.find(({ lastSeenMs }) => session.clockMs - lastSeenMs > minAbsenceMs);
   return player && getSegment(session).pausesOnBodyLoss ? player : undefined;
+}
+
+/** A long countdown locks the players only near its end, because they walk into position during it. */
+export function isPlayerLocked({ phase, countdownRemainingMs }: Session): boolean {
+  return phase === 'countdown' ? countdownRemainingMs <= COUNTDOWN_DURATION_MS : phase !== 'setup';
+}
+
+/** Whether the arena's live ranking covers the bottom of the screen. */
+export function isLiveRankingVisible({ phase, settings }: Session): boolean {
+  return phase === 'running' && settings.arenaRoomId !== undefined;
 }
 
 export function isCameraSlow(session: Session): boolean {

@@ -3,6 +3,7 @@ import type { PoseFrame } from '@/core/pose/types';
 
 import { advanceSession } from './advanceSession';
 import { applyInput } from './applyInput';
+import { isPlayerLocked } from './selectors';
 import { getPlayerCount } from './stage';
 import { TICK_MS } from './timing';
 import type { Session, SessionInput } from './types';
@@ -59,7 +60,7 @@ export function createSessionRunner<State>(session: Session<State>, startMs: num
         type: 'poses',
         captureClockMs: frame.timestampMs - originMs,
         aspectRatio: frame.aspectRatio,
-        poses: playerAssigner.assignPlayers(frame, session.phase !== 'setup'),
+        poses: playerAssigner.assignPlayers(frame, isPlayerLocked(session)),
       });
     },
     shiftClock(deltaMs) {

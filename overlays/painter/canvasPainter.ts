@@ -1,22 +1,25 @@
 import { COLORS, FONTS } from '@/constants/theme';
-import { toRadians } from '@/core/math/geometry';
+import { toRadians, type Rect } from '@/core/math/geometry';
 import { clamp } from '@/core/math/scalar';
 
 import { getLayerKey, getLayerTransform } from './layerLayout';
 import { createResourceCache } from './resourceCache';
 import { BASE_FONT_SIZE, getTextTransform, hasChineseText, TEXT_OUTLINE } from './textLayout';
+import type { Gradient, Painter, ShapeStyle, Style, Transform } from './types';
+
+type Context = CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
 
 const MAX_PIXEL_RATIO = 2;
-const paths = createResourceCache(1024);
-const textWidths = createResourceCache(256);
-export const canvasLayers = createResourceCache(24, (bitmap) => bitmap.close());
+const paths = createResourceCache<Path2D>(1024);
+const textWidths = createResourceCache<number>(256);
+export const canvasLayers = createResourceCache<ImageBitmap>(24, (bitmap) => bitmap.close());
 
 /** Returns the pixels per point at which the screen is drawn. */
-export function getCanvasPixelRatio() {
+export function getCanvasPixelRatio(): number {
   return Math.min(window.devicePixelRatio, MAX_PIXEL_RATIO);
 }
 
-function createGradient(context, gradient) {
+function createGradient(context: Context, gradient: Gradient): CanvasGradient {
   const result =
     gradient.type === 'linear'
       ? context.createLinearGradient(gradient.from.x, gradient.from.y, gradient.to.x, gradient.to.y)
@@ -36,11 +39,15 @@ function createGradient(context, gradient) {
  * The browser's painter. Its 2D canvas needs no wasm download and stays fast without a GPU.
  * `layerScale` is the resolution of cached layers, in pixels per stage unit.
  */
-export function createCanvasPainter(targetContext, layerScale) {
+export function createCanvasPainter(targetContext: Context, layerScale: number): Painter {
   let context = targetContext;
   let opacity = 1;
-  function applyStyle(style, fillShape = () => context.fill(), strokeShape = () => context.stroke()) {
-    const shapeStyle = typeof style === 'string' ? { fill: style } : style;
+  function applyStyle(
+    style: Style,
+    fillShape = (): void => context.fill(),
+    strokeShape = (): void => context.stroke(),
+  ): void {
+    const shapeStyle: ShapeStyle = typeof style === 'string' ? { fill: style } : style;
     const { fill, stroke, strokeWidth = 1, dashLength } = shapeStyle;
     context.globalAlpha = clamp(opacity * (shapeStyle.opacity ?? 1), 0, 1);
     if (fill) {
@@ -55,12 +62,12 @@ export function createCanvasPainter(targetContext, layerScale) {
     strokeShape();
     if (dashLength) context.setLineDash([]);
   }
-  function drawShape(style, buildPath) {
+  function drawShape(style: Style, buildPath: () => void): void {
     context.beginPath();
     buildPath();
     applyStyle(style);
   }
-  function withTransform(transform, draw) {
+  function withTransform(transform: Transform, draw: () => void): void {
     const { x = 0, y = 0, rotationDeg = 0, scale = 1, scaleX = 1, scaleY = 1 } = transform;
     const outerOpacity = opacity;
     opacity *= Math.max(0, transform.opacity ?? 1);
@@ -72,29 +79,29 @@ export function createCanvasPainter(targetContext, layerScale) {
     context.restore();
     opacity = outerOpacity;
   }
-  function selectFont(text) {
+  function selectFont(text: string): void {
     context.font = hasChineseText(text)
       ? `900 ${BASE_FONT_SIZE}px sans-serif`
       : `${BASE_FONT_SIZE}px ${FONTS[900]}`;
   }
-  function getBaseWidth(text) {
+  function getBaseWidth(text: string): number {
     return textWidths.getOrCreate(text, () => {
       selectFont(text);
       return context.measureText(text).width;
     });
   }
-  function renderLayer(rect, draw) {
+  function renderLayer(rect: Rect, draw: () => void): ImageBitmap {
     const canvas = new OffscreenCanvas(
       Math.ceil(rect.width * layerScale),
       Math.ceil(rect.height * layerScale),
     );
     const [outerContext, outerOpacity] = [context, opacity];
-    [context, opacity] = [canvas.getContext('2d'), 1];
+    [context, opacity] = [canvas.getContext('2d')!, 1];
     withTransform(getLayerTransform(rect, canvas), draw);
     [context, opacity] = [outerContext, outerOpacity];
     return canvas.transferToImageBitmap();
   }
-  const drawEllipse = ({ x, y }, radiusX, radiusY, style) =>
+  const drawEllipse: Painter['drawEllipse'] = ({ x, y }, radiusX, radiusY, style) =>
     drawShape(style, () => context.ellipse(x, y, Math.abs(radiusX), Math.abs(radiusY), 0, 0, 2 * Math.PI));
   return {
     withTransform,

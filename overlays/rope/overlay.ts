@@ -1,18 +1,16 @@
 import { COLORS, PLAYER_COLORS } from '@/constants/theme';
 import { MILESTONE_INTERVAL, type RopeJump, type RopeState } from '@/core/activities/rope/rules';
 import { ROPE_ANIMATION } from '@/core/animation/movements/rope';
-import { interpolatePoint } from '@/core/math/geometry';
 import { easeOut } from '@/core/math/scalar';
-import { KEYPOINT } from '@/core/pose/keypoints';
 
 import { drawSkeleton } from '../guides/drawSkeleton';
 import { drawBurst } from '../painter/drawBurst';
 import type { ActivityOverlay, Scene } from '../types';
+import { drawRope } from './drawRope';
 
 const RIPPLE_DURATION_MS = 700;
 const CONFETTI_DURATION_MS = 1600;
 const CONFETTI_COLORS = [COLORS.highlight, COLORS.accent, COLORS.secondPlayer, COLORS.success, COLORS.text];
-const ROPE_POINT_COUNT = 13;
 
 function drawJump({ painter, session }: Scene<RopeState>, jump: RopeJump): void {
   const ageMs = session.elapsedMs - jump.timeMs;
@@ -63,17 +61,5 @@ export const ROPE_OVERLAY: ActivityOverlay<RopeState> = {
 
   getHowToAnimation: () => ROPE_ANIMATION,
 
-  drawHowToProps(painter, pose, bodyHeight, timeMs) {
-    const sag = -Math.cos((2 * Math.PI * timeMs) / ROPE_ANIMATION.durationMs) * bodyHeight * 0.6;
-    const points = Array.from({ length: ROPE_POINT_COUNT }, (_, index) => {
-      const angle = (Math.PI * index) / (ROPE_POINT_COUNT - 1);
-      const { x, y } = interpolatePoint(
-        pose[KEYPOINT.leftWrist],
-        pose[KEYPOINT.rightWrist],
-        (1 - Math.cos(angle)) / 2,
-      );
-      return { x, y: y + Math.sin(angle) * sag };
-    });
-    painter.drawPolygon(points, { stroke: COLORS.accent, strokeWidth: 3 });
-  },
+  drawHowToProps: drawRope,
 };
