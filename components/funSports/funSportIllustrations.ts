@@ -8,10 +8,12 @@ import {
 } from '@/assets/art/funSports/equipment';
 import { GOAL_ART, TABLE_ART, WALL_ART } from '@/assets/art/funSports/illustrations';
 import { COIN_ART, HURDLE_ART } from '@/assets/art/funSports/track';
+import type { Illustration } from '@/components/collections/GameIllustration';
+import type { FunSportId } from '@/core/activities/ids';
 import { setFeet, setHands } from '@/core/animation/keyframeHelpers';
 import { ANKLE_HEIGHT } from '@/core/animation/posture';
 
-export const FUN_SPORT_ILLUSTRATIONS = {
+export const FUN_SPORT_ILLUSTRATIONS: Record<FunSportId, Illustration> = {
   badminton: {
     posture: {
       hip: [-0.2, 0.5, 0],

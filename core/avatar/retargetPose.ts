@@ -1,13 +1,16 @@
 import { ANKLE_HEIGHT, STANDING_POSTURE } from '@/core/animation/posture';
-import { projectPosture } from '@/core/animation/projectPosture';
+import { type Placement, projectPosture } from '@/core/animation/projectPosture';
+import type { BodyState } from '@/core/detectors/types';
 import { COCO_KEYPOINT_COUNT } from '@/core/pose/keypoints';
 import { getHipCenter, getShoulderCenter } from '@/core/pose/measurements';
+import type { Pose } from '@/core/pose/types';
+import type { SessionPlayer } from '@/core/session/types';
 
 /** A smaller rise of the shoulders, in body heights, is noise or a shrug and keeps the feet on the floor. */
 const MIN_JUMP_RISE = 0.02;
 
 /** Scales `pose` to `placement`, with its hips above `placement.x` and, except in a jump, on the floor. */
-export function retargetPose(pose, body, placement) {
+export function retargetPose(pose: Pose, body: BodyState, placement: Placement): Pose {
   const scale = placement.bodyHeight / body.bodyHeight;
   const hipX = getHipCenter(pose).x;
   let lowestY = -Infinity;
@@ -22,13 +25,13 @@ export function retargetPose(pose, body, placement) {
 }
 
 /** Returns the player's smoothed pose at `placement`, or a standing pose until the player has been seen. */
-export function getPlayerPose({ displayPose, body }, placement) {
+export function getPlayerPose({ displayPose, body }: SessionPlayer, placement: Placement): Pose {
   return displayPose && body
     ? retargetPose(displayPose, body, placement)
     : projectPosture(STANDING_POSTURE, placement);
 }
 
 /** Returns `BodyState.sideOffset` of the smoothed pose, for drawing. */
-export function getDisplaySideOffset({ displayPose, body }) {
+export function getDisplaySideOffset({ displayPose, body }: SessionPlayer): number {
   return displayPose && body ? (getHipCenter(displayPose).x - body.origin.x) / body.bodyHeight : 0;
 }

@@ -1,5 +1,5 @@
 import { setFeet, setHands } from '@/core/animation/keyframeHelpers';
-import { ANKLE_HEIGHT, createPosture, interpolatePosture } from '@/core/animation/posture';
+import { ANKLE_HEIGHT, createPosture, interpolatePosture, type Posture } from '@/core/animation/posture';
 import { easeInOut, getFraction } from '@/core/math/scalar';
 
 const REACTION_POSTURES = {
@@ -10,8 +10,10 @@ const REACTION_POSTURES = {
 const TRANSITION_DURATION_MS = 350;
 
 /** Each is also an `AvatarExpression`. */
+export type Reaction = keyof typeof REACTION_POSTURES;
+
 /** Blends a computer character's `posture` into its reaction to something that happened `ageMs` ago. */
-export function applyReaction(posture, reaction, ageMs) {
+export function applyReaction(posture: Posture, reaction: Reaction | null, ageMs: number): Posture {
   if (!reaction) return posture;
   return interpolatePosture(
     posture,

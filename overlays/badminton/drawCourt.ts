@@ -1,9 +1,11 @@
 import { COLORS } from '@/constants/theme';
 import { BADMINTON } from '@/core/activities/badminton/sport';
-import { projectPoint, projectRectangle } from '@/core/physics/perspective';
+import type { Rect } from '@/core/math/geometry';
+import { type PerspectiveCamera, projectPoint, projectRectangle } from '@/core/physics/perspective';
 
 import { drawNetMesh } from '../funSports/drawNetMesh';
 import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
+import type { Painter, Style } from '../painter/types';
 
 const { halfWidthM, halfLengthM, netHeightM } = BADMINTON.court;
 const FLOOR_COLORS = ['#7a4526', '#c98a4b'];
@@ -19,8 +21,8 @@ const LONG_SERVICE_DEPTH_M = 5.94;
 const NET_BOTTOM_HEIGHT_M = 0.8;
 const POST_WIDTH = 8;
 
-export function drawCourt(painter, camera, bounds) {
-  const drawCenteredArea = (xM, zM, style) =>
+export function drawCourt(painter: Painter, camera: PerspectiveCamera, bounds: Rect): void {
+  const drawCenteredArea = (xM: number, zM: number, style: Style): void =>
     painter.drawPolygon(projectRectangle(camera, [-xM, 0, -zM], [xM, 0, zM]), style);
   drawStandsAndFloor(painter, bounds, projectPoint(camera, [0, 0, STANDS_DEPTH_M]).y, FLOOR_COLORS);
   for (let xM = -24; xM <= 24; xM += 0.8) {
@@ -45,7 +47,7 @@ export function drawCourt(painter, camera, bounds) {
   }
 }
 
-export function drawNet(painter, camera) {
+export function drawNet(painter: Painter, camera: PerspectiveCamera): void {
   const [topLeft, topRight, bottomRight, bottomLeft] = projectRectangle(
     camera,
     [-halfWidthM, netHeightM, 0],

@@ -1,3 +1,5 @@
-export function createVerticalGradient(topY, bottomY, colors) {
+import type { Gradient } from '../painter/types';
+
+export function createVerticalGradient(topY: number, bottomY: number, colors: readonly string[]): Gradient {
   return { type: 'linear', from: { x: 0, y: topY }, to: { x: 0, y: bottomY }, colors };
 }

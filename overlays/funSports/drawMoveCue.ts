@@ -1,16 +1,23 @@
 import { COLORS } from '@/constants/theme';
-import { sampleAnimation } from '@/core/animation/animation';
+import { type Animation, sampleAnimation } from '@/core/animation/animation';
 import { projectPosture } from '@/core/animation/projectPosture';
+import type { Point } from '@/core/math/geometry';
 
 import { drawFigure } from '../guides/drawFigure';
 import { PILL_STYLE } from '../hud/drawPill';
+import type { Scene } from '../types';
 
 const CARD_SIZE = { width: 290, height: 104 };
 const FIGURE_HEIGHT = 72;
 const FIGURE_WIDTH = 100;
 
 /** Draws a card on which a figure demonstrates the movement that `labelKey` names. */
-export function drawMoveCue({ painter, session, translate }, center, animation, labelKey) {
+export function drawMoveCue(
+  { painter, session, translate }: Scene,
+  center: Point,
+  animation: Animation,
+  labelKey: string,
+): void {
   const card = { x: center.x - CARD_SIZE.width / 2, y: center.y - CARD_SIZE.height / 2, ...CARD_SIZE };
   const placement = {
     x: card.x + FIGURE_WIDTH * 0.55,

@@ -1,5 +1,7 @@
 import { COLORS } from '@/constants/theme';
+import type { Rect } from '@/core/math/geometry';
 
+import type { Painter } from '../painter/types';
 import { BOARD_SIZE, drawStands } from '../scenery/drawStands';
 import { createVerticalGradient } from './createVerticalGradient';
 
@@ -11,7 +13,7 @@ const GLOW_COLORS = ['rgba(190,215,255,0.4)', 'rgba(190,215,255,0)'];
 const FLOODLIGHT_SPACING = 135;
 const GLOW_RADIUS = 90;
 
-function drawFloodlights(painter, bounds) {
+function drawFloodlights(painter: Painter, bounds: Rect): void {
   const lightCount = Math.round(bounds.width / FLOODLIGHT_SPACING);
   for (let index = 0; index < lightCount; index++) {
     const center = { x: bounds.x + (bounds.width * (index + 0.5)) / lightCount, y: bounds.y };
@@ -23,7 +25,12 @@ function drawFloodlights(painter, bounds) {
 }
 
 /** Fills `bounds` with an arena above `floorY` and a floor below, whose `colors` run from far to near. */
-export function drawStandsAndFloor(painter, bounds, floorY, colors) {
+export function drawStandsAndFloor(
+  painter: Painter,
+  bounds: Rect,
+  floorY: number,
+  colors: readonly string[],
+): void {
   const stands = { ...bounds, y: floorY - STANDS_HEIGHT, height: STANDS_HEIGHT };
   painter.drawRect(bounds, { fill: createVerticalGradient(floorY, bounds.y + bounds.height, colors) });
   drawStands(painter, stands);

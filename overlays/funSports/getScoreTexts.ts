@@ -1,9 +1,10 @@
 import { getTargetProgress, getTotal } from '@/core/session/selectors';
 
 import { getTimerText } from '../hud/drawHud';
+import type { Scene } from '../types';
 
 /** The timer, score and progress, for scenes whose centre must stay clear of the large total. */
-export function getScoreTexts(scene) {
+export function getScoreTexts(scene: Scene): string[] {
   const { session, translate } = scene;
   const { mode, target } = session.settings;
   const progressText =

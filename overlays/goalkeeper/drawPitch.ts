@@ -1,9 +1,11 @@
 import { COLORS } from '@/constants/theme';
 import { GOAL_CAMERA, GOAL_HALF_WIDTH_M, GOAL_HEIGHT_M } from '@/core/activities/goalkeeper/goal';
+import type { Rect } from '@/core/math/geometry';
 import { projectPoint, projectRectangle } from '@/core/physics/perspective';
 
 import { drawNetMesh } from '../funSports/drawNetMesh';
 import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
+import type { Painter } from '../painter/types';
 
 const GRASS_COLORS = ['#1a7a3c', '#2fa852'];
 const STRIPE_COLOR = 'rgba(4,48,20,0.16)';
@@ -15,7 +17,7 @@ const STRIPE_DEPTH_M = 1.5;
 const PITCH_HALF_WIDTH_M = 40;
 const GOAL_DEPTH_M = 2.6;
 
-export function drawPitch(painter, bounds) {
+export function drawPitch(painter: Painter, bounds: Rect): void {
   drawStandsAndFloor(painter, bounds, projectPoint(GOAL_CAMERA, [0, 0, STANDS_DEPTH_M]).y, GRASS_COLORS);
   for (let zM = -STRIPE_DEPTH_M; zM < STANDS_DEPTH_M - STRIPE_DEPTH_M; zM += 2 * STRIPE_DEPTH_M) {
     painter.drawPolygon(

@@ -1,4 +1,5 @@
 import { GOAL_CAMERA } from '@/core/activities/goalkeeper/goal';
+import type { GoalkeeperState } from '@/core/activities/goalkeeper/rules';
 import { RUN_UP_DURATION_MS } from '@/core/activities/goalkeeper/shots';
 import { createAnimation, sampleAnimation } from '@/core/animation/animation';
 import { mirrorPosture } from '@/core/animation/posture';
@@ -6,10 +7,11 @@ import { projectPosture } from '@/core/animation/projectPosture';
 import { clamp, getFraction } from '@/core/math/scalar';
 import { projectPlacement } from '@/core/physics/perspective';
 
+import { applyReaction } from '../avatar/applyReaction';
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
 import { getAppearance } from '../avatar/getAppearance';
-import { applyReaction } from '../avatar/applyReaction';
+import type { Scene } from '../types';
 
 const STRIKER_HEIGHT_M = 2.1;
 const RUN_UP_DISTANCE_M = 1.5;
@@ -29,7 +31,7 @@ const STRIKE_ANIMATION = createAnimation(RUN_UP_DURATION_MS + 600, {
   },
 });
 
-export function drawStriker(scene) {
+export function drawStriker(scene: Scene<GoalkeeperState>): void {
   const { state, elapsedMs } = scene.session;
   const { shot, outcome } = state.attempt;
   const [ballXM, , ballZM] = shot.kickedBall.position;

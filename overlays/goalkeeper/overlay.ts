@@ -2,13 +2,15 @@ import { FOOTBALL_ART } from '@/assets/art/football';
 import { GLOVE_ART } from '@/assets/art/funSports/equipment';
 import { COLORS, TINTS } from '@/constants/theme';
 import { BALL_RADIUS_M, getKeeperPlacement, GOAL_CAMERA } from '@/core/activities/goalkeeper/goal';
-import { getShotBall } from '@/core/activities/goalkeeper/shots';
+import type { GoalkeeperState } from '@/core/activities/goalkeeper/rules';
+import { getShotBall, type ShotKind } from '@/core/activities/goalkeeper/shots';
 import { createAnimation } from '@/core/animation/animation';
 import { alternateSides, setFeet, setHands } from '@/core/animation/keyframeHelpers';
-import { ANKLE_HEIGHT } from '@/core/animation/posture';
+import { ANKLE_HEIGHT, type Posture } from '@/core/animation/posture';
 import { getDisplaySideOffset, getPlayerPose } from '@/core/avatar/retargetPose';
-import { projectPlacement, projectPoint } from '@/core/physics/perspective';
+import { type ProjectedPoint, projectPlacement, projectPoint } from '@/core/physics/perspective';
 import { SIDES } from '@/core/pose/keypoints';
+import type { Pose } from '@/core/pose/types';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
@@ -17,17 +19,28 @@ import { drawTimingRing } from '../funSports/drawTimingRing';
 import { drawTrail } from '../funSports/drawTrail';
 import { getScoreTexts } from '../funSports/getScoreTexts';
 import { drawArt } from '../painter/drawArt';
+import type { Painter } from '../painter/types';
+import type { ActivityOverlay, Scene } from '../types';
 import { drawPitch } from './drawPitch';
 import { drawStriker } from './drawStriker';
 
-const TRAIL_COLORS = { placed: COLORS.text, lob: COLORS.text, curved: TINTS.cyan, power: TINTS.orange };
+const TRAIL_COLORS: Record<ShotKind, string> = {
+  placed: COLORS.text,
+  lob: COLORS.text,
+  curved: TINTS.cyan,
+  power: TINTS.orange,
+};
 /** In body heights. */
 const GLOVE_SIZE = 0.18;
 const TARGET_RADIUS = 36;
 const SPIN_DEG_PER_MS = 0.6;
-const READY = { hip: [0, 0.47, 0], ...setFeet(0.15, ANKLE_HEIGHT, 0), ...setHands(0.14, -0.16, 0.1) };
+const READY: Partial<Posture> = {
+  hip: [0, 0.47, 0],
+  ...setFeet(0.15, ANKLE_HEIGHT, 0),
+  ...setHands(0.14, -0.16, 0.1),
+};
 
-const REACHING = {
+const REACHING: Partial<Posture> = {
   ...READY,
   hip: [0.08, 0.49, 0],
   rollDeg: 18,
@@ -39,11 +52,11 @@ const HOW_TO_ANIMATION = alternateSides(
   createAnimation(1400, { 0: READY, 300: READY, 650: REACHING, 950: REACHING }),
 );
 
-function drawGloves(painter, pose, bodyHeight) {
+function drawGloves(painter: Painter, pose: Pose, bodyHeight: number): void {
   for (const side of SIDES) drawHeldArt(painter, GLOVE_ART, GLOVE_SIZE * bodyHeight, pose, side);
 }
 
-function drawKeeper({ painter, session, appearance }) {
+function drawKeeper({ painter, session, appearance }: Scene<GoalkeeperState>): void {
   const [player] = session.players;
   const placement = getKeeperPlacement(getDisplaySideOffset(player));
   const pose = getPlayerPose(player, placement);
@@ -52,10 +65,11 @@ function drawKeeper({ painter, session, appearance }) {
   drawGloves(painter, pose, placement.bodyHeight);
 }
 
-function drawBall({ painter, session: { state, elapsedMs } }) {
+function drawBall({ painter, session: { state, elapsedMs } }: Scene<GoalkeeperState>): void {
   const { shot, ball, isKicked, outcome } = state.attempt;
   const { x, y, scale } = projectPoint(GOAL_CAMERA, ball.position);
-  const getPoint = (ageMs) => projectPoint(GOAL_CAMERA, getShotBall(shot, elapsedMs - ageMs).position);
+  const getPoint = (ageMs: number): ProjectedPoint =>
+    projectPoint(GOAL_CAMERA, getShotBall(shot, elapsedMs - ageMs).position);
   drawGroundShadow(
     painter,
     projectPlacement(GOAL_CAMERA, [ball.position[0], 0, ball.position[2]], 5 * BALL_RADIUS_M),
@@ -68,7 +82,7 @@ function drawBall({ painter, session: { state, elapsedMs } }) {
   });
 }
 
-export const GOALKEEPER_OVERLAY = {
+export const GOALKEEPER_OVERLAY: ActivityOverlay<GoalkeeperState> = {
   drawActivity(scene) {
     const { painter, bounds, session } = scene;
     const { shot, isKicked, isCovered, outcome } = session.state.attempt;

@@ -1,13 +1,23 @@
 import { BANNER_ART, BARRIER_ART, COIN_ART, HURDLE_ART, TREE_ART } from '@/assets/art/funSports/track';
 import { COLORS } from '@/constants/theme';
-import { LANE_COUNT, VIEW_DISTANCE_M } from '@/core/activities/hurdleRun/course';
+import {
+  LANE_COUNT,
+  type Obstacle,
+  type ObstacleRow,
+  VIEW_DISTANCE_M,
+} from '@/core/activities/hurdleRun/course';
+import type { HurdleRunState } from '@/core/activities/hurdleRun/rules';
+import type { Vector3 } from '@/core/animation/vector3';
 import { getFraction } from '@/core/math/scalar';
 import { projectPoint } from '@/core/physics/perspective';
+import type { VectorArt } from '@/types/vectorArt';
 
 import { drawArt } from '../painter/drawArt';
+import type { Painter, Transform } from '../painter/types';
+import type { Scene } from '../types';
 import { getLaneXM, TRACK_CAMERA } from './trackCamera';
 
-const OBSTACLE_SPRITES = {
+const OBSTACLE_SPRITES: Record<Obstacle, { art: VectorArt; sizeM: number }> = {
   hurdle: { art: HURDLE_ART, sizeM: 1.34 },
   banner: { art: BANNER_ART, sizeM: 1.82 },
   barrier: { art: BARRIER_ART, sizeM: 1.42 },
@@ -24,7 +34,13 @@ const FADE_OUT_DISTANCE_M = 3;
 const TOPPLE_DURATION_MS = 200;
 
 /** `position` is the bottom centre of the art. */
-function drawSprite(painter, art, sizeM, position, transform) {
+function drawSprite(
+  painter: Painter,
+  art: VectorArt,
+  sizeM: number,
+  position: Vector3,
+  transform: Transform = {},
+): void {
   const depthM = position[2];
   const opacity = Math.min(
     getFraction(VIEW_DISTANCE_M - depthM, 0, FADE_IN_DISTANCE_M),
@@ -37,7 +53,7 @@ function drawSprite(painter, art, sizeM, position, transform) {
   );
 }
 
-function drawRow({ painter, session }, row) {
+function drawRow({ painter, session }: Scene<HurdleRunState>, row: ObstacleRow): void {
   const { runner } = session.state;
   row.obstacles.forEach((obstacle, laneIndex) => {
     if (!obstacle) return;
@@ -52,7 +68,7 @@ function drawRow({ painter, session }, row) {
 }
 
 /** Calls `draw` with the depth of each mark of a repeating series, from far to near. */
-function repeatAlongTrack(distanceM, spacingM, draw) {
+function repeatAlongTrack(distanceM: number, spacingM: number, draw: (depthM: number) => void): void {
   for (
     let depthM = VIEW_DISTANCE_M - (distanceM % spacingM);
     depthM > -FADE_OUT_DISTANCE_M;
@@ -61,7 +77,7 @@ function repeatAlongTrack(distanceM, spacingM, draw) {
     draw(depthM);
 }
 
-export function drawTrackside(painter, distanceM) {
+export function drawTrackside(painter: Painter, distanceM: number): void {
   const edgeXM = getLaneXM(LANE_COUNT - 0.5);
   repeatAlongTrack(distanceM, MARK_SPACING_M, (depthM) => {
     const left = projectPoint(TRACK_CAMERA, [-edgeXM, 0, depthM]);
@@ -79,7 +95,7 @@ export function drawTrackside(painter, distanceM) {
 }
 
 /** Draws, from far to near, the rows and coins that are ahead of the runner or those that are behind. */
-export function drawCourse(scene, part) {
+export function drawCourse(scene: Scene<HurdleRunState>, part: 'ahead' | 'behind'): void {
   const { state, elapsedMs } = scene.session;
   const { course, runner } = state;
   const items = [...course.rows, ...course.coins]

@@ -1,9 +1,11 @@
 import { COLORS } from '@/constants/theme';
 import { LANE_COUNT } from '@/core/activities/hurdleRun/course';
+import type { Rect } from '@/core/math/geometry';
 import { createRandom } from '@/core/math/random';
 import { projectRectangle } from '@/core/physics/perspective';
 
 import { createVerticalGradient } from '../funSports/createVerticalGradient';
+import type { Painter, Style } from '../painter/types';
 import { getLaneXM, TRACK_CAMERA } from './trackCamera';
 
 const SKY_COLORS = ['#1e1b5e', '#6d3aa8', '#f0648c', '#ffc078'];
@@ -20,7 +22,7 @@ const TRACK_DEPTH_RANGE_M = { near: -6, far: 900 };
 const LINE_HALF_WIDTH_M = 0.03;
 const SHOULDER_WIDTH_M = 0.25;
 
-function drawSky(painter, bounds) {
+function drawSky(painter: Painter, bounds: Rect): void {
   const random = createRandom(4);
   const right = bounds.x + bounds.width;
   painter.drawRect(bounds, { fill: createVerticalGradient(bounds.y, HORIZON_Y, SKY_COLORS) });
@@ -50,9 +52,9 @@ function drawSky(painter, bounds) {
 }
 
 /** Draws everything that does not move as the runner advances. */
-export function drawLandscape(painter, bounds) {
+export function drawLandscape(painter: Painter, bounds: Rect): void {
   const bottom = bounds.y + bounds.height;
-  const drawStrip = (centerXM, halfWidthM, style) =>
+  const drawStrip = (centerXM: number, halfWidthM: number, style: Style): void =>
     painter.drawPolygon(
       projectRectangle(
         TRACK_CAMERA,

@@ -1,7 +1,8 @@
 import { COLORS } from '@/constants/theme';
-import { getNextMove } from '@/core/activities/hurdleRun/nextMove';
+import { getNextMove, type Move } from '@/core/activities/hurdleRun/nextMove';
+import type { HurdleRunState } from '@/core/activities/hurdleRun/rules';
 import { JUMP_DURATION_MS, SPEED_RANGE_M_PER_SEC } from '@/core/activities/hurdleRun/runner';
-import { mirrorAnimation } from '@/core/animation/animation';
+import { type Animation, mirrorAnimation } from '@/core/animation/animation';
 import { DUCK_ANIMATION } from '@/core/animation/movements/duck';
 import { JUMP_ANIMATION } from '@/core/animation/movements/jump';
 import { RUN_IN_PLACE_ANIMATION } from '@/core/animation/movements/runInPlace';
@@ -15,11 +16,12 @@ import { drawGroundShadow } from '../avatar/drawGroundShadow';
 import { drawMoveCue } from '../funSports/drawMoveCue';
 import { PILL_STYLE } from '../hud/drawPill';
 import { drawBurst } from '../painter/drawBurst';
+import type { ActivityOverlay, Scene } from '../types';
 import { drawCourse, drawTrackside } from './drawCourse';
 import { drawLandscape } from './drawLandscape';
 import { getLaneXM, TRACK_CAMERA } from './trackCamera';
 
-const MOVE_ANIMATIONS = {
+const MOVE_ANIMATIONS: Record<Move, Animation> = {
   jump: JUMP_ANIMATION,
   duck: DUCK_ANIMATION,
   left: mirrorAnimation(SIDE_STEP_ANIMATION),
@@ -35,7 +37,7 @@ const CUE_CENTER = { x: 270, y: 340 };
 const TIMED_CUE_LEAD_MS = 1150;
 const SPEEDOMETER = { center: { x: 62, y: 170 }, radius: 44, startDeg: -130, sweepDeg: 260 };
 
-function drawRunner({ painter, session, appearance }) {
+function drawRunner({ painter, session, appearance }: Scene<HurdleRunState>): void {
   const { state, elapsedMs, players } = session;
   const { lanePosition, jumpMs, crashMs } = state.runner;
   const placement = projectPlacement(TRACK_CAMERA, [getLaneXM(lanePosition), 0, 0], RUNNER_HEIGHT_M);
@@ -60,7 +62,7 @@ function drawRunner({ painter, session, appearance }) {
   );
 }
 
-function drawSpeedometer({ painter, session, translate }) {
+function drawSpeedometer({ painter, session, translate }: Scene<HurdleRunState>): void {
   const { center, radius, startDeg, sweepDeg } = SPEEDOMETER;
   const { speedMPerSec, distanceM } = session.state.runner;
   painter.drawCircle(center, radius + 12, PILL_STYLE);
@@ -77,7 +79,7 @@ function drawSpeedometer({ painter, session, translate }) {
   );
 }
 
-function drawNextMove(scene) {
+function drawNextMove(scene: Scene<HurdleRunState>): void {
   const { state, phase } = scene.session;
   if (phase !== 'running') return;
   if (state.runner.speedMPerSec === 0)
@@ -88,7 +90,7 @@ function drawNextMove(scene) {
     drawMoveCue(scene, CUE_CENTER, MOVE_ANIMATIONS[move], `funSports.hurdleRun.moves.${move}`);
 }
 
-export const HURDLE_RUN_OVERLAY = {
+export const HURDLE_RUN_OVERLAY: ActivityOverlay<HurdleRunState> = {
   drawActivity(scene) {
     const { painter, bounds, session } = scene;
     painter.drawLayer('hurdle-run-landscape', bounds, () => drawLandscape(painter, bounds));

@@ -1,17 +1,24 @@
 import { ARROW_ART } from '@/assets/art/funSports/equipment';
 import { COLORS } from '@/constants/theme';
-import { STEP_GAIN } from '@/core/activities/poseWall/measureFit';
+import { type Fit, type FitPart, STEP_GAIN } from '@/core/activities/poseWall/measureFit';
+import type { PoseWallState } from '@/core/activities/poseWall/rules';
+import type { Figure } from '@/core/activities/poseWall/walls';
+import type { Placement } from '@/core/animation/projectPosture';
 import { getDisplaySideOffset, getPlayerPose } from '@/core/avatar/retargetPose';
 import { clamp } from '@/core/math/scalar';
 import { projectPlacement } from '@/core/physics/perspective';
 import { KEYPOINT } from '@/core/pose/keypoints';
+import type { SessionPlayer } from '@/core/session/types';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
 import { getAppearance } from '../avatar/getAppearance';
 import { drawArt } from '../painter/drawArt';
+import type { Painter } from '../painter/types';
+import type { Scene } from '../types';
+import type { Studio } from './studio';
 
-const LIMB_ENDS = [
+const LIMB_ENDS: readonly [part: FitPart, keypointIndex: number][] = [
   ['leftArm', KEYPOINT.leftWrist],
   ['rightArm', KEYPOINT.rightWrist],
   ['leftLeg', KEYPOINT.leftAnkle],
@@ -25,7 +32,12 @@ const ARROW_SIZE = 0.26;
 const SNAP_DISTANCE = 0.3;
 
 /** Rings show where each hand and foot belongs, and turn green once the limb fits. */
-function drawFitMarkers(painter, figure, fit, { x, floorY, bodyHeight }) {
+function drawFitMarkers(
+  painter: Painter,
+  figure: Figure,
+  fit: Fit,
+  { x, floorY, bodyHeight }: Placement,
+): void {
   for (const [part, keypointIndex] of LIMB_ENDS) {
     const end = figure.pose[keypointIndex];
     const style =
@@ -40,7 +52,11 @@ function drawFitMarkers(painter, figure, fit, { x, floorY, bodyHeight }) {
   }
 }
 
-export function drawContestant(scene, { camera, wallHalfWidth }, player) {
+export function drawContestant(
+  scene: Scene<PoseWallState>,
+  { camera, wallHalfWidth }: Studio,
+  player: SessionPlayer,
+): void {
   const { painter, session } = scene;
   const { wall, attempts, outcome } = session.state;
   const figure = wall.figures[player.index];

@@ -1,10 +1,12 @@
 import { TINTS } from '@/constants/theme';
+import type { Rect } from '@/core/math/geometry';
 import { createRandom } from '@/core/math/random';
 import { projectPoint, projectRectangle } from '@/core/physics/perspective';
 
 import { createVerticalGradient } from '../funSports/createVerticalGradient';
 import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
-import { WALL_HEIGHT, WALL_START_DEPTH } from './studio';
+import type { Painter } from '../painter/types';
+import { type Studio, WALL_HEIGHT, WALL_START_DEPTH } from './studio';
 
 export const TUNNEL_COLOR = '#150c30';
 const FLOOR_COLORS = ['#1d1247', '#0e0926'];
@@ -14,7 +16,7 @@ const TILE_DEPTH = 0.5;
 const PORTAL_MARGIN = 0.12;
 const BEAM_COUNT = 5;
 
-export function drawStudio(painter, { camera, wallHalfWidth }, bounds) {
+export function drawStudio(painter: Painter, { camera, wallHalfWidth }: Studio, bounds: Rect): void {
   const halfWidth = wallHalfWidth + PORTAL_MARGIN;
   const portal = projectRectangle(
     camera,

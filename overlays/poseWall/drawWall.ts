@@ -1,13 +1,17 @@
 import { OUTFIT_TONES } from '@/assets/art/avatar/palettes';
 import { COLORS } from '@/constants/theme';
+import type { PoseWallState } from '@/core/activities/poseWall/rules';
+import type { Figure } from '@/core/activities/poseWall/walls';
 import { hashToFraction } from '@/core/math/random';
 import { getFraction } from '@/core/math/scalar';
 import { projectPoint } from '@/core/physics/perspective';
 import { JOINTS, SIDES } from '@/core/pose/keypoints';
 
 import { getHeadTransform } from '../avatar/drawHead';
+import type { Painter } from '../painter/types';
+import type { Scene } from '../types';
 import { TUNNEL_COLOR } from './drawStudio';
-import { WALL_HEIGHT, WALL_START_DEPTH } from './studio';
+import { type Studio, WALL_HEIGHT, WALL_START_DEPTH } from './studio';
 
 const WALL_TONES = [
   OUTFIT_TONES.pink,
@@ -25,7 +29,7 @@ const BRICK_GRID = { columnCount: 5, rowCount: 5 };
 const ENTRY_DURATION_MS = 200;
 const EXIT_DURATION_MS = 600;
 
-function drawCutOut(painter, { pose, x }, margin, color) {
+function drawCutOut(painter: Painter, { pose, x }: Figure, margin: number, color: string): void {
   const { left, right } = JOINTS;
   const style = { stroke: color, strokeWidth: LIMB_OPENING + 2 * margin };
   const { x: headX = 0, y: headY = 0 } = getHeadTransform(pose, 1, 1);
@@ -45,7 +49,11 @@ function drawCutOut(painter, { pose, x }, margin, color) {
   });
 }
 
-function drawIntactWall({ painter, session }, halfWidth, rimColor) {
+function drawIntactWall(
+  { painter, session }: Scene<PoseWallState>,
+  halfWidth: number,
+  rimColor: string,
+): void {
   const { index, figures } = session.state.wall;
   const { base, shade } = WALL_TONES[index % WALL_TONES.length];
   const rect = { x: -halfWidth, y: -WALL_HEIGHT, width: 2 * halfWidth, height: WALL_HEIGHT };
@@ -64,7 +72,7 @@ function drawIntactWall({ painter, session }, halfWidth, rimColor) {
   });
 }
 
-function drawFlyingBricks(painter, wallIndex, halfWidth, progress) {
+function drawFlyingBricks(painter: Painter, wallIndex: number, halfWidth: number, progress: number): void {
   const { columnCount, rowCount } = BRICK_GRID;
   const { base, shade } = WALL_TONES[wallIndex % WALL_TONES.length];
   const [width, height] = [(2 * halfWidth) / columnCount, WALL_HEIGHT / rowCount];
@@ -87,7 +95,11 @@ function drawFlyingBricks(painter, wallIndex, halfWidth, progress) {
 }
 
 /** The wall approaches, and then passes the players or breaks on them. */
-export function drawWall(scene, { camera, wallHalfWidth }, isFitting) {
+export function drawWall(
+  scene: Scene<PoseWallState>,
+  { camera, wallHalfWidth }: Studio,
+  isFitting: boolean,
+): void {
   const { state, elapsedMs } = scene.session;
   const { wall, outcome } = state;
   const exitProgress = outcome ? getFraction(elapsedMs - outcome.timeMs, 0, EXIT_DURATION_MS) : 0;

@@ -1,7 +1,10 @@
 import { findWorstPart } from '@/core/activities/poseWall/measureFit';
+import type { PoseWallState } from '@/core/activities/poseWall/rules';
 import { SOLO_SHAPES } from '@/core/activities/poseWall/shapes';
+import type { Animation } from '@/core/animation/animation';
 
 import { getScoreTexts } from '../funSports/getScoreTexts';
+import type { ActivityOverlay } from '../types';
 import { drawContestant } from './drawContestant';
 import { drawStudio } from './drawStudio';
 import { drawWall } from './drawWall';
@@ -10,7 +13,7 @@ import { getStudio } from './studio';
 const SHAPE_DURATION_MS = 1100;
 const SHAPE_HOLD_MS = 650;
 
-const HOW_TO_ANIMATION = {
+const HOW_TO_ANIMATION: Animation = {
   durationMs: SOLO_SHAPES.length * SHAPE_DURATION_MS,
   easing: 'ease',
   keyframes: SOLO_SHAPES.flatMap((posture, index) => [
@@ -19,7 +22,7 @@ const HOW_TO_ANIMATION = {
   ]),
 };
 
-export const POSE_WALL_OVERLAY = {
+export const POSE_WALL_OVERLAY: ActivityOverlay<PoseWallState> = {
   drawActivity(scene) {
     const { painter, bounds, session } = scene;
     const studio = getStudio(session.stage);

@@ -1,17 +1,21 @@
 import { COLORS } from '@/constants/theme';
+import type { RallyState } from '@/core/activities/rally/types';
+import type { Rect } from '@/core/math/geometry';
 
 import { drawHeldArt } from '../funSports/drawHeldArt';
 import { drawMoveCue } from '../funSports/drawMoveCue';
+import type { ActivityOverlay, Scene } from '../types';
 import { drawAthlete } from './drawAthlete';
 import { drawBall, drawBallShadow, getViewedBallPosition } from './drawBall';
 import { drawStepMarker, drawSwingTiming } from './drawGuides';
 import { drawScoreboard } from './drawScoreboard';
+import type { RallyView, Venue } from './types';
 
 const DIVIDER_WIDTH = 6;
 const MOVE_CUE_CENTER = { x: 160, y: 150 };
 
 /** Two players split the screen at the stage's centre. */
-function getViewBounds({ bounds, session }, playerIndex) {
+function getViewBounds({ bounds, session }: Scene<RallyState>, playerIndex: number): Rect {
   if (session.players.length === 1) return bounds;
   const centerX = session.stage.width / 2;
   return playerIndex === 0
@@ -19,7 +23,7 @@ function getViewBounds({ bounds, session }, playerIndex) {
     : { ...bounds, x: centerX, width: bounds.x + bounds.width - centerX };
 }
 
-function drawView(view, bounds) {
+function drawView(view: RallyView, bounds: Rect): void {
   const { scene, venue, camera, playerIndex } = view;
   const { painter } = scene;
   const [, ballHeightM, ballDepthM] = getViewedBallPosition(view);
@@ -39,7 +43,7 @@ function drawView(view, bounds) {
   if (!isBallHidden) drawBall(view);
 }
 
-export function createRallyOverlay(venue) {
+export function createRallyOverlay(venue: Venue): ActivityOverlay<RallyState> {
   return {
     drawActivity(scene) {
       const { painter, session, bounds } = scene;

@@ -1,26 +1,29 @@
 import { COMPUTER_SERVE_DELAY_MS } from '@/core/activities/rally/createRallyRules';
 import { convertToOppositeFrame } from '@/core/activities/rally/shot';
 import { getStrokePosture } from '@/core/activities/rally/strokePosture';
+import type { RallyState } from '@/core/activities/rally/types';
+import type { Posture } from '@/core/animation/posture';
 import { projectPosture } from '@/core/animation/projectPosture';
 import { addScaled } from '@/core/animation/vector3';
 import { getPlayerPose } from '@/core/avatar/retargetPose';
 import { projectPlacement } from '@/core/physics/perspective';
 
-import { applyReaction } from '../avatar/applyReaction';
+import { applyReaction, type Reaction } from '../avatar/applyReaction';
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
 import { getAppearance } from '../avatar/getAppearance';
 import { drawHeldArt } from '../funSports/drawHeldArt';
+import type { RallyView } from './types';
 
 const STRIDE_RADIANS_PER_M = 7;
 const STRIDE_LIFT = 0.05;
 
-function getReaction({ phase, pointWinnerIndex }, athleteIndex) {
+function getReaction({ phase, pointWinnerIndex }: RallyState, athleteIndex: number): Reaction | null {
   if (phase !== 'point' && phase !== 'gameOver') return null;
   return pointWinnerIndex === athleteIndex ? 'cheering' : 'sad';
 }
 
-function getComputerPosture(state, athleteIndex, elapsedMs) {
+function getComputerPosture(state: RallyState, athleteIndex: number, elapsedMs: number): Posture {
   const { swing, position } = state.athletes[athleteIndex];
   const serveMs = state.phaseStartMs + (state.phase === 'serve' ? COMPUTER_SERVE_DELAY_MS : 0);
   const reaction = getReaction(state, athleteIndex);
@@ -37,7 +40,7 @@ function getComputerPosture(state, athleteIndex, elapsedMs) {
   };
 }
 
-export function drawAthlete({ scene, venue, camera, playerIndex }, athleteIndex) {
+export function drawAthlete({ scene, venue, camera, playerIndex }: RallyView, athleteIndex: number): void {
   const { painter, session } = scene;
   const { position, racketHand } = session.state.athletes[athleteIndex];
   const isNear = athleteIndex === playerIndex;

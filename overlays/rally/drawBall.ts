@@ -1,14 +1,16 @@
 import { COLORS, TINTS } from '@/constants/theme';
 import { getServeOrigin } from '@/core/activities/rally/hitBall';
 import { convertToOppositeFrame, getBallPosition, getFlightTimeMs } from '@/core/activities/rally/shot';
-import { addScaled } from '@/core/animation/vector3';
+import type { Shot } from '@/core/activities/rally/types';
+import { addScaled, type Vector3 } from '@/core/animation/vector3';
 import { getDirectionDeg, getDistance } from '@/core/math/geometry';
 import { easeOut } from '@/core/math/scalar';
-import { projectPoint } from '@/core/physics/perspective';
+import { type ProjectedPoint, projectPoint } from '@/core/physics/perspective';
 
 import { drawTrail } from '../funSports/drawTrail';
 import { drawArt } from '../painter/drawArt';
 import { drawBurst } from '../painter/drawBurst';
+import type { RallyView } from './types';
 
 /** In stage units; a distant ball must still be visible from across the room. */
 const MIN_BALL_SIZE = 26;
@@ -17,7 +19,7 @@ const HEADING_SAMPLE_MS = 30;
 const RESTING_ROTATION_DEG = 110;
 const TOSS_PERIOD_MS = 260;
 
-export function getViewedBallPosition({ scene, venue, playerIndex }, ageMs = 0) {
+export function getViewedBallPosition({ scene, venue, playerIndex }: RallyView, ageMs = 0): Vector3 {
   const { state, elapsedMs } = scene.session;
   if (state.shot) return getBallPosition(venue.sport, state.shot, playerIndex, elapsedMs - ageMs);
   const position = addScaled(
@@ -28,7 +30,7 @@ export function getViewedBallPosition({ scene, venue, playerIndex }, ageMs = 0) 
   return state.serverIndex === playerIndex ? position : convertToOppositeFrame(position);
 }
 
-function drawImpacts({ scene, venue, camera, playerIndex }, shot) {
+function drawImpacts({ scene, venue, camera, playerIndex }: RallyView, shot: Shot): void {
   const flightTimeMs = getFlightTimeMs(shot, scene.session.elapsedMs);
   for (const { startMs, ball, impact } of shot.trajectory.arcs) {
     const progress = (flightTimeMs - startMs) / IMPACT_DURATION_MS;
@@ -58,7 +60,7 @@ function drawImpacts({ scene, venue, camera, playerIndex }, shot) {
   }
 }
 
-export function drawBallShadow(view) {
+export function drawBallShadow(view: RallyView): void {
   const { court } = view.venue.sport;
   const [x, y, z] = getViewedBallPosition(view);
   const isAboveCourt =
@@ -73,10 +75,11 @@ export function drawBallShadow(view) {
   view.scene.painter.drawEllipse(center, radius, radius * 0.4, { fill: COLORS.background, opacity: 0.35 });
 }
 
-export function drawBall(view) {
+export function drawBall(view: RallyView): void {
   const { scene, venue, camera } = view;
   const { shot } = scene.session.state;
-  const getPoint = (ageMs) => projectPoint(camera, getViewedBallPosition(view, ageMs));
+  const getPoint = (ageMs: number): ProjectedPoint =>
+    projectPoint(camera, getViewedBallPosition(view, ageMs));
   const [point, earlierPoint] = [getPoint(0), getPoint(HEADING_SAMPLE_MS)];
   const isMoving = getDistance(earlierPoint, point) > 0;
   if (shot) drawImpacts(view, shot);

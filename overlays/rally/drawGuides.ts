@@ -6,12 +6,13 @@ import { projectPoint } from '@/core/physics/perspective';
 
 import { drawTimingRing } from '../funSports/drawTimingRing';
 import { drawArt } from '../painter/drawArt';
+import type { RallyView } from './types';
 
 const ARROW_SIZE = 64;
 const ARROW_PERIOD_MS = 110;
 
 /** Marks the floor under the contact, with an arrow while the player is too far from it. */
-export function drawStepMarker({ scene, venue, camera, playerIndex }) {
+export function drawStepMarker({ scene, venue, camera, playerIndex }: RallyView): void {
   const { painter, session } = scene;
   const contact = getIncomingContact(session.state, playerIndex);
   if (!contact) return;
@@ -28,7 +29,7 @@ export function drawStepMarker({ scene, venue, camera, playerIndex }) {
   drawArt(painter, ARROW_ART, ARROW_SIZE, { x, y: center.y - ARROW_SIZE / 2, rotationDeg: 90 * direction });
 }
 
-export function drawSwingTiming({ scene, venue, camera, playerIndex }) {
+export function drawSwingTiming({ scene, venue, camera, playerIndex }: RallyView): void {
   const { state, elapsedMs } = scene.session;
   const contact = getIncomingContact(state, playerIndex);
   const swingWindowMs = state.shot?.swingWindowMs ?? 0;

@@ -1,8 +1,10 @@
 import { COLORS, PLAYER_COLORS, TINTS } from '@/constants/theme';
+import type { RallyState } from '@/core/activities/rally/types';
 import { easeOut, getFraction } from '@/core/math/scalar';
 
 import { PILL_STYLE } from '../hud/drawPill';
 import { drawBurst } from '../painter/drawBurst';
+import type { Scene } from '../types';
 
 const PANEL = { x: -150, y: -84, width: 300, height: 168 };
 const PORTRAIT_CENTER = { x: 270, y: 170 };
@@ -14,12 +16,12 @@ const LANDSCAPE_CENTERS = [
 const ENTRY_DURATION_MS = 250;
 const CONFETTI_DURATION_MS = 2200;
 
-function getCallKey({ shot, shotCount }) {
+function getCallKey({ shot, shotCount }: RallyState): string {
   return `funSports.rally.calls.${shot?.trajectory.fault?.type ?? (shotCount === 1 ? 'ace' : 'winner')}`;
 }
 
 /** Shows the umpire's call and the points between two rallies. */
-export function drawScoreboard({ painter, session, translate }) {
+export function drawScoreboard({ painter, session, translate }: Scene<RallyState>): void {
   const { state, stage, elapsedMs, players } = session;
   const ageMs = elapsedMs - state.phaseStartMs;
   const center = stage.height > stage.width ? PORTRAIT_CENTER : LANDSCAPE_CENTERS[players.length - 1];

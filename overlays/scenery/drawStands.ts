@@ -1,6 +1,9 @@
-import { HAIR_TONES, OUTFIT_TONES, SKIN_TONES } from '@/assets/art/avatar/palettes';
+import { HAIR_TONES, OUTFIT_TONES, SKIN_TONES, type Tone } from '@/assets/art/avatar/palettes';
 import { COLORS } from '@/constants/theme';
-import { createRandom } from '@/core/math/random';
+import type { Point, Rect } from '@/core/math/geometry';
+import { createRandom, type Random } from '@/core/math/random';
+
+import type { Painter } from '../painter/types';
 
 const BOARD_TEXT = 'HOPCADE';
 const BOARD_COLORS = [COLORS.accentStrong, '#14193a'];
@@ -12,8 +15,8 @@ const SEAT_WIDTH = 19;
 const OCCUPANCY = 0.88;
 const WAVING_SHARE = 0.2;
 
-function drawSpectator(painter, { x, y }, random) {
-  const pickColor = (tones) => random.pickItem(Object.values(tones)).base;
+function drawSpectator(painter: Painter, { x, y }: Point, random: Random): void {
+  const pickColor = (tones: Record<string, Tone>): string => random.pickItem(Object.values(tones)).base;
   const skinColor = pickColor(SKIN_TONES);
   if (random.getNumber() < WAVING_SHARE) {
     for (const sign of [-1, 1])
@@ -25,7 +28,7 @@ function drawSpectator(painter, { x, y }, random) {
 }
 
 /** Fills `rect` with a crowd above a row of boards. It makes many calls, so it belongs in a `drawLayer`. */
-export function drawStands(painter, rect) {
+export function drawStands(painter: Painter, rect: Rect): void {
   const random = createRandom(1);
   const right = rect.x + rect.width;
   const boardY = rect.y + rect.height - BOARD_SIZE.height;

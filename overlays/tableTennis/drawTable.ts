@@ -1,10 +1,13 @@
 import { COLORS } from '@/constants/theme';
 import { TABLE_HEIGHT_M, TABLE_TENNIS } from '@/core/activities/tableTennis/sport';
-import { projectPoint, projectRectangle } from '@/core/physics/perspective';
+import type { Vector3 } from '@/core/animation/vector3';
+import type { Rect } from '@/core/math/geometry';
+import { type PerspectiveCamera, projectPoint, projectRectangle } from '@/core/physics/perspective';
 
 import { createVerticalGradient } from '../funSports/createVerticalGradient';
 import { drawNetMesh } from '../funSports/drawNetMesh';
 import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
+import type { Painter } from '../painter/types';
 
 const { halfWidthM, halfLengthM, netHeightM } = TABLE_TENNIS.court;
 const FLOOR_COLORS = ['#2a1a45', '#4c2a66'];
@@ -19,7 +22,7 @@ const LEG_INSET_M = 0.14;
 const NET_OVERHANG_M = 0.1;
 const LAYER_MARGIN = 12;
 
-export function drawHall(painter, camera, bounds) {
+export function drawHall(painter: Painter, camera: PerspectiveCamera, bounds: Rect): void {
   drawStandsAndFloor(painter, bounds, projectPoint(camera, [0, 0, STANDS_DEPTH_M]).y, FLOOR_COLORS);
   const center = projectPoint(camera, [0, 0, -0.6]);
   const radius = 2 * center.scale;
@@ -30,7 +33,7 @@ export function drawHall(painter, camera, bounds) {
   );
 }
 
-export function drawTable(painter, camera) {
+export function drawTable(painter: Painter, camera: PerspectiveCamera): void {
   const top = projectRectangle(
     camera,
     [-halfWidthM, TABLE_HEIGHT_M, halfLengthM],
@@ -43,7 +46,7 @@ export function drawTable(painter, camera) {
     width: nearRight.x - nearLeft.x + 2 * LAYER_MARGIN,
     height: projectPoint(camera, [0, 0, -halfLengthM]).y - farLeft.y + LAYER_MARGIN,
   };
-  function drawBar(from, to, color, widthM) {
+  function drawBar(from: Vector3, to: Vector3, color: string, widthM: number): void {
     const start = projectPoint(camera, from);
     painter.drawLine(start, projectPoint(camera, to), color, widthM * start.scale);
   }

@@ -1,20 +1,49 @@
 import { retargetPose } from '@/core/avatar/retargetPose';
 import { getDistance } from '@/core/math/geometry';
-import { createRandom } from '@/core/math/random';
-import { advanceBall, bounceBall, GRAVITY_ACCELERATION } from '@/core/physics/ballFlight';
+import { createRandom, type Random } from '@/core/math/random';
+import {
+  advanceBall,
+  type Ball,
+  bounceBall,
+  type FlightModel,
+  GRAVITY_ACCELERATION,
+  type Surface,
+} from '@/core/physics/ballFlight';
 import { projectPoint } from '@/core/physics/perspective';
 import { KEYPOINT } from '@/core/pose/keypoints';
+import type { Pose } from '@/core/pose/types';
 import { addHit, addMiss, announceHint, getComboMultiplier, playSound } from '@/core/session/feedback';
 import { TICK_SEC } from '@/core/session/timing';
+import type { ActivityContext } from '@/core/session/types';
 
 import { announceLevel } from '../announceLevel';
-import { findBlockingPart } from './findBlockingPart';
+import type { ActivityRules } from '../types';
+import { type BlockingPart, findBlockingPart } from './findBlockingPart';
 import { BALL_RADIUS_M, getKeeperPlacement, GOAL_CAMERA } from './goal';
-import { createShot, getLevel, getShotBall } from './shots';
+import { createShot, getLevel, getShotBall, type Shot, type ShotKind } from './shots';
 
-/** One shot and the keeper's answer to it. */
+/** One shot and the keeper's response to it. */
+interface Attempt {
+  shot: Shot;
+  ball: Ball;
+  isKicked: boolean;
+  initialPose: Pose | null;
+  /** A block scores only after a hand or foot has moved from `initialPose`. */
+  hasMoved: boolean;
+  /** The latest pose would block the shot. */
+  isCovered: boolean;
+  blockingPart: BlockingPart | null;
+  outcome: 'saved' | 'goal' | null;
+}
 
-const SAVE_POINTS = { placed: 20, lob: 25, curved: 30, power: 40 };
+export interface GoalkeeperState {
+  random: Random;
+  attempt: Attempt;
+  /** At the keeper's placement in the goal. */
+  previousPose: Pose | null;
+}
+
+const SAVE_POINTS: Record<ShotKind, number> = { placed: 20, lob: 25, curved: 30, power: 40 };
 const SAVES_PER_MULTIPLIER = 3;
 /** Poses captured this close to the ball's arrival can block it. */
 const BLOCK_WINDOW_MS = 120;
@@ -24,10 +53,10 @@ const REST_DURATION_MS = 850;
 /** In body heights. */
 const MIN_MOVEMENT = 0.12;
 const EXTREMITIES = [KEYPOINT.leftWrist, KEYPOINT.rightWrist, KEYPOINT.leftAnkle, KEYPOINT.rightAnkle];
-const LOOSE_BALL_MODEL = { dragPerSec: 0.8, acceleration: GRAVITY_ACCELERATION };
-const GRASS = { contactHeightM: BALL_RADIUS_M, restitution: 0.55, horizontalRetention: 0.8 };
+const LOOSE_BALL_MODEL: FlightModel = { dragPerSec: 0.8, acceleration: GRAVITY_ACCELERATION };
+const GRASS: Surface = { contactHeightM: BALL_RADIUS_M, restitution: 0.55, horizontalRetention: 0.8 };
 
-function createAttempt(shot) {
+function createAttempt(shot: Shot): Attempt {
   return {
     shot,
     ball: shot.kickedBall,
@@ -40,7 +69,7 @@ function createAttempt(shot) {
   };
 }
 
-function saveShot(attempt, context) {
+function saveShot(attempt: Attempt, context: ActivityContext): void {
   const { target, kind } = attempt.shot;
   attempt.outcome = 'saved';
   attempt.ball = { position: target, velocity: [target[0] * 3, 3.5, 7] };
@@ -54,7 +83,7 @@ function saveShot(attempt, context) {
   });
 }
 
-function concedeGoal(attempt, context) {
+function concedeGoal(attempt: Attempt, context: ActivityContext): void {
   const { target } = attempt.shot;
   attempt.outcome = 'goal';
   attempt.ball = { position: target, velocity: [0, 0, -0.9] };
@@ -66,7 +95,7 @@ function concedeGoal(attempt, context) {
   });
 }
 
-function advanceShot(attempt, context) {
+function advanceShot(attempt: Attempt, context: ActivityContext): void {
   const { kickMs, arrivalMs } = attempt.shot;
   const { elapsedMs } = context;
   if (!attempt.isKicked && elapsedMs >= kickMs) {
@@ -78,7 +107,7 @@ function advanceShot(attempt, context) {
   else if (elapsedMs >= arrivalMs + GOAL_DELAY_MS) concedeGoal(attempt, context);
 }
 
-export const GOALKEEPER_RULES = {
+export const GOALKEEPER_RULES: ActivityRules<GoalkeeperState> = {
   createState({ settings }) {
     const random = createRandom(settings.seed);
     return { random, attempt: createAttempt(createShot(0, 0, random)), previousPose: null };

@@ -7,11 +7,30 @@ import {
   getComboMultiplier,
   speakMessage,
 } from '@/core/session/feedback';
+import type { ActivityContext } from '@/core/session/types';
 
 import { announceLevel } from '../announceLevel';
-import { createCourse, extendCourse, getLevel, LANE_COUNT } from './course';
+import type { ActivityRules } from '../types';
+import {
+  type Course,
+  createCourse,
+  extendCourse,
+  getLevel,
+  LANE_COUNT,
+  type Obstacle,
+  type ObstacleRow,
+} from './course';
 import { getNextMove } from './nextMove';
-import { advanceRunner, createRunner, JUMP_DURATION_MS, steerRunner } from './runner';
+import { advanceRunner, createRunner, JUMP_DURATION_MS, type Runner, steerRunner } from './runner';
+
+export interface HurdleRunState {
+  course: Course;
+  runner: Runner;
+  level: number;
+  coinCount: number;
+  lastCoinMs: number;
+  announcedRowIndex: number;
+}
 
 const ROW_POINTS = 20;
 const COIN_POINTS = 5;
@@ -23,13 +42,13 @@ const CRASH_SPEED_RETENTION = 0.15;
 const ANNOUNCEMENT_LEAD_MS = 1300;
 const RUN_HINT_DURATION_MS = 400;
 
-function isAvoided(obstacle, runner, crossingMs) {
+function isAvoided(obstacle: Obstacle | null, runner: Runner, crossingMs: number): boolean {
   if (obstacle === 'hurdle') return crossingMs - runner.jumpMs <= JUMP_DURATION_MS;
   if (obstacle === 'banner') return crossingMs - runner.duckMs <= DUCK_VALIDITY_MS;
   return obstacle === null;
 }
 
-function judgeRow(state, context, row) {
+function judgeRow(state: HurdleRunState, context: ActivityContext, row: ObstacleRow): void {
   const { runner } = state;
   const { stage, elapsedMs, players } = context;
   const crossing = (row.crossing ??= { timeMs: elapsedMs, laneIndex: runner.laneIndex });
@@ -50,7 +69,7 @@ function judgeRow(state, context, row) {
   if (row.outcome && getLevel(row.index + 1) > state.level) announceLevel(context, ++state.level);
 }
 
-function collectCoins(state, context) {
+function collectCoins(state: HurdleRunState, context: ActivityContext): void {
   const { course, runner } = state;
   if (course.coins[0].distanceM > runner.distanceM || course.coins.shift()?.laneIndex !== runner.laneIndex)
     return;
@@ -59,7 +78,7 @@ function collectCoins(state, context) {
   addBonus(context, 0, { points: COIN_POINTS, sound: 'dot' });
 }
 
-function guidePlayer(state, context) {
+function guidePlayer(state: HurdleRunState, context: ActivityContext): void {
   if (state.runner.speedMPerSec === 0)
     announceHint(context, { key: 'funSports.hurdleRun.run' }, RUN_HINT_DURATION_MS);
   if (state.level > 1) return;
@@ -69,7 +88,7 @@ function guidePlayer(state, context) {
   speakMessage(context, { key: `funSports.hurdleRun.moves.${move}` });
 }
 
-export const HURDLE_RUN_RULES = {
+export const HURDLE_RUN_RULES: ActivityRules<HurdleRunState> = {
   createState: ({ settings }) => ({
     course: createCourse(createRandom(settings.seed)),
     runner: createRunner(),

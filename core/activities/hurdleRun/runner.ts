@@ -1,12 +1,30 @@
 import { createRunInPlaceDetector } from '@/core/detectors/exercises/runInPlace';
 import { createJumpDetector } from '@/core/detectors/inputs/jump';
+import type { BodyState, Detector } from '@/core/detectors/types';
 import { getFraction, interpolate, moveTowards } from '@/core/math/scalar';
 import { playSound } from '@/core/session/feedback';
 import { TICK_SEC } from '@/core/session/timing';
+import type { ActivityContext, TrackedPlayer } from '@/core/session/types';
 
 import { CENTER_LANE_INDEX } from './course';
 
 /** Fields that end in `Ms` hold the latest time of their event, on the `elapsedMs` clock. */
+export interface Runner {
+  stepDetector: Detector;
+  jumpDetector: Detector;
+  distanceM: number;
+  speedMPerSec: number;
+  stepsPerSec: number;
+  laneIndex: number;
+  /** Approaches `laneIndex` at a limited speed, for drawing. */
+  lanePosition: number;
+  stepMs: number;
+  jumpMs: number;
+  duckMs: number;
+  crashMs: number;
+  coastEndMs: number;
+}
+
 export const JUMP_DURATION_MS = 850;
 export const SPEED_RANGE_M_PER_SEC = { minimum: 4, maximum: 9.5 };
 const CADENCE_RANGE_STEPS_PER_SEC = { minimum: 1.4, maximum: 3.8 };
@@ -24,7 +42,7 @@ const LANE_EXIT_OFFSET = 0.09;
 const OFFSET_PER_LEAN_DEG = 0.005;
 const DUCK_OFFSET = -0.11;
 
-export function createRunner() {
+export function createRunner(): Runner {
   return {
     stepDetector: createRunInPlaceDetector(),
     jumpDetector: createJumpDetector(),
@@ -41,18 +59,18 @@ export function createRunner() {
   };
 }
 
-function selectLane({ sideOffset, leanDeg }, laneIndex) {
+function selectLane({ sideOffset, leanDeg }: BodyState, laneIndex: number): number {
   const offset = sideOffset + leanDeg * OFFSET_PER_LEAN_DEG;
   const sideLaneIndex = CENTER_LANE_INDEX + Math.sign(offset);
   const threshold = sideLaneIndex === laneIndex ? LANE_EXIT_OFFSET : LANE_ENTRY_OFFSET;
   return Math.abs(offset) > threshold ? sideLaneIndex : CENTER_LANE_INDEX;
 }
 
-function extendCoast(runner, endMs) {
+function extendCoast(runner: Runner, endMs: number): void {
   runner.coastEndMs = Math.max(runner.coastEndMs, Math.min(endMs, runner.stepMs + MAX_COAST_MS));
 }
 
-function applyStep(runner, timestampMs) {
+function applyStep(runner: Runner, timestampMs: number): void {
   const intervalMs = timestampMs - runner.stepMs;
   if (intervalMs <= MAX_STEP_INTERVAL_MS)
     runner.stepsPerSec = 1000 / interpolate(1000 / runner.stepsPerSec, intervalMs, CADENCE_SMOOTHING);
@@ -60,7 +78,12 @@ function applyStep(runner, timestampMs) {
   extendCoast(runner, timestampMs + STEP_COAST_MS);
 }
 
-export function steerRunner(runner, context, { pose, body }, captureTimeMs) {
+export function steerRunner(
+  runner: Runner,
+  context: ActivityContext,
+  { pose, body }: TrackedPlayer,
+  captureTimeMs: number,
+): void {
   for (const event of runner.stepDetector.processPose(pose, captureTimeMs)) {
     if (event.type === 'repetition') applyStep(runner, event.timestampMs);
   }
@@ -79,7 +102,7 @@ export function steerRunner(runner, context, { pose, body }, captureTimeMs) {
   runner.laneIndex = laneIndex;
 }
 
-export function advanceRunner(runner, elapsedMs) {
+export function advanceRunner(runner: Runner, elapsedMs: number): void {
   const effort = getFraction(
     runner.stepsPerSec,
     CADENCE_RANGE_STEPS_PER_SEC.minimum,

@@ -1,9 +1,28 @@
-import { createRandom } from '@/core/math/random';
+import { createRandom, type Random } from '@/core/math/random';
 import { addHit, addMiss, announceHint, getComboMultiplier, playSound } from '@/core/session/feedback';
+import type { ActivityContext } from '@/core/session/types';
 
 import { announceLevel } from '../announceLevel';
-import { findWorstPart, measureFit } from './measureFit';
-import { createWall, getLevel } from './walls';
+import type { ActivityRules } from '../types';
+import { findWorstPart, type Fit, type FitPart, measureFit } from './measureFit';
+import { createWall, getLevel, type Wall } from './walls';
+
+interface Attempt {
+  /** Of the latest pose. */
+  fit: Fit | null;
+  hasFitted: boolean;
+  /** The lowest error of the worst part within `FIT_WINDOW_MS`; up to 1 passes. */
+  bestError: number;
+}
+
+export interface PoseWallState {
+  random: Random;
+  wall: Wall;
+  /** By player index. */
+  attempts: Attempt[];
+  outcome: { isPassed: boolean; timeMs: number } | null;
+  perfectCount: number;
+}
 
 const WALL_POINTS = 30;
 const PERFECT_WALL_POINTS = 50;
@@ -15,7 +34,7 @@ const FIT_WINDOW_MS = 300;
 const CRASH_DELAY_MS = 200;
 const REST_DURATION_MS = 900;
 
-const ADVICE = {
+const ADVICE: Record<FitPart, string> = {
   position: 'position',
   trunk: 'trunk',
   leftArm: 'arms',
@@ -24,12 +43,12 @@ const ADVICE = {
   rightLeg: 'legs',
 };
 
-function createAttempts({ players }) {
+function createAttempts({ players }: ActivityContext): Attempt[] {
   return players.map(() => ({ fit: null, hasFitted: false, bestError: Infinity }));
 }
 
 /** Two players pass or crash together. */
-function judgeWall(state, context) {
+function judgeWall(state: PoseWallState, context: ActivityContext): void {
   const { elapsedMs, players } = context;
   const failedAttempt = state.attempts.find(({ bestError }) => bestError > 1);
   if (elapsedMs < state.wall.arrivalMs + (failedAttempt ? CRASH_DELAY_MS : 0)) return;
@@ -61,7 +80,7 @@ function judgeWall(state, context) {
   }
 }
 
-function startNextWall(state, context) {
+function startNextWall(state: PoseWallState, context: ActivityContext): void {
   const { wall } = state;
   state.wall = createWall(wall, wall.arrivalMs + REST_DURATION_MS, context.players.length, state.random);
   state.attempts = createAttempts(context);
@@ -69,7 +88,7 @@ function startNextWall(state, context) {
   if (getLevel(state.wall.index) > getLevel(wall.index)) announceLevel(context, getLevel(state.wall.index));
 }
 
-export const POSE_WALL_RULES = {
+export const POSE_WALL_RULES: ActivityRules<PoseWallState> = {
   createState(context) {
     const random = createRandom(context.settings.seed);
     const wall = createWall(null, 0, context.players.length, random);

@@ -1,18 +1,19 @@
 import { setFeet, setHands } from '@/core/animation/keyframeHelpers';
-import { ANKLE_HEIGHT, createPosture, mirrorPosture } from '@/core/animation/posture';
+import { ANKLE_HEIGHT, createPosture, mirrorPosture, type Posture } from '@/core/animation/posture';
 
 const RELAXED_STANCE = setFeet(0.09, ANKLE_HEIGHT, 0);
-const WIDE_STANCE = { hip: [0, 0.495, 0], ...setFeet(0.21, ANKLE_HEIGHT, 0) };
-const SQUAT_STANCE = { hip: [0, 0.37, -0.05], ...setFeet(0.18, ANKLE_HEIGHT, 0) };
-const LEFT_LEG_RAISED = { leftFoot: [-0.31, 0.115, 0], rightFoot: [0.04, ANKLE_HEIGHT, 0] };
+const WIDE_STANCE: Partial<Posture> = { hip: [0, 0.495, 0], ...setFeet(0.21, ANKLE_HEIGHT, 0) };
+const SQUAT_STANCE: Partial<Posture> = { hip: [0, 0.37, -0.05], ...setFeet(0.18, ANKLE_HEIGHT, 0) };
+const LEFT_LEG_RAISED: Partial<Posture> = { leftFoot: [-0.31, 0.115, 0], rightFoot: [0.04, ANKLE_HEIGHT, 0] };
 const LEVEL_ARMS = setHands(0.33, 0, 0);
 const RAISED_ARMS = setHands(0.225, 0.24, 0);
-const DIAGONAL_ARMS = { leftHand: [-0.26, -0.2, 0], rightHand: [0.23, 0.235, 0] };
+const DIAGONAL_ARMS: Partial<Posture> = { leftHand: [-0.26, -0.2, 0], rightHand: [0.23, 0.235, 0] };
+
 const T_SHAPE = createPosture({ ...RELAXED_STANCE, ...LEVEL_ARMS });
 const Y_SHAPE = createPosture({ ...RELAXED_STANCE, ...RAISED_ARMS });
 const SIGNPOST = createPosture({ ...RELAXED_STANCE, rightHand: [0.33, 0, 0] });
 const DIAGONAL = createPosture({ ...RELAXED_STANCE, ...DIAGONAL_ARMS });
-export const STAR = createPosture({ ...WIDE_STANCE, ...RAISED_ARMS });
+const STAR = createPosture({ ...WIDE_STANCE, ...RAISED_ARMS });
 const FLEX = createPosture({ ...WIDE_STANCE, ...setHands(0.17, 0.16, 0) });
 const WAVE = createPosture({ ...WIDE_STANCE, rightHand: [0.07, 0.32, 0] });
 const SUMO = createPosture({ ...SQUAT_STANCE, ...LEVEL_ARMS });
@@ -36,7 +37,7 @@ const WEIGHTLIFTER = createPosture({ ...SQUAT_STANCE, ...RAISED_ARMS });
 const DANCER = createPosture({ ...LEFT_LEG_RAISED, ...RAISED_ARMS, rollDeg: 10 });
 
 /** In order of difficulty. None is the L of the hands-free pause control. */
-export const SOLO_SHAPES = [
+export const SOLO_SHAPES: readonly Posture[] = [
   T_SHAPE,
   Y_SHAPE,
   SIGNPOST,
@@ -52,7 +53,7 @@ export const SOLO_SHAPES = [
   DANCER,
 ];
 
-function createPair(left, right = left) {
+function createPair(left: Posture, right = left): readonly Posture[] {
   return [left, mirrorPosture(right)];
 }
 

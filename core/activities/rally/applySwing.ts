@@ -1,8 +1,11 @@
+import type { RepetitionEvent } from '@/core/detectors/types';
 import { playSound } from '@/core/session/feedback';
+import type { ActivityContext, TrackedPlayer } from '@/core/session/types';
 
 import { isWithinReach } from './athletes';
 import { hitServe } from './hitBall';
 import { getIncomingContact } from './shot';
+import type { RallySport, RallyState } from './types';
 
 /** The detector sees the hand's peak speed only once the speed of a later pose has stopped rising. */
 const DETECTION_DELAY_POSE_COUNT = 1.3;
@@ -11,7 +14,13 @@ const MAX_DETECTION_DELAY_MS = 130;
 const MIN_SERVE_DELAY_MS = 400;
 
 /** A swing outside the window costs nothing, because a brisk backswing is detected as a swing too. */
-export function applySwing(state, context, sport, player, swing) {
+export function applySwing(
+  state: RallyState,
+  context: ActivityContext,
+  sport: RallySport,
+  player: TrackedPlayer,
+  swing: RepetitionEvent,
+): void {
   const { timestampMs, side = 'right', stroke = 'forehand', intensity = 0, velocity } = swing;
   const athlete = state.athletes[player.index];
   if (state.phase === 'serve' && state.serverIndex === player.index) {

@@ -3,19 +3,22 @@ import { createRandom } from '@/core/math/random';
 import { clamp } from '@/core/math/scalar';
 import { playSound } from '@/core/session/feedback';
 import { TICK_MS } from '@/core/session/timing';
+import type { ActivityContext } from '@/core/session/types';
 
+import type { ActivityRules } from '../types';
 import { applySwing } from './applySwing';
 import { createAthlete, moveAthletes } from './athletes';
 import { hitOpponentReturn, hitPlayerReturn, hitServe } from './hitBall';
 import { createOpponent } from './opponent';
 import { getDecisionTimeMs, getFlightTimeMs } from './shot';
 import { AUTOMATIC_SERVE_DELAY_MS, awardPoint, startServe } from './transitions';
+import type { RallySport, RallyState, Shot } from './types';
 
 const POINT_PAUSE_MS = 1800;
 export const COMPUTER_SERVE_DELAY_MS = 1000;
 const GAME_OVER_DURATION_MS = 2400;
 
-function playImpactSounds(context, shot) {
+function playImpactSounds(context: ActivityContext, shot: Shot): void {
   const [fromMs, toMs] = [
     getFlightTimeMs(shot, context.elapsedMs - TICK_MS),
     getFlightTimeMs(shot, context.elapsedMs),
@@ -26,7 +29,7 @@ function playImpactSounds(context, shot) {
   }
 }
 
-function advanceRally(state, context, sport, shot) {
+function advanceRally(state: RallyState, context: ActivityContext, sport: RallySport, shot: Shot): void {
   const { pendingReturn, opponent } = state;
   const hasArrived = shot.contact !== null && context.elapsedMs >= shot.contact.timeMs;
   playImpactSounds(context, shot);
@@ -37,7 +40,7 @@ function advanceRally(state, context, sport, shot) {
 }
 
 /** Returns the rules of one game across a net, against the computer or a second player. */
-export function createRallyRules(sport) {
+export function createRallyRules(sport: RallySport): ActivityRules<RallyState> {
   return {
     createState: ({ players, settings }) => ({
       phase: 'ready',

@@ -1,8 +1,15 @@
-import { addScaled } from '@/core/animation/vector3';
+import { addScaled, type Vector3 } from '@/core/animation/vector3';
 import { addHit, getComboMultiplier, playSound } from '@/core/session/feedback';
+import type { ActivityContext } from '@/core/session/types';
 
 import { getOpponentLevel, OPPONENT_INDEX, pickAim, planOpponentShot, prepareOpponent } from './opponent';
 import { convertToOppositeFrame, getBallPosition, tracePlan } from './shot';
+import type { MissReason, Opponent, RallySport, RallyState, ReturnAttempt, Shot, ShotPlan } from './types';
+
+interface Hit extends Pick<Shot, 'hitterIndex' | 'isSwung'> {
+  origin: Vector3;
+  plan: ShotPlan;
+}
 
 const RETURN_POINTS = 10;
 const PERFECT_RETURN_POINTS = 15;
@@ -10,7 +17,12 @@ const HITS_PER_MULTIPLIER = 5;
 const PERFECT_TIMING = 0.4;
 const POOR_TIMING = 0.75;
 
-function launchShot(state, context, sport, { origin, plan, ...hit }) {
+function launchShot(
+  state: RallyState,
+  context: ActivityContext,
+  sport: RallySport,
+  { origin, plan, ...hit }: Hit,
+): void {
   const trajectory = tracePlan(sport, origin, plan);
   const { elapsedMs, players } = context;
   state.shot = {
@@ -32,11 +44,16 @@ function launchShot(state, context, sport, { origin, plan, ...hit }) {
   if (!state.shot.hasHumanReceiver) prepareOpponent(state, sport, state.shot, plan);
 }
 
-export function getServeOrigin({ athletes, serverIndex }, sport) {
+export function getServeOrigin({ athletes, serverIndex }: RallyState, sport: RallySport): Vector3 {
   return addScaled(athletes[serverIndex].position, sport.serveOffset);
 }
 
-export function hitServe(state, context, sport, isSwung) {
+export function hitServe(
+  state: RallyState,
+  context: ActivityContext,
+  sport: RallySport,
+  isSwung: boolean,
+): void {
   const origin = getServeOrigin(state, sport);
   state.phase = 'rally';
   state.phaseStartMs = context.elapsedMs;
@@ -45,19 +62,31 @@ export function hitServe(state, context, sport, isSwung) {
   launchShot(state, context, sport, { hitterIndex: state.serverIndex, isSwung, origin, plan });
 }
 
-export function hitOpponentReturn(state, context, sport, opponent, incomingShot) {
+export function hitOpponentReturn(
+  state: RallyState,
+  context: ActivityContext,
+  sport: RallySport,
+  opponent: Opponent,
+  incomingShot: Shot,
+): void {
   const origin = getBallPosition(sport, incomingShot, OPPONENT_INDEX, context.elapsedMs);
   const plan = planOpponentShot(state, sport, opponent, incomingShot);
   launchShot(state, context, sport, { hitterIndex: OPPONENT_INDEX, isSwung: false, origin, plan });
   state.athletes[OPPONENT_INDEX].stanceXM /= 2;
 }
 
-function getMishitReason({ timing }) {
+function getMishitReason({ timing }: ReturnAttempt): MissReason {
   if (Math.abs(timing) < POOR_TIMING) return 'wrongSide';
   return timing < 0 ? 'tooEarly' : 'tooLate';
 }
 
-export function hitPlayerReturn(state, context, sport, attempt, incomingShot) {
+export function hitPlayerReturn(
+  state: RallyState,
+  context: ActivityContext,
+  sport: RallySport,
+  attempt: ReturnAttempt,
+  incomingShot: Shot,
+): void {
   const { index, area, combo } = context.players[1 - incomingShot.hitterIndex];
   const origin = getBallPosition(sport, incomingShot, index, context.elapsedMs);
   const plan = sport.planReturn(attempt, { incomingKind: incomingShot.kind, shotCount: state.shotCount });

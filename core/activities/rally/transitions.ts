@@ -1,8 +1,10 @@
 import { createRandom } from '@/core/math/random';
 import { addBonus, addMiss, announceHint, speakMessage } from '@/core/session/feedback';
+import type { ActivityContext } from '@/core/session/types';
 
 import { hasWonGame, isGamePoint } from './gameScore';
 import { OPPONENT_INDEX } from './opponent';
+import type { RallySport, RallyState, Shot } from './types';
 
 export const AUTOMATIC_SERVE_DELAY_MS = 4000;
 const RALLY_POINTS = 50;
@@ -10,7 +12,7 @@ const RALLY_POINTS = 50;
 const POINTS_PER_WINNING_MARGIN = 100;
 const RALLY_SEED_STRIDE = 7919;
 
-export function startServe(state, context) {
+export function startServe(state: RallyState, context: ActivityContext): void {
   const rallyNumber = state.points[0] + state.points[1] + 1;
   state.phase = 'serve';
   state.phaseStartMs = context.elapsedMs;
@@ -26,7 +28,7 @@ export function startServe(state, context) {
   announceHint(context, { key: `funSports.rally.serve.${server}` }, AUTOMATIC_SERVE_DELAY_MS);
 }
 
-function finishGame(state, context) {
+function finishGame(state: RallyState, context: ActivityContext): void {
   const { points, pointWinnerIndex, opponent } = state;
   state.phase = 'gameOver';
   const outcome = (opponent ? ['won', 'lost'] : ['leftWon', 'rightWon'])[pointWinnerIndex];
@@ -37,7 +39,7 @@ function finishGame(state, context) {
 }
 
 /** Ends the rally whose last shot is `shot`. */
-export function awardPoint(state, context, sport, shot) {
+export function awardPoint(state: RallyState, context: ActivityContext, sport: RallySport, shot: Shot): void {
   const winnerIndex = shot.contact ? shot.hitterIndex : 1 - shot.hitterIndex;
   const [winner, loser] = [context.players.at(winnerIndex), context.players.at(1 - winnerIndex)];
   state.phase = 'point';

@@ -1,12 +1,15 @@
+import type { Vector3 } from '@/core/animation/vector3';
 import { clamp, interpolate } from '@/core/math/scalar';
 
 import { isStruggling, pickAim } from '../rally/opponent';
+import type { Court, Fault } from '../rally/trajectory';
+import type { GameFormat, RallySituation, RallySport, ReturnAttempt, ShotPlan } from '../rally/types';
 
 export const TABLE_HEIGHT_M = 0.76;
 const BOUNCE_HEIGHT_M = TABLE_HEIGHT_M + 0.04;
 
 /** A third of real gravity gives real arcs at a pace that whole-arm swings and a camera can follow. */
-const COURT = {
+const COURT: Court = {
   flightModel: { dragPerSec: 0.12, acceleration: [0, -3.3, 0] },
   halfWidthM: 0.7625,
   halfLengthM: 1.37,
@@ -15,7 +18,7 @@ const COURT = {
   outOfBounds: { contactHeightM: 0.04, restitution: 0.55, horizontalRetention: 0.5 },
 };
 
-const FORMAT = { pointsToWin: 11, maxPoints: 15 };
+const FORMAT: GameFormat = { pointsToWin: 11, maxPoints: 15 };
 
 const SHOTS = {
   forehand: { durationSec: 0.82, pressure: 0.75 },
@@ -38,7 +41,7 @@ const WRONG_SIDE_MISHIT_TIMING = 0.5;
 const CENTER_ZONE_M = 0.18;
 const FULL_AIM_LEAN_DEG = 12;
 
-function planShot(kind, aim, shotCount) {
+function planShot(kind: keyof typeof SHOTS, aim: number, shotCount: number): ShotPlan {
   const { durationSec, pressure } = SHOTS[kind];
   return {
     kind,
@@ -48,8 +51,8 @@ function planShot(kind, aim, shotCount) {
   };
 }
 
-function planFault(fault, aim) {
-  const target =
+function planFault(fault: Fault, aim: number): ShotPlan {
+  const target: Vector3 =
     fault === 'net'
       ? [aim * MAX_AIM_M, COURT.netHeightM - 0.05, 0]
       : [aim * MAX_AIM_M, BOUNCE_HEIGHT_M, COURT.halfLengthM + 0.4];
@@ -59,12 +62,12 @@ function planFault(fault, aim) {
 /** A serve bounces on the server's half first, at this share of the way to its second bounce. */
 const FIRST_BOUNCE_SHARE = 0.38;
 
-function planServe([originXM], aim) {
+function planServe([originXM]: Vector3, aim: number): ShotPlan {
   const bounceXM = clamp(interpolate(originXM, aim * MAX_AIM_M * 0.8, FIRST_BOUNCE_SHARE), -0.7, 0.7);
   return { kind: 'serve', target: [bounceXM, BOUNCE_HEIGHT_M, -0.68], durationSec: 0.42, pressure: 0 };
 }
 
-function planReturn(attempt, { incomingKind, shotCount }) {
+function planReturn(attempt: ReturnAttempt, { incomingKind, shotCount }: RallySituation): ShotPlan {
   const { stroke, intensity, timing, direction, ballOffsetM, leanDeg } = attempt;
   // An early swing sends the ball across the table and a late one down the line.
   const aim = clamp(direction * (0.6 - timing) + leanDeg / FULL_AIM_LEAN_DEG, -1, 1);
@@ -85,12 +88,12 @@ function planReturn(attempt, { incomingKind, shotCount }) {
 }
 
 /** The serve changes after two points, and after every point from 10-all. */
-function getServerIndex([first, second]) {
+function getServerIndex([first, second]: readonly number[]): number {
   const isDeuce = Math.min(first, second) >= FORMAT.pointsToWin - 1;
   return (isDeuce ? first + second : Math.floor((first + second) / 2)) % 2;
 }
 
-export const TABLE_TENNIS = {
+export const TABLE_TENNIS: RallySport = {
   court: COURT,
   format: FORMAT,
   hitSound: 'paddle',
