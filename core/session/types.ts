@@ -1,10 +1,12 @@
-import type { ActivityDefinition, ActivityId, ActivityRules, ModeSelection } from '@/core/activities/types';
+import type { ActivityId } from '@/core/activities/ids';
+import type { ActivityDefinition, ActivityRules, ModeSelection } from '@/core/activities/types';
 import type { BodyState, BodyTracker } from '@/core/detectors/types';
 import type { Point, Rect, Size } from '@/core/math/geometry';
 import type { Random } from '@/core/math/random';
 import type { FramingHint } from '@/core/pose/framingHint';
 import type { Pose } from '@/core/pose/types';
 import type { PlayerMode, PlayerResult } from '@/core/schemas/session';
+
 import type { ControlGesture } from './controlGesture';
 import type { SoundName } from './sounds';
 
