@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AvatarCard } from '@/components/avatar/AvatarCard';
@@ -7,16 +7,18 @@ import { EVENT_ILLUSTRATIONS } from '@/components/sportsShow/eventIllustrations'
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TINTS } from '@/constants/theme';
+import type { SportsShowId } from '@/core/activities/ids';
 
-const GROUPS = [
+const GROUPS: { name: string; tint: string; eventIds: SportsShowId[] }[] = [
   { name: 'ball', tint: TINTS.orange, eventIds: ['basketball', 'penalty-kick'] },
   { name: 'ice', tint: TINTS.violet, eventIds: ['speed-skating', 'curling'] },
   { name: 'water', tint: TINTS.cyan, eventIds: ['swimming', 'kayak'] },
   { name: 'golf', tint: TINTS.green, eventIds: ['golf'] },
 ];
 
-export function SportsShowScreen() {
+export function SportsShowScreen(): ReactElement {
   const { t } = useTranslation();
+
   return (
     <Screen title={t('sportsShow.title')} subtitle={t('sportsShow.subtitle')}>
       <AvatarCard />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,19 +9,28 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
+import type { FunSportId, SportsShowId } from '@/core/activities/ids';
 import { useHardestLevelBest } from '@/hooks/useHardestLevelBest';
 import { formatNumber } from '@/lib/format';
 import { formatMeasurement } from '@/lib/session/formatSession';
 
-import { GameIllustration } from './GameIllustration';
+import { GameIllustration, type Illustration } from './GameIllustration';
+
+interface GameCardProps {
+  activityId: FunSportId | SportsShowId;
+  tint: string;
+  illustration: Illustration;
+  testID: string;
+}
 
 /** Opens one game of a collection, and shows its best score with that result's level or measurement. */
-export function GameCard({ activityId, tint, illustration, testID }) {
+export function GameCard({ activityId, tint, illustration, testID }: GameCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const best = useHardestLevelBest(activityId).data;
   const { textKey, playerModes } = ACTIVITY_DEFINITIONS[activityId];
   const level = best?.variant && t(`${textKey}.variants.${best.variant}`);
+
   return (
     <Card
       tint={tint}

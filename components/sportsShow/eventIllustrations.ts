@@ -11,11 +11,13 @@ import {
   PUTTING_GREEN_ART,
   WAVES_ART,
 } from '@/assets/art/sportsShow/illustrations';
+import type { Illustration } from '@/components/collections/GameIllustration';
 import { COLORS } from '@/constants/theme';
+import type { SportsShowId } from '@/core/activities/ids';
 import { setFeet } from '@/core/animation/keyframeHelpers';
 import { ANKLE_HEIGHT } from '@/core/animation/posture';
 
-export const EVENT_ILLUSTRATIONS = {
+export const EVENT_ILLUSTRATIONS: Record<SportsShowId, Illustration> = {
   basketball: {
     posture: {
       hip: [-0.4, 0.52, 0],

@@ -1,12 +1,20 @@
 import { COLORS } from '@/constants/theme';
 import { BACKBOARD, RIM_HEIGHT_M, RIM_RADIUS_M } from '@/core/activities/basketball/hoop';
 import { SPOT_DISTANCES_M, THREE_POINT_DISTANCE_M } from '@/core/activities/basketball/shots';
+import type { Vector3 } from '@/core/animation/vector3';
+import type { Point, Rect } from '@/core/math/geometry';
 import { hashToFraction } from '@/core/math/random';
-import { projectPoint, projectRectangle } from '@/core/physics/perspective';
+import {
+  projectPoint,
+  projectRectangle,
+  type PerspectiveCamera,
+  type ProjectedPoint,
+} from '@/core/physics/perspective';
 
 import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
+import type { Painter } from '../painter/types';
 
-export const COURT_CAMERA = {
+export const COURT_CAMERA: PerspectiveCamera = {
   position: [-4.6, 4.4, -14],
   focalLength: 1030,
   vanishingPoint: { x: 400, y: 130 },
@@ -22,17 +30,17 @@ const STANDS_DEPTH_M = 9;
 const PLANK_SIZE_M = { length: 3, width: 0.5 };
 const BASELINE_X_M = 1.1;
 const ARC_POINT_COUNT = 33;
-const project = (position) => projectPoint(COURT_CAMERA, position);
+const project = (position: Vector3): ProjectedPoint => projectPoint(COURT_CAMERA, position);
 
 /** Returns the half of a circle on the floor that faces away from the baseline. */
-function getFloorArc(centerXM, radiusM) {
+function getFloorArc(centerXM: number, radiusM: number): Point[] {
   return Array.from({ length: ARC_POINT_COUNT }, (_, index) => {
     const angle = (Math.PI * index) / (ARC_POINT_COUNT - 1);
     return project([centerXM - radiusM * Math.sin(angle), 0, radiusM * Math.cos(angle)]);
   });
 }
 
-function drawFloor(painter) {
+function drawFloor(painter: Painter): void {
   let plankIndex = 0;
   for (let zM = -8; zM < STANDS_DEPTH_M; zM += PLANK_SIZE_M.width) {
     for (let xM = -22 - 3 * hashToFraction(plankIndex); xM < 16; xM += PLANK_SIZE_M.length) {
@@ -61,7 +69,7 @@ function drawFloor(painter) {
     painter.drawEllipse(project([-distanceM, 0, 0]), 24, 7, { fill: COLORS.text, opacity: 0.55 });
 }
 
-function drawBackboard(painter) {
+function drawBackboard(painter: Painter): void {
   const { xM, bottomM, topM } = BACKBOARD;
   painter.drawPolygon([project([1.65, 0.2, 0]), project([1.65, 2.7, 0]), project([xM, 3.4, 0])], {
     stroke: STEEL_COLOR,
@@ -81,7 +89,7 @@ function drawBackboard(painter) {
   painter.drawLine(project([RIM_RADIUS_M, RIM_HEIGHT_M, 0]), project([xM, RIM_HEIGHT_M, 0]), KEY_COLOR, 7);
 }
 
-export function drawCourt(painter, bounds) {
+export function drawCourt(painter: Painter, bounds: Rect): void {
   drawStandsAndFloor(painter, bounds, project([0, 0, STANDS_DEPTH_M]).y, WOOD_COLORS);
   drawFloor(painter);
   drawBackboard(painter);

@@ -7,6 +7,7 @@ import {
   RIM_HEIGHT_M,
   RIM_RADIUS_M,
 } from '@/core/activities/basketball/hoop';
+import type { BasketballGame } from '@/core/activities/basketball/rules';
 import { SHOTS } from '@/core/activities/basketball/shots';
 import { getPhaseAgeMs } from '@/core/activities/sportsShow/phase';
 import { getScorecardTotals } from '@/core/activities/sportsShow/scorecard';
@@ -16,6 +17,7 @@ import { advanceBall } from '@/core/physics/ballFlight';
 import { projectPlacement, projectPoint } from '@/core/physics/perspective';
 
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
+import type { AvatarExpression } from '../avatar/types';
 import { drawArt } from '../painter/drawArt';
 import { drawBurst } from '../painter/drawBurst';
 import { createShowOverlay } from '../sportsShow/createShowOverlay';
@@ -25,6 +27,7 @@ import { drawPowerGauge } from '../sportsShow/drawPowerGauge';
 import { drawRivalBench } from '../sportsShow/drawRivalBench';
 import { drawStandings } from '../sportsShow/drawStandings';
 import { getResultText } from '../sportsShow/showTexts';
+import type { Scene } from '../types';
 import { COURT_CAMERA, drawCourt } from './drawCourt';
 
 const SHOOTER_HEIGHT_M = 2.25;
@@ -32,7 +35,11 @@ const RIM = projectPoint(COURT_CAMERA, [0, RIM_HEIGHT_M, 0]);
 const BALL_SIZE = 2.3 * BALL_RADIUS_M * RIM.scale;
 const BENCH_PLACEMENT = projectPlacement(COURT_CAMERA, [0.3, 0, 7.8], 1.9);
 const NET_PATH = 'M-26 0L-14 44M26 0L14 44M-26 0L14 44M26 0L-14 44M-9 2L19 26L0 44L-19 26L9 2';
-const EXPRESSIONS = { ready: 'focused', scored: 'cheering', missed: 'sad' };
+const EXPRESSIONS: Partial<Record<BasketballGame['phase'], AvatarExpression>> = {
+  ready: 'focused',
+  scored: 'cheering',
+  missed: 'sad',
+};
 const ARC_DOT_COUNT = 20;
 /** The crouch at the top of the gauge, in body heights. */
 const GAUGE_RANGE = 0.32;
@@ -42,7 +49,11 @@ const NET_SWING_MS = 600;
 const MAX_CUED_DIFFICULTY = 0.25;
 
 /** Shows the flight for the present crouch; less of it is revealed from further away. */
-function drawArcPreview({ painter }, { shotIndex, crouch, arc }, isOnTarget) {
+function drawArcPreview(
+  { painter }: Scene,
+  { shotIndex, crouch, arc }: BasketballGame,
+  isOnTarget: boolean,
+): void {
   const shot = SHOTS[shotIndex];
   const { ball, durationSec } = launchBall(shot, crouch, arc);
   for (let index = 2; index <= ARC_DOT_COUNT * interpolate(1, 0.6, shot.difficulty); index++) {
@@ -55,7 +66,7 @@ function drawArcPreview({ painter }, { shotIndex, crouch, arc }, isOnTarget) {
   }
 }
 
-function drawHoop({ painter, session }, game) {
+function drawHoop({ painter, session }: Scene, game: BasketballGame): void {
   const progress = game.phase === 'scored' ? getFraction(getPhaseAgeMs(game, session), 0, NET_SWING_MS) : 1;
   const stretch = 0.45 * Math.sin(2 * Math.PI * progress) * (1 - progress);
   painter.withTransform({ x: RIM.x, y: RIM.y, scaleY: 1 + stretch }, () =>
@@ -72,7 +83,7 @@ function drawHoop({ painter, session }, game) {
   });
 }
 
-function drawAction(scene, game) {
+function drawAction(scene: Scene, game: BasketballGame): void {
   const { painter, session } = scene;
   const { phase, shotIndex, crouch, ball } = game;
   const { distanceM, idealCrouch, crouchTolerance, isGolden, difficulty } = SHOTS[shotIndex];
@@ -104,7 +115,7 @@ function drawAction(scene, game) {
   }
 }
 
-export const BASKETBALL_OVERLAY = createShowOverlay({
+export const BASKETBALL_OVERLAY = createShowOverlay<BasketballGame>({
   howToAnimation: BASKETBALL_SHOT_ANIMATION,
   drawHowToProps: (painter, pose, bodyHeight) =>
     drawArt(painter, BASKETBALL_ART, 0.2 * bodyHeight, getHoldingPoint(pose, bodyHeight)),

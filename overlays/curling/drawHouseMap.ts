@@ -1,8 +1,16 @@
 import { COLORS } from '@/constants/theme';
-import { BUTTON, getRingPoints, RING_RADII_M, STONE_RADIUS_M } from '@/core/activities/curling/stones';
+import {
+  BUTTON,
+  getRingPoints,
+  RING_RADII_M,
+  STONE_RADIUS_M,
+  type Stone,
+} from '@/core/activities/curling/stones';
+import type { Point } from '@/core/math/geometry';
 import { clamp } from '@/core/math/scalar';
 
 import { getAthleteColor } from '../sportsShow/athletes';
+import type { Scene } from '../types';
 import { ICE_COLOR, RING_COLORS } from './drawSheet';
 
 const SIZE = { width: 196, height: 262 };
@@ -12,15 +20,15 @@ const MARKER_RADIUS = 14;
 const GRANITE_COLOR = '#475569';
 const MIN_GOOD_RING_POINTS = 3;
 
-export function getMarkerColor(stop) {
+export function getMarkerColor(stop: Point): string {
   return getRingPoints(stop) >= MIN_GOOD_RING_POINTS ? COLORS.success : COLORS.warning;
 }
 
 /** Shows the house from above, with a marker where the player's stone will `stop`. */
-export function drawHouseMap(scene, stones, stop) {
+export function drawHouseMap(scene: Scene, stones: readonly Stone[], stop: Point): void {
   const { painter, safeArea } = scene;
   const panel = { x: safeArea.x + safeArea.width - SIZE.width - 16, y: safeArea.y + 100, ...SIZE };
-  const locate = ({ x, y }) => ({
+  const locate = ({ x, y }: Point): Point => ({
     x: panel.x + panel.width / 2 + x * UNITS_PER_M,
     y: panel.y + BUTTON_OFFSET_Y - (y - BUTTON.y) * UNITS_PER_M,
   });

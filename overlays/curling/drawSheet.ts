@@ -1,4 +1,5 @@
 import { COLORS } from '@/constants/theme';
+import type { CurlingGame } from '@/core/activities/curling/rules';
 import {
   BACK_LINE_M,
   BUTTON,
@@ -8,9 +9,10 @@ import {
 } from '@/core/activities/curling/stones';
 import { getPhaseAgeMs } from '@/core/activities/sportsShow/phase';
 import { easeInOut, getFraction, interpolate } from '@/core/math/scalar';
-import { projectPoint, projectRectangle } from '@/core/physics/perspective';
+import { projectPoint, projectRectangle, type PerspectiveCamera } from '@/core/physics/perspective';
 
 import { drawStands } from '../scenery/drawStands';
+import type { Scene } from '../types';
 
 export const RING_COLORS = ['#2f7df0', '#f1f9ff', COLORS.accent, '#f1f9ff'];
 export const ICE_COLOR = '#e3f3fd';
@@ -29,7 +31,7 @@ const STANDS_SCALE = 34;
 const MIN_STANDS_ZOOM = 0.7;
 
 /** The camera follows the player's own stone and otherwise waits at the house. */
-export function getSheetCamera({ session }, game) {
+export function getSheetCamera({ session }: Scene, game: CurlingGame): PerspectiveCamera {
   const { phase, stone, deliveryIndex } = game;
   const move = easeInOut(getFraction(getPhaseAgeMs(game, session), 0, CAMERA_MOVE_MS));
   const followingM = HOUSE_VIEW_TRAVEL_M * getFraction(stone.position.y, 0, BUTTON.y - 1);
@@ -46,7 +48,7 @@ export function getSheetCamera({ session }, game) {
   };
 }
 
-function drawBackWall({ painter, bounds }, camera) {
+function drawBackWall({ painter, bounds }: Scene, camera: PerspectiveCamera): void {
   const { x, y, scale } = projectPoint(camera, [0, 0, WALL_M]);
   const [width, height] = [(bounds.width + 200) / MIN_STANDS_ZOOM, (160 - bounds.y) / MIN_STANDS_ZOOM];
   const stands = { x: -width / 2, y: -height, width, height };
@@ -56,11 +58,17 @@ function drawBackWall({ painter, bounds }, camera) {
   );
 }
 
-export function drawSheet(scene, game) {
+export function drawSheet(scene: Scene, game: CurlingGame): void {
   const { painter } = scene;
   const camera = getSheetCamera(scene, game);
   const nearM = camera.position[2] + 1.5;
-  const drawStrip = (centerXM, halfWidthM, fromM, toM, color) => {
+  const drawStrip = (
+    centerXM: number,
+    halfWidthM: number,
+    fromM: number,
+    toM: number,
+    color: string,
+  ): void => {
     if (toM > nearM)
       painter.drawPolygon(
         projectRectangle(

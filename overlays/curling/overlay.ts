@@ -1,7 +1,7 @@
 import { createStoneArt } from '@/assets/art/sportsShow/equipment';
 import { COLORS } from '@/constants/theme';
 import { END_COUNT, STONES_PER_END } from '@/core/activities/curling/deliveries';
-import { getProvisionalTotals } from '@/core/activities/curling/rules';
+import { getProvisionalTotals, type CurlingGame } from '@/core/activities/curling/rules';
 import {
   BUTTON,
   createStone,
@@ -10,13 +10,16 @@ import {
   isMoving,
   predictPosition,
   STONE_RADIUS_M,
+  type Stone,
 } from '@/core/activities/curling/stones';
 import { SWEEPING_ANIMATION } from '@/core/activities/sportsShow/movements';
 import { sampleAnimation } from '@/core/animation/animation';
 import { LEAN_ANIMATION } from '@/core/animation/movements/lean';
 import { LUNGE_ANIMATION } from '@/core/animation/movements/lunge';
 import { projectPosture } from '@/core/animation/projectPosture';
-import { projectPlacement, projectPoint } from '@/core/physics/perspective';
+import type { Point } from '@/core/math/geometry';
+import { projectPlacement, projectPoint, type PerspectiveCamera } from '@/core/physics/perspective';
+import type { Pose } from '@/core/pose/types';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
@@ -27,6 +30,7 @@ import { createShowOverlay } from '../sportsShow/createShowOverlay';
 import { drawCornerCue } from '../sportsShow/drawCornerCue';
 import { drawPlayer, getGripCenter } from '../sportsShow/drawPlayer';
 import { drawStandings } from '../sportsShow/drawStandings';
+import type { Scene } from '../types';
 import { drawHouseMap, getMarkerColor } from './drawHouseMap';
 import { drawSheet, getSheetCamera } from './drawSheet';
 
@@ -40,7 +44,7 @@ const AIMED_TOLERANCE_M = 0.35;
 const SWEEPING_MARGIN_M = 0.3;
 const STOP_CUE_CENTER = { x: 180, y: 476 };
 
-function drawCurler(scene, { stone, phase }, camera) {
+function drawCurler(scene: Scene, { stone, phase }: CurlingGame, camera: PerspectiveCamera): void {
   const { painter, session } = scene;
   const { athleteIndex, position } = stone;
   const stepAsideM = Math.max(0, position.y - MAX_CURLER_TRAVEL_M + 1.5) * 0.4;
@@ -50,7 +54,7 @@ function drawCurler(scene, { stone, phase }, camera) {
     CURLER_HEIGHT_M,
   );
   const { bodyHeight, floorY } = placement;
-  let pose;
+  let pose: Pose;
   if (athleteIndex === 0) pose = drawPlayer(scene, placement, { view: 'back' });
   else {
     pose = projectPosture(
@@ -70,7 +74,12 @@ function drawCurler(scene, { stone, phase }, camera) {
   });
 }
 
-function drawStone(scene, camera, { position, athleteIndex }, isScored) {
+function drawStone(
+  scene: Scene,
+  camera: PerspectiveCamera,
+  { position, athleteIndex }: Stone,
+  isScored: boolean,
+): void {
   const { x, y, scale } = projectPoint(camera, [position.x, 0.08, position.y]);
   const color = getAthleteColor(scene, athleteIndex);
   const points = getRingPoints(position);
@@ -79,7 +88,7 @@ function drawStone(scene, camera, { position, athleteIndex }, isScored) {
     scene.painter.drawText(String(points), { x, y: y - 30 }, { size: 34, color, hasOutline: true });
 }
 
-function drawPredictedPath({ painter }, camera, stone) {
+function drawPredictedPath({ painter }: Scene, camera: PerspectiveCamera, stone: Stone): void {
   const color = getMarkerColor(predictPosition(stone));
   for (let index = 1; index <= PATH_DOT_COUNT; index++) {
     // Equal steps of distance under constant deceleration.
@@ -90,7 +99,7 @@ function drawPredictedPath({ painter }, camera, stone) {
   }
 }
 
-function drawCue(scene, { phase }, stop) {
+function drawCue(scene: Scene, { phase }: CurlingGame, stop: Point): void {
   if (phase === 'aim') {
     if (Math.abs(stop.x) <= AIMED_TOLERANCE_M)
       drawCornerCue(scene, LUNGE_ANIMATION, 'sportsShow.curling.lunge');
@@ -104,18 +113,18 @@ function drawCue(scene, { phase }, stop) {
     });
 }
 
-function getGuidedStone({ phase, stone, aimXM }) {
+function getGuidedStone({ phase, stone, aimXM }: CurlingGame): Stone | null {
   if (phase === 'aim') return createStone(0, aimXM, BUTTON.y, stone.curlRadPerSec);
   return phase === 'slide' && stone.athleteIndex === 0 && isMoving(stone) && isInPlay(stone) ? stone : null;
 }
 
-export const CURLING_OVERLAY = createShowOverlay({
+export const CURLING_OVERLAY = createShowOverlay<CurlingGame>({
   howToAnimation: LUNGE_ANIMATION,
   drawVenue: drawSheet,
   drawAction(scene, game) {
     const { phase, stone, stones } = game;
     const camera = getSheetCamera(scene, game);
-    const isInView = ({ position }) => position.y > camera.position[2] + 2.2;
+    const isInView = ({ position }: Stone): boolean => position.y > camera.position[2] + 2.2;
     const guidedStone = getGuidedStone(game);
     const visibleStones = (phase === 'aim' ? [...stones, stone] : stones).filter(isInView);
     if (guidedStone && isInView(guidedStone)) drawPredictedPath(scene, camera, guidedStone);

@@ -1,9 +1,12 @@
 import { getGroundPosition } from '@/core/activities/golf/ballMotion';
 import { rotateToBearing } from '@/core/activities/golf/shot';
+import type { GolfGame } from '@/core/activities/golf/types';
 import { getPhaseAgeMs } from '@/core/activities/sportsShow/phase';
-import { interpolatePoint } from '@/core/math/geometry';
+import { interpolatePoint, type Point } from '@/core/math/geometry';
 import { clamp, easeInOut, getFraction } from '@/core/math/scalar';
-import { projectPoint } from '@/core/physics/perspective';
+import { projectPoint, type PerspectiveCamera, type ProjectedPoint } from '@/core/physics/perspective';
+
+import type { Scene } from '../types';
 
 export const HORIZON_Y = 170;
 export const FOCAL_LENGTH = 900;
@@ -15,7 +18,13 @@ const HEIGHT_RANGE_M = { minimum: 2.2, maximum: 26 };
 const HEIGHT_EXAGGERATION = 2.3;
 const FOLLOW = { startMs: 500, endMs: 2600, share: 0.86 };
 
-export function createCourseView({ session }, game) {
+export interface CourseView {
+  /** Stage units per metre at the ball, before the stroke. */
+  addressScale: number;
+  project(position: Point, heightM?: number): ProjectedPoint;
+}
+
+export function createCourseView({ session }: Scene, game: GolfGame): CourseView {
   const { shot, ball, phase } = game;
   const heightM = clamp(
     shot.pinDistanceM * HEIGHT_PER_DISTANCE,
@@ -23,7 +32,7 @@ export function createCourseView({ session }, game) {
     HEIGHT_RANGE_M.maximum,
   );
   const setbackM = heightM * SETBACK_PER_HEIGHT;
-  const camera = {
+  const camera: PerspectiveCamera = {
     position: [0, heightM, -setbackM],
     focalLength: FOCAL_LENGTH,
     vanishingPoint: { x: 480, y: HORIZON_Y },

@@ -1,9 +1,11 @@
 import { COLORS } from '@/constants/theme';
 import { rotateToBearing } from '@/core/activities/golf/shot';
+import type { GolfGame } from '@/core/activities/golf/types';
 import { toDegrees } from '@/core/math/geometry';
 
 import { PILL_STYLE } from '../hud/drawPill';
 import { drawArrow } from '../mazeChase/drawArrow';
+import type { Scene } from '../types';
 
 const SIZE = { width: 136, height: 160 };
 /** Leaves room for the power gauge. */
@@ -11,7 +13,10 @@ const RIGHT_MARGIN = 96;
 const SLOPE_PERCENT_PER_M_PER_SEC2 = 100 / 9.81;
 
 /** Shows the wind, or on the green the downhill direction, as the player faces the pin. */
-export function drawConditions({ painter, safeArea, translate }, { holes, holeIndex, shot }) {
+export function drawConditions(
+  { painter, safeArea, translate }: Scene,
+  { holes, holeIndex, shot }: GolfGame,
+): void {
   const kind = shot.club === 'putter' ? 'slope' : 'wind';
   const vector = rotateToBearing(holes[holeIndex][kind], shot);
   const strength = Math.hypot(vector.x, vector.y);

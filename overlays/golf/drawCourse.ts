@@ -3,15 +3,17 @@ import { FLAG_ART } from '@/assets/art/sportsShow/equipment';
 import { PINE_ART } from '@/assets/art/sportsShow/nature';
 import { COLORS } from '@/constants/theme';
 import { CUP_RADIUS_M } from '@/core/activities/golf/ballMotion';
-import { getTerrain } from '@/core/activities/golf/holes';
-import { getDistance, interpolatePoint, toRadians } from '@/core/math/geometry';
+import { getTerrain, type Area, type Hole } from '@/core/activities/golf/holes';
+import type { GolfGame } from '@/core/activities/golf/types';
+import { getDistance, interpolatePoint, toRadians, type Point } from '@/core/math/geometry';
 import { hashToFraction } from '@/core/math/random';
 import { clamp } from '@/core/math/scalar';
 
 import { drawArt } from '../painter/drawArt';
-import { drawMountainSky } from '../sportsShow/drawMountainSky';
+import { drawMountainSky, type Skyline } from '../sportsShow/drawMountainSky';
 import { drawPanorama } from '../sportsShow/drawPanorama';
-import { createCourseView, FOCAL_LENGTH, HORIZON_Y } from './courseView';
+import type { Scene } from '../types';
+import { createCourseView, FOCAL_LENGTH, HORIZON_Y, type CourseView } from './courseView';
 
 export const TERRAIN_COLORS = {
   rough: { fill: '#2f8a45', stroke: '#2f8a45' },
@@ -21,7 +23,7 @@ export const TERRAIN_COLORS = {
   water: { fill: '#35aee6', stroke: '#bdeefc' },
 };
 
-const SKYLINE = {
+const SKYLINE: Skyline = {
   skyColors: ['#3d9bf0', '#a9e0fd', '#f2fbff'],
   ridges: [
     { color: '#8fc0c4', height: 66, peakCount: 4, valleyShare: 0.5 },
@@ -39,13 +41,13 @@ const TREE_COUNT = 24;
 const FLAG_HEIGHT_M = 2.3;
 
 /** Returns the point at `angle` on the rim of the circle that lies `fraction` of the way along `area`. */
-function getRimPoint({ from, to, radiusM }, fraction, angle) {
+function getRimPoint({ from, to, radiusM }: Area, fraction: number, angle: number): Point {
   const { x, y } = interpolatePoint(from, to, fraction);
   const direction = Math.atan2(to.y - from.y, to.x - from.x) + angle;
   return { x: x + radiusM * Math.cos(direction), y: y + radiusM * Math.sin(direction) };
 }
 
-function getOutline(area) {
+function getOutline(area: Area): Point[] {
   return [0, 1].flatMap((end) => {
     const startAngle = Math.PI * (0.5 + end);
     return [
@@ -59,7 +61,7 @@ function getOutline(area) {
   });
 }
 
-function drawArea({ painter }, view, area) {
+function drawArea({ painter }: Scene, view: CourseView, area: Area): void {
   painter.drawPolygon(
     getOutline(area).map((point) => view.project(point)),
     { ...TERRAIN_COLORS[area.terrain], strokeWidth: 4 },
@@ -81,7 +83,7 @@ function drawArea({ painter }, view, area) {
 }
 
 /** Trees line both sides of the hole and close in behind the green. */
-function drawTrees({ painter, bounds }, view, hole) {
+function drawTrees({ painter, bounds }: Scene, view: CourseView, hole: Hole): void {
   for (let index = 0; index < TREE_COUNT; index++) {
     const depth = index / TREE_COUNT;
     const downrangeM = (hole.pin.y + 55) * (1 - depth ** 2);
@@ -100,7 +102,7 @@ function drawTrees({ painter, bounds }, view, hole) {
   }
 }
 
-export function drawCourse(scene, game) {
+export function drawCourse(scene: Scene, game: GolfGame): void {
   const { painter, bounds, session } = scene;
   const hole = game.holes[game.holeIndex];
   const view = createCourseView(scene, game);

@@ -1,25 +1,30 @@
+import { GOLF_CLUB_ART } from '@/assets/art/sportsShow/illustrations';
 import { COLORS } from '@/constants/theme';
 import { getGroundPosition, STILL_AIR } from '@/core/activities/golf/ballMotion';
 import { getFlightDurationSec, getShotTarget, strikeBall } from '@/core/activities/golf/shot';
+import type { GolfGame } from '@/core/activities/golf/types';
 import { getPhaseAgeMs } from '@/core/activities/sportsShow/phase';
 import { getScorecardTotals } from '@/core/activities/sportsShow/scorecard';
 import { GOLF_PUTT_ANIMATION } from '@/core/animation/movements/golfPutt';
 import { GOLF_SWING_ANIMATION } from '@/core/animation/movements/golfSwing';
-import { getDirectionDeg, getDistance, interpolatePoint } from '@/core/math/geometry';
+import type { Vector3 } from '@/core/animation/vector3';
+import { getDirectionDeg, getDistance, interpolatePoint, type Point } from '@/core/math/geometry';
 import { getFraction } from '@/core/math/scalar';
 import { advanceBall } from '@/core/physics/ballFlight';
 import { getShoulderCenter } from '@/core/pose/measurements';
-import { GOLF_CLUB_ART } from '@/assets/art/sportsShow/illustrations';
+import type { Pose } from '@/core/pose/types';
 
 import { drawArt } from '../painter/drawArt';
 import { drawBurst } from '../painter/drawBurst';
+import type { Painter } from '../painter/types';
 import { createShowOverlay } from '../sportsShow/createShowOverlay';
 import { drawCornerCue } from '../sportsShow/drawCornerCue';
 import { drawPlayer, getHoldingPoint } from '../sportsShow/drawPlayer';
 import { drawPowerGauge } from '../sportsShow/drawPowerGauge';
 import { drawRivalBench } from '../sportsShow/drawRivalBench';
 import { drawStandings } from '../sportsShow/drawStandings';
-import { createCourseView } from './courseView';
+import type { Scene } from '../types';
+import { createCourseView, type CourseView } from './courseView';
 import { drawConditions } from './drawConditions';
 import { drawCourse, TERRAIN_COLORS } from './drawCourse';
 
@@ -35,7 +40,7 @@ const GUIDE_DOT_COUNT = 14;
 const POWER_TOLERANCES = { swing: 0.1, putt: 0.16 };
 const BURST_DURATION_MS = 900;
 
-function drawClub(painter, pose, bodyHeight) {
+function drawClub(painter: Painter, pose: Pose, bodyHeight: number): void {
   const grip = getHoldingPoint(pose, bodyHeight);
   const length = CLUB_LENGTH * bodyHeight;
   painter.withTransform(
@@ -44,12 +49,12 @@ function drawClub(painter, pose, bodyHeight) {
   );
 }
 
-function projectVector(view, [x, heightM, y]) {
+function projectVector(view: CourseView, [x, heightM, y]: Vector3): Point {
   return view.project({ x, y }, heightM);
 }
 
 /** Shows the line of the ideal stroke in still air and on a level green. */
-function drawAimGuide({ painter }, { shot }, view) {
+function drawAimGuide({ painter }: Scene, { shot }: GolfGame, view: CourseView): void {
   const target = getShotTarget(shot, shot.idealPower);
   const ball = strikeBall(shot, shot.idealPower);
   const durationSec = getFlightDurationSec(getDistance(shot.origin, target));
@@ -68,7 +73,7 @@ function drawAimGuide({ painter }, { shot }, view) {
   painter.drawEllipse(view.project(target), 24, 8, { stroke: COLORS.highlight, strokeWidth: 5 });
 }
 
-function drawPeople(scene, { shot, phase }, view) {
+function drawPeople(scene: Scene, { shot, phase }: GolfGame, view: CourseView): void {
   const origin = view.project(shot.origin);
   const zoom = origin.scale / view.addressScale;
   if (zoom > MAX_PEOPLE_ZOOM) return;
@@ -85,7 +90,7 @@ function drawPeople(scene, { shot, phase }, view) {
   );
 }
 
-function drawBall({ painter, session }, game, view) {
+function drawBall({ painter, session }: Scene, game: GolfGame, view: CourseView): void {
   const { ball, trail, phase } = game;
   const ground = view.project(getGroundPosition(ball));
   if (phase === 'holed' || phase === 'water') {
@@ -117,7 +122,7 @@ function drawBall({ painter, session }, game, view) {
   });
 }
 
-export const GOLF_OVERLAY = createShowOverlay({
+export const GOLF_OVERLAY = createShowOverlay<GolfGame>({
   howToAnimation: GOLF_SWING_ANIMATION,
   drawHowToProps: drawClub,
   drawVenue: drawCourse,

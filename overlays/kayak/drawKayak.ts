@@ -1,13 +1,19 @@
+import { KAYAK_PADDLE_ART } from '@/assets/art/sportsShow/illustrations';
 import { COLORS } from '@/constants/theme';
-import { getDirectionDeg, toRadians } from '@/core/math/geometry';
+import type { RiverPosition } from '@/core/activities/kayak/river';
+import type { Placement } from '@/core/animation/projectPosture';
+import { getDirectionDeg, toRadians, type Point } from '@/core/math/geometry';
 import { JOINTS } from '@/core/pose/keypoints';
 import { getHipCenter } from '@/core/pose/measurements';
-import { KAYAK_PADDLE_ART } from '@/assets/art/sportsShow/illustrations';
+import type { Pose } from '@/core/pose/types';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawArt } from '../painter/drawArt';
+import type { Painter } from '../painter/types';
 import { getAthleteAppearance, getAthleteColor } from '../sportsShow/athletes';
+import type { ChaseView } from '../sportsShow/chaseView';
 import { getGripCenter } from '../sportsShow/drawPlayer';
+import type { Scene } from '../types';
 
 const PADDLER_HEIGHT_M = 1.9;
 const DECK_HEIGHT_M = 0.16;
@@ -28,15 +34,25 @@ const HULL_OUTLINE_M = [
 
 const DARK_TRIM_COLOR = '#172554';
 
-export function drawPaddle(painter, pose, bodyHeight) {
+export interface Kayaker extends RiverPosition {
+  athleteIndex: number;
+  headingDeg: number;
+  getPose(placement: Placement): Pose;
+}
+
+export function drawPaddle(painter: Painter, pose: Pose, bodyHeight: number): void {
   const rotationDeg = getDirectionDeg(pose[JOINTS.left.wrist], pose[JOINTS.right.wrist]) - 90;
   drawArt(painter, KAYAK_PADDLE_ART, 1.15 * bodyHeight, { ...getGripCenter(pose), rotationDeg });
 }
 
-export function drawKayak(scene, view, { athleteIndex, offsetM, distanceM, headingDeg, getPose }) {
+export function drawKayak(
+  scene: Scene,
+  view: ChaseView,
+  { athleteIndex, offsetM, distanceM, headingDeg, getPose }: Kayaker,
+): void {
   const { painter } = scene;
   const [sine, cosine] = [Math.sin(toRadians(headingDeg)), Math.cos(toRadians(headingDeg))];
-  const projectHull = (heightM, scale) =>
+  const projectHull = (heightM: number, scale: number): Point[] =>
     HULL_OUTLINE_M.map(([rightM, aheadM]) =>
       view.project(
         offsetM + scale * (rightM * cosine + aheadM * sine),

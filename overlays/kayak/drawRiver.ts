@@ -1,18 +1,21 @@
 import { PINE_ART } from '@/assets/art/sportsShow/nature';
 import { COLORS } from '@/constants/theme';
 import { RIVER_HALF_WIDTH_M } from '@/core/activities/kayak/river';
+import type { KayakGame } from '@/core/activities/kayak/rules';
 import { hashToFraction } from '@/core/math/random';
 import { getFraction } from '@/core/math/scalar';
+import type { PerspectiveCamera } from '@/core/physics/perspective';
 
 import { drawArt } from '../painter/drawArt';
-import { createChaseView, MARK_SPACING_M, SIGHT_DISTANCE_M } from '../sportsShow/chaseView';
-import { drawMountainSky } from '../sportsShow/drawMountainSky';
+import { createChaseView, MARK_SPACING_M, SIGHT_DISTANCE_M, type ChaseView } from '../sportsShow/chaseView';
+import { drawMountainSky, type Skyline } from '../sportsShow/drawMountainSky';
 import { drawPanorama } from '../sportsShow/drawPanorama';
+import type { Scene } from '../types';
 
 const FOCAL_LENGTH = 640;
 const HORIZON_Y = 180;
 
-const SKYLINE = {
+const SKYLINE: Skyline = {
   skyColors: ['#2f7fdb', '#9fdcfb', '#fdf0cf'],
   ridges: [
     { color: '#7f9ccb', height: 135, peakCount: 6, valleyShare: 0.4 },
@@ -39,13 +42,13 @@ const FOAM_PATH =
 
 const FOAM_UNITS_PER_M = 80;
 const GROWTH_DISTANCE_M = 12;
-const getMeanderM = (distanceM) => MEANDER.amplitudeM * Math.sin(distanceM / MEANDER.lengthM);
+const getMeanderM = (distanceM: number): number => MEANDER.amplitudeM * Math.sin(distanceM / MEANDER.lengthM);
 
-const getHeadingRad = (distanceM) =>
+const getHeadingRad = (distanceM: number): number =>
   (MEANDER.amplitudeM / MEANDER.lengthM) * Math.cos(distanceM / MEANDER.lengthM);
 
-export function createRiverView({ race: { distanceM }, boat }) {
-  const camera = {
+export function createRiverView({ race: { distanceM }, boat }: KayakGame): ChaseView {
+  const camera: PerspectiveCamera = {
     position: [0.7 * boat.offsetM, 3, -6.2],
     focalLength: FOCAL_LENGTH,
     vanishingPoint: { x: 480, y: 154 },
@@ -57,7 +60,7 @@ export function createRiverView({ race: { distanceM }, boat }) {
   );
 }
 
-export function drawRiver(scene, game) {
+export function drawRiver(scene: Scene, game: KayakGame): void {
   const { painter, bounds } = scene;
   const { distanceM } = game.race;
   const view = createRiverView(game);

@@ -1,25 +1,33 @@
 import { RIVER_ROCK_ART } from '@/assets/art/sportsShow/nature';
 import { COLORS } from '@/constants/theme';
-import { getRacingLineOffsetM, RIVER_HALF_WIDTH_M, ROCK_RADIUS_M } from '@/core/activities/kayak/river';
-import { getAdvisedSide, MAX_DRIFT_MS } from '@/core/activities/kayak/rules';
+import {
+  getRacingLineOffsetM,
+  RIVER_HALF_WIDTH_M,
+  ROCK_RADIUS_M,
+  type Gate,
+  type RiverPosition,
+} from '@/core/activities/kayak/river';
+import { getAdvisedSide, MAX_DRIFT_MS, type KayakGame } from '@/core/activities/kayak/rules';
 import { PADDLING_ANIMATION } from '@/core/activities/sportsShow/movements';
 import { getRivalDistanceM } from '@/core/activities/sportsShow/race';
 import { RIVAL_INDICES } from '@/core/activities/sportsShow/standings';
 import { sampleAnimation } from '@/core/animation/animation';
 import { projectPosture } from '@/core/animation/projectPosture';
 import { getPlayerPose } from '@/core/avatar/retargetPose';
-import { toDegrees } from '@/core/math/geometry';
+import { toDegrees, type Point } from '@/core/math/geometry';
 import { clamp, easeInOut, getFraction, interpolate } from '@/core/math/scalar';
+import type { Side } from '@/core/pose/types';
 
 import { drawArrow } from '../mazeChase/drawArrow';
 import { drawArt } from '../painter/drawArt';
 import { drawBurst } from '../painter/drawBurst';
-import { createFinishArch, drawSprites } from '../sportsShow/chaseView';
+import { createFinishArch, drawSprites, type ChaseView } from '../sportsShow/chaseView';
 import { createShowOverlay } from '../sportsShow/createShowOverlay';
 import { drawCornerCue } from '../sportsShow/drawCornerCue';
 import { drawRaceProgress } from '../sportsShow/drawRaceProgress';
 import { getRaceTexts } from '../sportsShow/showTexts';
-import { drawKayak, drawPaddle } from './drawKayak';
+import type { Scene } from '../types';
+import { drawKayak, drawPaddle, type Kayaker } from './drawKayak';
 import { createRiverView, drawRiver } from './drawRiver';
 
 const RIVAL_START_OFFSETS_M = [-2, 2, -3.8];
@@ -41,7 +49,12 @@ const GATE_COLORS = {
 const BLADE_OFFSET_M = 1.25;
 const SPLASH_DURATION_MS = 480;
 
-function drawGate({ painter }, view, { distanceM, offsetM, halfWidthM, outcome }, isNext) {
+function drawGate(
+  { painter }: Scene,
+  view: ChaseView,
+  { distanceM, offsetM, halfWidthM, outcome }: Gate,
+  isNext: boolean,
+): void {
   const color = GATE_COLORS[outcome ?? (isNext ? 'next' : 'later')];
   const corners = [
     [-1, 0],
@@ -61,17 +74,17 @@ function drawGate({ painter }, view, { distanceM, offsetM, halfWidthM, outcome }
     });
 }
 
-function drawRock({ painter }, view, { offsetM, distanceM }) {
+function drawRock({ painter }: Scene, view: ChaseView, { offsetM, distanceM }: RiverPosition): void {
   const { x, y, scale } = view.project(offsetM, 0, distanceM);
   const size = 2.6 * ROCK_RADIUS_M * scale;
   drawArt(painter, RIVER_ROCK_ART, size, { x, y: y - 0.38 * size });
 }
 
-function getKayakers({ session }, { race, gates, boat }) {
-  const rivals = RIVAL_INDICES.map((athleteIndex) => {
+function getKayakers({ session }: Scene, { race, gates, boat }: KayakGame): Kayaker[] {
+  const rivals = RIVAL_INDICES.map((athleteIndex): Kayaker => {
     const distanceM = getRivalDistanceM(race, athleteIndex, session.elapsedMs);
     const startOffsetM = RIVAL_START_OFFSETS_M[athleteIndex - 1];
-    const getOffsetM = (atM) =>
+    const getOffsetM = (atM: number): number =>
       getRacingLineOffsetM(gates, atM, startOffsetM * (1 - RIVAL_SPREAD)) + startOffsetM * RIVAL_SPREAD;
     const closeness = easeInOut(
       getFraction(Math.abs(distanceM - race.distanceM), PASSING_RANGE_M.far, PASSING_RANGE_M.near),
@@ -100,10 +113,10 @@ function getKayakers({ session }, { race, gates, boat }) {
   ];
 }
 
-function drawStrokeGuide(scene, game, view) {
+function drawStrokeGuide(scene: Scene, game: KayakGame, view: ChaseView): void {
   const { painter, session } = scene;
   const { boat, race, lastStroke } = game;
-  const getBladePoint = (side) =>
+  const getBladePoint = (side: Side): Point =>
     view.project(boat.offsetM + (side === 'left' ? -BLADE_OFFSET_M : BLADE_OFFSET_M), 0, race.distanceM);
   const strokeAgeMs = session.elapsedMs - lastStroke.timeMs;
   const target = getBladePoint(getAdvisedSide(game));
@@ -127,7 +140,7 @@ function drawStrokeGuide(scene, game, view) {
   if (strokeAgeMs > MAX_DRIFT_MS) drawCornerCue(scene, PADDLING_ANIMATION, 'sportsShow.kayak.paddle');
 }
 
-export const KAYAK_OVERLAY = createShowOverlay({
+export const KAYAK_OVERLAY = createShowOverlay<KayakGame>({
   howToAnimation: PADDLING_ANIMATION,
   drawHowToProps: drawPaddle,
   drawVenue: drawRiver,

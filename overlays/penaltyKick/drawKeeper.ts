@@ -1,5 +1,6 @@
 import { GLOVE_ART } from '@/assets/art/funSports/equipment';
 import { KEEPER_CENTER_HEIGHT_M } from '@/core/activities/penaltyKick/keeper';
+import type { PenaltyKickGame } from '@/core/activities/penaltyKick/rules';
 import { GOAL } from '@/core/activities/penaltyKick/strike';
 import { STREAMLINE_POSTURE } from '@/core/activities/sportsShow/movements';
 import { getPhaseAgeMs } from '@/core/activities/sportsShow/phase';
@@ -8,13 +9,14 @@ import { setFeet, setHands } from '@/core/animation/keyframeHelpers';
 import { ANKLE_HEIGHT, createPosture, interpolatePosture } from '@/core/animation/posture';
 import { projectPosture } from '@/core/animation/projectPosture';
 import { getFraction, interpolate } from '@/core/math/scalar';
-import { SIDES } from '@/core/pose/keypoints';
 import { projectPlacement, projectPoint } from '@/core/physics/perspective';
+import { SIDES } from '@/core/pose/keypoints';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
 import { getAppearance } from '../avatar/getAppearance';
 import { drawHeldArt } from '../funSports/drawHeldArt';
+import type { Scene } from '../types';
 import { PENALTY_CAMERA } from './drawStadium';
 
 const KEEPER_HEIGHT_M = 1.85;
@@ -23,7 +25,7 @@ const LYING_HEIGHT_M = 0.3;
 const FALL_DURATION_MS = 380;
 const DIVING_POSTURE = createPosture({ ...STREAMLINE_POSTURE, ...setHands(0.04, 0.32, 0) });
 
-export function drawKeeper(scene, game) {
+export function drawKeeper(scene: Scene, game: PenaltyKickGame): void {
   const { painter, session } = scene;
   const { keeperPosition, guardPosition, strike, outcome } = game;
   const travelM = keeperPosition.x - guardPosition.x;

@@ -1,20 +1,32 @@
 import { COLORS } from '@/constants/theme';
 import { GOAL } from '@/core/activities/penaltyKick/strike';
-import { projectPoint, projectRectangle } from '@/core/physics/perspective';
+import type { Vector3 } from '@/core/animation/vector3';
+import type { Rect } from '@/core/math/geometry';
+import {
+  projectPoint,
+  projectRectangle,
+  type PerspectiveCamera,
+  type ProjectedPoint,
+} from '@/core/physics/perspective';
 
 import { drawNetMesh } from '../funSports/drawNetMesh';
 import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
+import type { Painter } from '../painter/types';
 
-export const PENALTY_CAMERA = { position: [0, 3, -11], focalLength: 1520, vanishingPoint: { x: 480, y: 78 } };
+export const PENALTY_CAMERA: PerspectiveCamera = {
+  position: [0, 3, -11],
+  focalLength: 1520,
+  vanishingPoint: { x: 480, y: 78 },
+};
 const GRASS_COLORS = ['#218a43', '#3dbb5c'];
 const MOWING_COLOR = 'rgba(220,255,200,0.09)';
 const NET_SHADE_COLOR = 'rgba(8,14,34,0.35)';
 const STANDS_DEPTH_M = 17;
 const MOWING_WIDTH_M = 1.4;
 const GOAL_AREA = { halfWidthM: 6.2, depthM: 4.5 };
-const project = (position) => projectPoint(PENALTY_CAMERA, position);
+const project = (position: Vector3): ProjectedPoint => projectPoint(PENALTY_CAMERA, position);
 
-function drawGoal(painter) {
+function drawGoal(painter: Painter): void {
   const { distanceM, halfWidthM, heightM, depthM } = GOAL;
   const backNet = projectRectangle(
     PENALTY_CAMERA,
@@ -37,7 +49,7 @@ function drawGoal(painter) {
   painter.drawPolygon([mouth[3], ...mouth.slice(0, 3)], { stroke: COLORS.text, strokeWidth: 9 });
 }
 
-export function drawStadium(painter, bounds) {
+export function drawStadium(painter: Painter, bounds: Rect): void {
   const chalkStyle = { stroke: COLORS.text, strokeWidth: 4, opacity: 0.8 };
   drawStandsAndFloor(painter, bounds, project([0, 0, STANDS_DEPTH_M]).y, GRASS_COLORS);
   for (let zM = STANDS_DEPTH_M; zM > -7; zM -= 2 * MOWING_WIDTH_M) {

@@ -1,6 +1,6 @@
 import { FOOTBALL_ART } from '@/assets/art/football';
 import { COLORS } from '@/constants/theme';
-import { KICK_COUNT } from '@/core/activities/penaltyKick/rules';
+import { KICK_COUNT, type PenaltyKickGame } from '@/core/activities/penaltyKick/rules';
 import { BALL_FLIGHT, BALL_RADIUS_M, GOAL } from '@/core/activities/penaltyKick/strike';
 import { getPhaseAgeMs } from '@/core/activities/sportsShow/phase';
 import { getScorecardTotals } from '@/core/activities/sportsShow/scorecard';
@@ -21,20 +21,21 @@ import { drawPlayer } from '../sportsShow/drawPlayer';
 import { drawRivalBench } from '../sportsShow/drawRivalBench';
 import { drawStandings } from '../sportsShow/drawStandings';
 import { getResultText } from '../sportsShow/showTexts';
+import type { Scene } from '../types';
 import { drawKeeper } from './drawKeeper';
 import { drawStadium, PENALTY_CAMERA } from './drawStadium';
 
 const KICKER_PLACEMENT = { x: 405, floorY: 518, bodyHeight: 200 };
 const BENCH_PLACEMENT = { x: 850, floorY: 362, bodyHeight: 112 };
 const SPEED_POSITION = { x: 640, y: 400 };
-const LEFTWARD_KICK_ANIMATION = turnAnimation((_c = mirrorAnimation(KICK_ANIMATION)), -35);
+const LEFTWARD_KICK_ANIMATION = turnAnimation(mirrorAnimation(KICK_ANIMATION), -35);
 const OPEN_SIDE_X_M = 2.7;
 const MIN_OPENING_M = 0.4;
 const PULSE_PERIOD_MS = 700;
 const BURST_DURATION_MS = 800;
 const KM_PER_HOUR_PER_M_PER_SEC = 3.6;
 
-function drawBall({ painter, session }, game) {
+function drawBall({ painter, session }: Scene, game: PenaltyKickGame): void {
   const { ball, strike, phase } = game;
   const [xM, , zM] = ball.position;
   const { x, y, scale } = projectPoint(PENALTY_CAMERA, ball.position);
@@ -56,7 +57,7 @@ function drawBall({ painter, session }, game) {
   drawArt(painter, FOOTBALL_ART, 2.2 * BALL_RADIUS_M * scale, { x, y, rotationDeg: zM * 70 });
 }
 
-function drawAction(scene, game) {
+function drawAction(scene: Scene, game: PenaltyKickGame): void {
   const { painter, session, translate } = scene;
   const { phase, outcome, strike, keeperPosition } = game;
   const isBallBehindKeeper = game.ball.position[2] > GOAL.distanceM;
@@ -99,7 +100,7 @@ function drawAction(scene, game) {
   });
 }
 
-export const PENALTY_KICK_OVERLAY = createShowOverlay({
+export const PENALTY_KICK_OVERLAY = createShowOverlay<PenaltyKickGame>({
   howToAnimation: KICK_ANIMATION,
   drawVenue: ({ painter, bounds }) =>
     painter.drawLayer('penalty-stadium', bounds, () => drawStadium(painter, bounds)),

@@ -1,11 +1,14 @@
 import { COLORS } from '@/constants/theme';
+import type { SpeedSkatingGame } from '@/core/activities/speedSkating/rules';
 import { BENDS, findBend, TRACK_HALF_WIDTH_M } from '@/core/activities/speedSkating/track';
 import { hashToFraction } from '@/core/math/random';
 import { clamp, computeSum } from '@/core/math/scalar';
+import type { PerspectiveCamera } from '@/core/physics/perspective';
 
 import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
-import { createChaseView, MARK_SPACING_M } from '../sportsShow/chaseView';
+import { createChaseView, MARK_SPACING_M, type ChaseView } from '../sportsShow/chaseView';
 import { drawPanorama } from '../sportsShow/drawPanorama';
+import type { Scene } from '../types';
 
 const FOCAL_LENGTH = 620;
 const STANDS_BOTTOM_Y = 212;
@@ -24,14 +27,14 @@ const PAD_HEIGHT_M = 0.65;
 const PAD_SHADOW_M = 0.45;
 const LANE_LINE_OFFSET_M = 1.35;
 
-export function createTrackView({ race: { distanceM }, offsetM }) {
-  const camera = {
+export function createTrackView({ race: { distanceM }, offsetM }: SpeedSkatingGame): ChaseView {
+  const camera: PerspectiveCamera = {
     position: [0.6 * offsetM, 2.6, -5.5],
     focalLength: FOCAL_LENGTH,
     vanishingPoint: { x: 480, y: 190 },
   };
   return createChaseView(camera, distanceM, (aheadM) => {
-    const getSquaredRun = (fromM) => (aheadM - clamp(fromM - distanceM, 0, aheadM)) ** 2;
+    const getSquaredRun = (fromM: number): number => (aheadM - clamp(fromM - distanceM, 0, aheadM)) ** 2;
     return BENDS.reduce(
       (shiftM, { startM, endM, direction, radiusM }) =>
         shiftM + (direction * (getSquaredRun(startM) - getSquaredRun(endM))) / (2 * radiusM),
@@ -40,7 +43,7 @@ export function createTrackView({ race: { distanceM }, offsetM }) {
   });
 }
 
-export function drawRink(scene, game) {
+export function drawRink(scene: Scene, game: SpeedSkatingGame): void {
   const { painter, bounds } = scene;
   const { marksM, project, getRibbon } = createTrackView(game);
   const headingRad = computeSum(

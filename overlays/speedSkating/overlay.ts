@@ -1,27 +1,30 @@
 import { COLORS, TINTS } from '@/constants/theme';
-import { getLeanKey, MIN_STEADINESS } from '@/core/activities/speedSkating/rules';
+import { getLeanKey, MIN_STEADINESS, type SpeedSkatingGame } from '@/core/activities/speedSkating/rules';
 import { findBend, TRACK_HALF_WIDTH_M } from '@/core/activities/speedSkating/track';
 import { SKATING_ANIMATION } from '@/core/activities/sportsShow/movements';
 import { getRivalDistanceM } from '@/core/activities/sportsShow/race';
 import { RIVAL_INDICES } from '@/core/activities/sportsShow/standings';
 import { createAnimation, mirrorAnimation, sampleAnimation } from '@/core/animation/animation';
-import { projectPosture } from '@/core/animation/projectPosture';
+import { projectPosture, type Placement } from '@/core/animation/projectPosture';
 import { getDisplaySideOffset } from '@/core/avatar/retargetPose';
 import { clamp } from '@/core/math/scalar';
 import { JOINTS, SIDES } from '@/core/pose/keypoints';
+import type { Pose } from '@/core/pose/types';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
 import { drawTimingRing } from '../funSports/drawTimingRing';
 import { drawArrow } from '../mazeChase/drawArrow';
 import { drawBurst } from '../painter/drawBurst';
+import type { Painter } from '../painter/types';
 import { getAthleteAppearance } from '../sportsShow/athletes';
-import { createFinishArch, drawSprites } from '../sportsShow/chaseView';
+import { createFinishArch, drawSprites, type ChaseView, type Sprite } from '../sportsShow/chaseView';
 import { createShowOverlay } from '../sportsShow/createShowOverlay';
 import { drawCornerCue } from '../sportsShow/drawCornerCue';
 import { drawPlayer } from '../sportsShow/drawPlayer';
 import { drawRaceProgress } from '../sportsShow/drawRaceProgress';
 import { getRaceTexts } from '../sportsShow/showTexts';
+import type { Scene } from '../types';
 import { createTrackView, drawRink } from './drawRink';
 
 const SKATER_HEIGHT_M = 1.85;
@@ -38,12 +41,12 @@ const GUIDE = { centerX: 480, y: 362, offsetX: 170, radius: 38 };
 const LEAN_RIGHT_ANIMATION = createAnimation(1200, { 0: { rollDeg: 14 }, 600: { rollDeg: 30 } });
 const LEAN_LEFT_ANIMATION = mirrorAnimation(LEAN_RIGHT_ANIMATION);
 
-function getSkaterPlacement(view, offsetM, distanceM) {
+function getSkaterPlacement(view: ChaseView, offsetM: number, distanceM: number): Placement {
   const { x, y, scale } = view.project(offsetM, 0, distanceM);
   return { x, floorY: y, bodyHeight: SKATER_HEIGHT_M * scale };
 }
 
-function drawBlades(painter, pose, bodyHeight) {
+function drawBlades(painter: Painter, pose: Pose, bodyHeight: number): void {
   for (const side of SIDES) {
     const { x, y } = pose[JOINTS[side].ankle];
     const outward = (side === 'left' ? -1 : 1) * bodyHeight;
@@ -56,10 +59,15 @@ function drawBlades(painter, pose, bodyHeight) {
   }
 }
 
-function createRivalSprite(scene, { race }, view, athleteIndex) {
+function createRivalSprite(
+  scene: Scene,
+  { race }: SpeedSkatingGame,
+  view: ChaseView,
+  athleteIndex: number,
+): Sprite {
   const { painter, session } = scene;
   const distanceM = getRivalDistanceM(race, athleteIndex, session.elapsedMs);
-  function draw() {
+  function draw(): void {
     const placement = getSkaterPlacement(view, RIVAL_OFFSETS_M[athleteIndex - 1], distanceM);
     const posture = sampleAnimation(SKATING_ANIMATION, session.elapsedMs * (1.15 - 0.1 * athleteIndex));
     const bend = findBend(distanceM);
@@ -77,7 +85,7 @@ function createRivalSprite(scene, { race }, view, athleteIndex) {
   return { distanceM, draw };
 }
 
-function drawSkater(scene, { race, offsetM, lastStride }, view) {
+function drawSkater(scene: Scene, { race, offsetM, lastStride }: SpeedSkatingGame, view: ChaseView): void {
   const { painter, session } = scene;
   const swayM = clamp(getDisplaySideOffset(session.players[0]) * SWAY_GAIN_M, -MAX_SWAY_M, MAX_SWAY_M);
   const placement = getSkaterPlacement(view, offsetM + swayM, race.distanceM);
@@ -96,7 +104,7 @@ function drawSkater(scene, { race, offsetM, lastStride }, view) {
 }
 
 /** An arrow points to the side of the next stride, or of the lean; its ring shows the tempo, or the grip. */
-function drawGuide(scene, { cornering, lastStride, speedMPerSec }) {
+function drawGuide(scene: Scene, { cornering, lastStride, speedMPerSec }: SpeedSkatingGame): void {
   const { painter, session } = scene;
   const direction = cornering?.bend.direction ?? -(lastStride?.direction ?? -1);
   const center = { x: GUIDE.centerX + direction * GUIDE.offsetX, y: GUIDE.y };
@@ -121,7 +129,7 @@ function drawGuide(scene, { cornering, lastStride, speedMPerSec }) {
   drawArrow(painter, direction < 0 ? 'left' : 'right', center, 54, color);
 }
 
-export const SPEED_SKATING_OVERLAY = createShowOverlay({
+export const SPEED_SKATING_OVERLAY = createShowOverlay<SpeedSkatingGame>({
   howToAnimation: SKATING_ANIMATION,
   drawHowToProps: drawBlades,
   drawVenue: drawRink,

@@ -1,13 +1,14 @@
 import { OUTFIT_TONES } from '@/assets/art/avatar/palettes';
-import { AVATAR_CATALOGUE, parseAvatar } from '@/core/avatar/catalogue';
+import { AVATAR_CATALOGUE, parseAvatar, type AvatarChoices } from '@/core/avatar/catalogue';
 
 import { getAppearance } from '../avatar/getAppearance';
+import type { Appearance, Scene } from '../types';
 
 const RIVAL_NAME_COUNT = 8;
 /** Neighbouring colours of the catalogue are hard to tell apart from a distance. */
 const COLOR_STEP = 2;
 
-function getColorName({ appearance }, athleteIndex) {
+function getColorName({ appearance }: Scene, athleteIndex: number): AvatarChoices['color'] {
   const colors = AVATAR_CATALOGUE.color;
   return colors[
     (colors.indexOf(parseAvatar(appearance.avatar).color) + COLOR_STEP * athleteIndex) % colors.length
@@ -15,16 +16,16 @@ function getColorName({ appearance }, athleteIndex) {
 }
 
 /** The colour of the athlete's outfit, equipment and markers; no two athletes share one. */
-export function getAthleteColor(scene, athleteIndex) {
+export function getAthleteColor(scene: Scene, athleteIndex: number): string {
   return OUTFIT_TONES[getColorName(scene, athleteIndex)].base;
 }
 
-export function getAthleteAppearance(scene, athleteIndex) {
+export function getAthleteAppearance(scene: Scene, athleteIndex: number): Appearance {
   const { avatar, hasCrown } = getAppearance(scene, athleteIndex);
   return { avatar: { ...avatar, color: getColorName(scene, athleteIndex) }, hasCrown };
 }
 
-export function getAthleteName({ session, translate }, athleteIndex) {
+export function getAthleteName({ session, translate }: Scene, athleteIndex: number): string {
   const nameIndex = (session.settings.seed + athleteIndex) % RIVAL_NAME_COUNT;
   return translate({ key: athleteIndex === 0 ? 'sportsShow.you' : `sportsShow.rivals.${nameIndex}` });
 }

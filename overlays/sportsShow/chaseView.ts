@@ -1,7 +1,9 @@
 import { COLORS } from '@/constants/theme';
-import { projectPoint } from '@/core/physics/perspective';
+import type { Point } from '@/core/math/geometry';
+import { projectPoint, type PerspectiveCamera, type ProjectedPoint } from '@/core/physics/perspective';
 
-/** A winding course seen from behind the player. */
+import type { Scene } from '../types';
+
 export const MARK_SPACING_M = 5;
 export const SIGHT_DISTANCE_M = 70;
 const REAR_SIGHT_DISTANCE_M = 4.8;
@@ -9,14 +11,33 @@ const REAR_SIGHT_DISTANCE_M = 4.8;
 const REAR_SPRITE_DISTANCE_M = 2.2;
 const FINISH_BANNER_M = { bottom: 3.1, top: 4.3 };
 
+/** A winding course seen from behind the player. */
+export interface ChaseView {
+  /** Distances along the visible course, furthest first. */
+  marksM: readonly number[];
+  project(offsetM: number, heightM: number, distanceM: number): ProjectedPoint;
+  isVisible(distanceM: number): boolean;
+  /** Returns the outline of the ground within `halfWidthM` of the course's middle. */
+  getRibbon(halfWidthM: number): Point[];
+}
+
+export interface Sprite {
+  distanceM: number;
+  draw(): void;
+}
+
 /** `getShiftM` returns how far the course's middle lies to the right of straight ahead, `aheadM` from the player. */
-export function createChaseView(camera, playerDistanceM, getShiftM) {
+export function createChaseView(
+  camera: PerspectiveCamera,
+  playerDistanceM: number,
+  getShiftM: (aheadM: number) => number,
+): ChaseView {
   const [nearM, farM] = [playerDistanceM - REAR_SIGHT_DISTANCE_M, playerDistanceM + SIGHT_DISTANCE_M];
   const marksM = [farM];
   for (let markM = Math.floor(farM / MARK_SPACING_M) * MARK_SPACING_M; markM > nearM; markM -= MARK_SPACING_M)
     marksM.push(markM);
   marksM.push(nearM);
-  const project = (offsetM, heightM, distanceM) => {
+  const project = (offsetM: number, heightM: number, distanceM: number): ProjectedPoint => {
     const aheadM = distanceM - playerDistanceM;
     return projectPoint(camera, [offsetM + getShiftM(Math.max(0, aheadM)), heightM, aheadM]);
   };
@@ -31,14 +52,19 @@ export function createChaseView(camera, playerDistanceM, getShiftM) {
   };
 }
 
-export function drawSprites(view, sprites) {
+export function drawSprites(view: ChaseView, sprites: readonly Sprite[]): void {
   const visibleSprites = sprites.filter(({ distanceM }) => view.isVisible(distanceM));
   for (const sprite of visibleSprites.sort((first, second) => second.distanceM - first.distanceM))
     sprite.draw();
 }
 
-export function createFinishArch({ painter, translate }, view, halfWidthM, distanceM) {
-  function draw() {
+export function createFinishArch(
+  { painter, translate }: Scene,
+  view: ChaseView,
+  halfWidthM: number,
+  distanceM: number,
+): Sprite {
+  function draw(): void {
     const { x, y, scale } = view.project(-halfWidthM, FINISH_BANNER_M.top, distanceM);
     const banner = {
       x,

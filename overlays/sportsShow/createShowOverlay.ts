@@ -1,5 +1,8 @@
+import type { ShowState } from '@/core/activities/sportsShow/types';
+import type { Animation } from '@/core/animation/animation';
 import { COUNTDOWN_DURATION_MS } from '@/core/session/timing';
 
+import type { ActivityOverlay, Scene } from '../types';
 import { drawCeremony } from './drawCeremony';
 import { drawEntrance } from './drawEntrance';
 
@@ -7,11 +10,19 @@ const DIMMING_COLOR = 'rgba(6,8,28,0.62)';
 /** The entrance ends this long before the start, so that the player sees the first move coming. */
 const READY_DURATION_MS = 500;
 
-function isEntering({ session }) {
+interface ShowView<Game> extends Pick<ActivityOverlay, 'drawHowToProps'> {
+  howToAnimation: Animation;
+  /** Also drawn behind the entrance and the podium. */
+  drawVenue(scene: Scene, game: Game): void;
+  drawAction(scene: Scene, game: Game): void;
+  getHudTexts(scene: Scene, game: Game): readonly string[];
+}
+
+function isEntering({ session }: Scene): boolean {
   return session.activeTickCount === 0 && session.countdownRemainingMs > READY_DURATION_MS;
 }
 
-export function createShowOverlay(view) {
+export function createShowOverlay<Game>(view: ShowView<Game>): ActivityOverlay<ShowState<Game>> {
   return {
     drawActivity(scene) {
       const { state, countdownRemainingMs } = scene.session;

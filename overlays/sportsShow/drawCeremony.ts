@@ -1,8 +1,9 @@
 import { MEDAL_ARTS, MEDAL_TONES } from '@/assets/art/sportsShow/equipment';
 import { COLORS, TINTS } from '@/constants/theme';
 import { sortStandings } from '@/core/activities/sportsShow/standings';
+import type { Ceremony, Standing } from '@/core/activities/sportsShow/types';
 import { STANDING_POSTURE } from '@/core/animation/posture';
-import { projectPosture } from '@/core/animation/projectPosture';
+import { projectPosture, type Placement } from '@/core/animation/projectPosture';
 import { hashToFraction } from '@/core/math/random';
 import { easeOut, getFraction } from '@/core/math/scalar';
 import { getShoulderCenter } from '@/core/pose/measurements';
@@ -10,6 +11,7 @@ import { getShoulderCenter } from '@/core/pose/measurements';
 import { applyReaction } from '../avatar/applyReaction';
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawArt } from '../painter/drawArt';
+import type { Scene } from '../types';
 import { getAthleteAppearance, getAthleteName } from './athletes';
 import { drawSpotlight } from './drawSpotlight';
 import { getResultText } from './showTexts';
@@ -30,7 +32,7 @@ const RISE_DURATION_MS = 700;
 const CONFETTI_COUNT = 28;
 const CONFETTI_COLORS = Object.values(TINTS);
 
-function drawConfetti({ painter, bounds }, ageMs) {
+function drawConfetti({ painter, bounds }: Scene, ageMs: number): void {
   for (let index = 0; index < CONFETTI_COUNT; index++) {
     const fall = (ageMs / (2200 + 1600 * hashToFraction(index)) + hashToFraction(index + 100)) % 1;
     const angle = ageMs / 170 + index;
@@ -47,7 +49,12 @@ function drawConfetti({ painter, bounds }, ageMs) {
   }
 }
 
-function drawFinisher(scene, { athleteIndex, rank }, placement, ageMs) {
+function drawFinisher(
+  scene: Scene,
+  { athleteIndex, rank }: Standing,
+  placement: Placement,
+  ageMs: number,
+): void {
   const medalArt = MEDAL_ARTS.at(rank - 1);
   const reaction = medalArt ? 'cheering' : 'sad';
   const hopHeight = rank === 1 ? 16 * Math.abs(Math.sin(ageMs / 190)) : 0;
@@ -65,7 +72,7 @@ function drawFinisher(scene, { athleteIndex, rank }, placement, ageMs) {
   if (medalArt) drawArt(scene.painter, medalArt, 46, { x, y: y + 17 });
 }
 
-export function drawCeremony(scene, { startMs, standings, unit }) {
+export function drawCeremony(scene: Scene, { startMs, standings, unit }: Ceremony): void {
   const { painter, session } = scene;
   const ageMs = session.elapsedMs - startMs;
   const dropY = 260 * (1 - easeOut(getFraction(ageMs, 0, RISE_DURATION_MS)));

@@ -7,6 +7,7 @@ import { easeOut, getFraction } from '@/core/math/scalar';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawPill } from '../hud/drawPill';
+import type { Scene } from '../types';
 import { getAthleteAppearance, getAthleteColor, getAthleteName } from './athletes';
 import { drawSpotlight } from './drawSpotlight';
 
@@ -28,7 +29,7 @@ const WAVE_ANIMATION = createAnimation(560, {
 });
 
 /** The athletes run in under spotlights and wave. */
-export function drawEntrance(scene, ageMs) {
+export function drawEntrance(scene: Scene, ageMs: number): void {
   const { painter, session, translate } = scene;
   const centerX = session.stage.width / 2;
   MARKS.forEach((mark, athleteIndex) => {

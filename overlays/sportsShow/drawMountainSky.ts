@@ -1,13 +1,21 @@
 import { CLOUD_PATH } from '@/assets/art/sportsShow/nature';
 import { COLORS } from '@/constants/theme';
+import type { Rect } from '@/core/math/geometry';
 import { hashToFraction } from '@/core/math/random';
 
 import { createVerticalGradient } from '../funSports/createVerticalGradient';
+import type { Painter } from '../painter/types';
 
 const CLOUD_COUNT = 6;
 
+export interface Skyline {
+  skyColors: readonly string[];
+  /** From back to front. `valleyShare` is the height of the valleys as a share of the peaks'. */
+  ridges: readonly { color: string; height: number; peakCount: number; valleyShare: number }[];
+}
+
 /** Fills `tile` with a sky and ridges that repeat horizontally. */
-export function drawMountainSky(painter, tile, { skyColors, ridges }) {
+export function drawMountainSky(painter: Painter, tile: Rect, { skyColors, ridges }: Skyline): void {
   const bottomY = tile.y + tile.height;
   painter.drawRect(tile, { fill: createVerticalGradient(tile.y, bottomY, skyColors) });
   for (let index = 0; index < CLOUD_COUNT; index++) {

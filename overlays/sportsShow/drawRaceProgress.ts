@@ -1,22 +1,23 @@
 import { COLORS } from '@/constants/theme';
-import { getRivalDistanceM } from '@/core/activities/sportsShow/race';
+import { getRivalDistanceM, type Race } from '@/core/activities/sportsShow/race';
 import { RIVAL_INDICES } from '@/core/activities/sportsShow/standings';
-import { interpolatePoint } from '@/core/math/geometry';
+import { interpolatePoint, type Point } from '@/core/math/geometry';
 import { getFraction } from '@/core/math/scalar';
 
+import type { Scene } from '../types';
 import { getAthleteColor } from './athletes';
 
 const HALF_WIDTH = 270;
 
-export function drawRaceProgress(scene, race) {
+export function drawRaceProgress(scene: Scene, race: Race): void {
   const { painter, safeArea, session } = scene;
   const [start, end] = [-HALF_WIDTH, HALF_WIDTH].map((offset) => ({
     x: session.stage.width / 2 + offset,
     y: safeArea.y + 100,
   }));
-  const getPoint = (distanceM) =>
+  const getPoint = (distanceM: number): Point =>
     interpolatePoint(start, end, getFraction(distanceM, 0, race.course.lengthM));
-  const drawMarker = (athleteIndex, distanceM, radius) =>
+  const drawMarker = (athleteIndex: number, distanceM: number, radius: number): void =>
     painter.drawCircle(getPoint(distanceM), radius, {
       fill: getAthleteColor(scene, athleteIndex),
       stroke: COLORS.text,

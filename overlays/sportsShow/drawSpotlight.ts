@@ -1,7 +1,15 @@
+import type { Placement } from '@/core/animation/projectPosture';
+
+import type { Scene } from '../types';
+
 const BEAM_COLOR = 'rgba(255,244,200,0.16)';
 const POOL_COLOR = 'rgba(255,244,200,0.3)';
 
-export function drawSpotlight({ painter, bounds }, sourceX, { x, floorY, bodyHeight }) {
+export function drawSpotlight(
+  { painter, bounds }: Scene,
+  sourceX: number,
+  { x, floorY, bodyHeight }: Placement,
+): void {
   const radius = bodyHeight * 0.45;
   painter.drawPolygon(
     [

@@ -1,7 +1,10 @@
 import { COLORS } from '@/constants/theme';
 import { computeStandings, sortStandings } from '@/core/activities/sportsShow/standings';
+import type { AthleteResults } from '@/core/activities/sportsShow/types';
+import type { Measurement } from '@/core/schemas/session';
 
 import { PILL_STYLE } from '../hud/drawPill';
+import type { Scene } from '../types';
 import { getAthleteColor, getAthleteName } from './athletes';
 
 /** Opaque enough to hide the lettering of the boards behind it. */
@@ -11,7 +14,7 @@ const ROW_HEIGHT = 36;
 const PADDING = 8;
 
 /** `results` is by athlete index. */
-export function drawStandings(scene, results, unit) {
+export function drawStandings(scene: Scene, results: AthleteResults, unit: Measurement['unit']): void {
   const { painter, safeArea } = scene;
   const panel = {
     x: safeArea.x + 14,

@@ -1,7 +1,14 @@
-import { getRaceRank, getRaceTimeSec } from '@/core/activities/sportsShow/race';
+import { getRaceRank, getRaceTimeSec, type Race } from '@/core/activities/sportsShow/race';
+import type { Measurement } from '@/core/schemas/session';
 import { formatClock } from '@/core/session/formatClock';
 
-export function getResultText({ translate }, result, unit) {
+import type { Scene } from '../types';
+
+export function getResultText(
+  { translate }: Scene,
+  result: number | null,
+  unit: Measurement['unit'],
+): string {
   if (result === null) return translate({ key: 'sportsShow.noResult' });
   return translate({
     key: `activity.measurement.${unit}`,
@@ -9,7 +16,7 @@ export function getResultText({ translate }, result, unit) {
   });
 }
 
-export function getRaceTexts(scene, { race }) {
+export function getRaceTexts(scene: Scene, { race }: { race: Race }): string[] {
   const { elapsedMs } = scene.session;
   return [
     scene.translate({ key: `sportsShow.ranks.${getRaceRank(race, elapsedMs)}` }),

@@ -1,11 +1,15 @@
 import { COLORS } from '@/constants/theme';
 import { ATHLETE_COUNT } from '@/core/activities/sportsShow/standings';
+import type { SwimmingGame } from '@/core/activities/swimming/rules';
+import type { Rect } from '@/core/math/geometry';
 import { createRandom } from '@/core/math/random';
 
 import { createVerticalGradient } from '../funSports/createVerticalGradient';
+import type { Painter } from '../painter/types';
 import { drawStands } from '../scenery/drawStands';
 import { getAthleteColor } from '../sportsShow/athletes';
 import { drawPanorama } from '../sportsShow/drawPanorama';
+import type { Scene } from '../types';
 import { getLaneY, getScrollX, POOL } from './poolLayout';
 
 const WATER_COLORS = ['#0d86c9', '#25bdea'];
@@ -20,7 +24,7 @@ const FLOATS_PER_COLOR = 8;
 const TILE_SIZE = 38;
 const END_DECK_WIDTH = 24 * TILE_SIZE;
 
-function drawTiles(painter, rect) {
+function drawTiles(painter: Painter, rect: Rect): void {
   painter.drawRect(rect, DECK_COLORS.tile);
   for (let x = 0; x < rect.width; x += TILE_SIZE)
     painter.drawRect({ ...rect, x, width: 2 }, DECK_COLORS.joint);
@@ -28,7 +32,7 @@ function drawTiles(painter, rect) {
     painter.drawRect({ ...rect, y, height: 2 }, DECK_COLORS.joint);
 }
 
-function drawWater(painter, tile) {
+function drawWater(painter: Painter, tile: Rect): void {
   const random = createRandom(2);
   drawTiles(painter, tile);
   drawStands(painter, { ...tile, height: POOL.topY - SIDE_DECK_HEIGHT - tile.y });
@@ -63,7 +67,7 @@ function drawWater(painter, tile) {
 }
 
 /** `side` is -1 for the deck to the left of `wallX`, and 1 for the deck to its right. */
-function drawEndDeck(scene, wallX, side) {
+function drawEndDeck(scene: Scene, wallX: number, side: -1 | 1): void {
   const { painter, bounds } = scene;
   if (wallX < bounds.x || wallX > bounds.x + bounds.width) return;
   const deck = {
@@ -86,7 +90,7 @@ function drawEndDeck(scene, wallX, side) {
   }
 }
 
-export function drawPool(scene, { race }) {
+export function drawPool(scene: Scene, { race }: SwimmingGame): void {
   const { painter, bounds } = scene;
   const scrollX = getScrollX(race.distanceM);
   drawPanorama(scene, 'swimming-pool', scrollX, bounds.y + bounds.height, (tile) => drawWater(painter, tile));

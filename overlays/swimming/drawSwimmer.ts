@@ -5,10 +5,12 @@ import { projectPosture } from '@/core/animation/projectPosture';
 import { getPlayerPose } from '@/core/avatar/retargetPose';
 import { easeOut, getFraction, interpolate } from '@/core/math/scalar';
 import { JOINTS, SIDES } from '@/core/pose/keypoints';
+import type { Pose } from '@/core/pose/types';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawBurst } from '../painter/drawBurst';
 import { getAthleteAppearance } from '../sportsShow/athletes';
+import type { Scene } from '../types';
 import { getLaneY, getLengthIndex, getSwimmerX, SWIMMER_REACH } from './poolLayout';
 
 const BODY_HEIGHT = 138;
@@ -23,7 +25,7 @@ const BLOCK_OFFSET = SWIMMER_REACH + 22;
 const CROUCH_SCALE = 0.72;
 const SPLASH_DURATION_MS = 380;
 
-function getCrawlPose(timeMs) {
+function getCrawlPose(timeMs: number): Pose {
   const [reach, sweep, kick] = [Math.sin(timeMs / 190), Math.cos(timeMs / 190), Math.sin(timeMs / 65)];
   return projectPosture(
     createPosture({
@@ -38,7 +40,7 @@ function getCrawlPose(timeMs) {
 }
 
 /** The player stands, so only the arms are theirs; the trunk stays level and the legs kick. */
-function attachArms(pose, source) {
+function attachArms(pose: Pose, source: Pose): Pose {
   const result = [...pose];
   for (const side of SIDES) {
     const { shoulder, elbow, wrist } = JOINTS[side];
@@ -54,7 +56,13 @@ function attachArms(pose, source) {
 }
 
 /** The swimmer crouches on the block, dives and turns as `distanceM` grows. */
-export function drawSwimmer(scene, athleteIndex, distanceM, scrollX, isSwimming) {
+export function drawSwimmer(
+  scene: Scene,
+  athleteIndex: number,
+  distanceM: number,
+  scrollX: number,
+  isSwimming: boolean,
+): void {
   const { painter, session, bounds } = scene;
   const dive = easeOut(getFraction(distanceM, 0, DIVE_DISTANCE_M));
   const x = getSwimmerX(distanceM) - scrollX - BLOCK_OFFSET * (1 - dive);

@@ -2,7 +2,7 @@ import { COLORS } from '@/constants/theme';
 import { DIVE_ANIMATION } from '@/core/activities/sportsShow/movements';
 import { getRivalDistanceM } from '@/core/activities/sportsShow/race';
 import { RIVAL_INDICES } from '@/core/activities/sportsShow/standings';
-import { getTimeToWallMs } from '@/core/activities/swimming/rules';
+import { getTimeToWallMs, type SwimmingGame } from '@/core/activities/swimming/rules';
 import { turnAnimation } from '@/core/animation/keyframeHelpers';
 import { SQUAT_ANIMATION } from '@/core/animation/movements/squat';
 import { SWIM_FREESTYLE_ANIMATION } from '@/core/animation/movements/swimFreestyle';
@@ -14,6 +14,7 @@ import { getAthleteName } from '../sportsShow/athletes';
 import { createShowOverlay } from '../sportsShow/createShowOverlay';
 import { drawRaceProgress } from '../sportsShow/drawRaceProgress';
 import { getRaceTexts } from '../sportsShow/showTexts';
+import type { Scene } from '../types';
 import { drawPool } from './drawPool';
 import { drawSwimmer } from './drawSwimmer';
 import { getLaneY, getScrollX, getSwimmerX, POOL, SWIMMER_REACH } from './poolLayout';
@@ -25,7 +26,7 @@ const MIN_SWIMMING_SPEED_M_PER_SEC = 0.8;
 const NAME_DISTANCE = 160;
 const SPLASH_DURATION_MS = 450;
 
-function drawGuides(scene, game, scrollX) {
+function drawGuides(scene: Scene, game: SwimmingGame, scrollX: number): void {
   const { painter, session } = scene;
   const { phase, lengthIndex, lastStroke, race } = game;
   const direction = lengthIndex % 2 === 0 ? 1 : -1;
@@ -67,7 +68,7 @@ function drawGuides(scene, game, scrollX) {
     drawMoveCue(scene, CUE_CENTER, STROKE_ANIMATION, 'sportsShow.swimming.swim');
 }
 
-export const SWIMMING_OVERLAY = createShowOverlay({
+export const SWIMMING_OVERLAY = createShowOverlay<SwimmingGame>({
   howToAnimation: STROKE_ANIMATION,
   drawVenue: drawPool,
   drawAction(scene, game) {

@@ -10,16 +10,16 @@ const LANE_INDICES = [1, 2, 0, 3];
 const VISIBLE_DECK_WIDTH = 250;
 const STAGE_WIDTH = 960;
 
-export function getLaneY(athleteIndex) {
+export function getLaneY(athleteIndex: number): number {
   return POOL.topY + POOL.laneWidth * (LANE_INDICES[athleteIndex] + 0.5);
 }
 
-export function getLengthIndex(distanceM) {
+export function getLengthIndex(distanceM: number): number {
   return Math.min(LENGTH_COUNT - 1, Math.floor(distanceM / POOL_LENGTH_M));
 }
 
 /** Returns the position of the hips of a swimmer who has covered `distanceM`. */
-export function getSwimmerX(distanceM) {
+export function getSwimmerX(distanceM: number): number {
   const lengthIndex = getLengthIndex(distanceM);
   const progress = Math.min(1, distanceM / POOL_LENGTH_M - lengthIndex);
   return interpolate(
@@ -29,7 +29,7 @@ export function getSwimmerX(distanceM) {
   );
 }
 
-export function getScrollX(playerDistanceM) {
+export function getScrollX(playerDistanceM: number): number {
   return clamp(
     getSwimmerX(playerDistanceM) - STAGE_WIDTH / 2,
     -VISIBLE_DECK_WIDTH,

@@ -1,15 +1,17 @@
 import { createBasketballShotDetector } from '@/core/detectors/gestures/basketballShot';
+import type { Detector } from '@/core/detectors/types';
 import { getFraction, interpolate } from '@/core/math/scalar';
-import { advanceBall } from '@/core/physics/ballFlight';
+import { advanceBall, type Ball } from '@/core/physics/ballFlight';
 import { addHit, addMiss, announceHint, getComboMultiplier, playSound } from '@/core/session/feedback';
 import { TICK_SEC } from '@/core/session/timing';
+import type { ActivityContext } from '@/core/session/types';
 
 import { createShowRules } from '../sportsShow/createShowRules';
 import { detectRepetition } from '../sportsShow/inputs';
-import { enterPhase, getPhaseAgeMs } from '../sportsShow/phase';
-import { createScorecard, getScorecardTotals } from '../sportsShow/scorecard';
+import { enterPhase, getPhaseAgeMs, type PhasedGame } from '../sportsShow/phase';
+import { createScorecard, getScorecardTotals, type Scorecard } from '../sportsShow/scorecard';
 import { countAction, createCallout } from '../sportsShow/showFeedback';
-import { createSlidingMaximum } from '../sportsShow/slidingMaximum';
+import { createSlidingMaximum, type SlidingMaximum } from '../sportsShow/slidingMaximum';
 import { BALL_FLIGHT, launchBall, moveBall, RIM_HEIGHT_M } from './hoop';
 import { SHOTS } from './shots';
 
@@ -29,7 +31,21 @@ const SCORE_PER_POINT = 30;
 const ACCURACY_SCORE = 30;
 const BASKETS_PER_MULTIPLIER = 4;
 
-function releaseBall(game, arc, ageMs) {
+export interface BasketballGame extends PhasedGame<'ready' | 'flight' | 'scored' | 'missed' | 'over'> {
+  detector: Detector;
+  trackCrouch: SlidingMaximum;
+  scorecard: Scorecard;
+  shotIndex: number;
+  /** The deepest recent drop of the shoulders, in body heights. */
+  crouch: number;
+  /** In [0, 1], from flat to steep. */
+  arc: number;
+  /** Null while the player holds it. */
+  ball: Ball | null;
+  lastContact: 'none' | 'rim' | 'backboard';
+}
+
+function releaseBall(game: BasketballGame, arc: number, ageMs: number): void {
   game.arc = arc;
   game.ball = advanceBall(
     launchBall(SHOTS[game.shotIndex], game.crouch, arc).ball,
@@ -38,7 +54,7 @@ function releaseBall(game, arc, ageMs) {
   );
 }
 
-function scoreBasket(game, context) {
+function scoreBasket(game: BasketballGame, context: ActivityContext): void {
   const { points, idealCrouch, crouchTolerance } = SHOTS[game.shotIndex];
   const accuracy = getFraction(Math.abs(game.crouch - idealCrouch), crouchTolerance, 0);
   const multiplier = getComboMultiplier(context.players[0].combo, BASKETS_PER_MULTIPLIER);
@@ -52,21 +68,21 @@ function scoreBasket(game, context) {
   enterPhase(game, context, 'scored');
 }
 
-function getAdvice({ ball, crouch, arc, shotIndex }) {
+function getAdvice({ ball, crouch, arc, shotIndex }: BasketballGame): string {
   const { idealCrouch, crouchTolerance } = SHOTS[shotIndex];
   if (!ball) return 'shoot';
   if (arc < MIN_ADVISED_ARC || Math.abs(crouch - idealCrouch) <= crouchTolerance) return 'reachHigher';
   return crouch < idealCrouch ? 'crouchMore' : 'crouchLess';
 }
 
-function missShot(game, context) {
+function missShot(game: BasketballGame, context: ActivityContext): void {
   addMiss(context, 0, createCallout(game.ball ? 'sportsShow.basketball.miss' : 'sportsShow.timeUp', 'groan'));
   announceHint(context, { key: `sportsShow.basketball.advice.${getAdvice(game)}` });
   game.scorecard.ownRounds.push(0);
   enterPhase(game, context, 'missed');
 }
 
-function advanceFlight(game, context) {
+function advanceFlight(game: BasketballGame, context: ActivityContext): void {
   for (let index = 0; game.ball && index < SUBSTEP_COUNT; index++) {
     const { ball, contact } = moveBall(game.ball, TICK_SEC / SUBSTEP_COUNT);
     game.ball = ball;
@@ -80,7 +96,7 @@ function advanceFlight(game, context) {
   }
 }
 
-function startNextShot(game, context) {
+function startNextShot(game: BasketballGame, context: ActivityContext): void {
   if (game.shotIndex === SHOTS.length - 1) return enterPhase(game, context, 'over');
   game.shotIndex += 1;
   game.ball = null;
@@ -90,7 +106,7 @@ function startNextShot(game, context) {
   enterPhase(game, context, 'ready');
 }
 
-export const BASKETBALL_RULES = createShowRules({
+export const BASKETBALL_RULES = createShowRules<BasketballGame>({
   unit: 'points',
   openingKey: 'sportsShow.basketball.advice.shoot',
   createGame: (seed) => ({

@@ -1,17 +1,29 @@
 import { createKickDetector } from '@/core/detectors/gestures/kick';
+import type { Detector } from '@/core/detectors/types';
+import type { Point } from '@/core/math/geometry';
 import { createRandom } from '@/core/math/random';
 import { clamp, interpolate } from '@/core/math/scalar';
-import { advanceBall, bounceBall } from '@/core/physics/ballFlight';
+import { advanceBall, bounceBall, type Ball } from '@/core/physics/ballFlight';
 import { addHit, addMiss, announceHint, getComboMultiplier, playSound } from '@/core/session/feedback';
 import { TICK_SEC } from '@/core/session/timing';
+import type { ActivityContext } from '@/core/session/types';
 
 import { createShowRules } from '../sportsShow/createShowRules';
 import { detectRepetition } from '../sportsShow/inputs';
-import { enterPhase, getPhaseAgeMs } from '../sportsShow/phase';
-import { createScorecard, getScorecardTotals } from '../sportsShow/scorecard';
+import { enterPhase, getPhaseAgeMs, type PhasedGame } from '../sportsShow/phase';
+import { createScorecard, getScorecardTotals, type Scorecard } from '../sportsShow/scorecard';
 import { countAction, createCallout } from '../sportsShow/showFeedback';
 import { getDivePosition, getGuardPosition } from './keeper';
-import { BALL_FLIGHT, BALL_RADIUS_M, createStrike, GOAL, judgeStrike, PENALTY_SPOT } from './strike';
+import {
+  BALL_FLIGHT,
+  BALL_RADIUS_M,
+  createStrike,
+  GOAL,
+  judgeStrike,
+  PENALTY_SPOT,
+  type Strike,
+  type StrikeOutcome,
+} from './strike';
 
 export const KICK_COUNT = 10;
 const KICK_TIMEOUT_MS = 12_000;
@@ -23,14 +35,28 @@ const GOALS_PER_MULTIPLIER = 2;
 const WELL_AIMED_DISTANCE_M = 2.6;
 const REBOUND_RETENTION = 0.22;
 const GRASS = { contactHeightM: BALL_RADIUS_M, restitution: 0.5, horizontalRetention: 0.7 };
-const RESTING_BALL = { position: PENALTY_SPOT, velocity: [0, 0, 0] };
+const RESTING_BALL: Ball = { position: PENALTY_SPOT, velocity: [0, 0, 0] };
 
-function getAdvice({ guardPosition, outcome }, { target }) {
+export interface PenaltyKickGame extends PhasedGame<'ready' | 'flight' | 'outcome' | 'over'> {
+  detector: Detector;
+  scorecard: Scorecard;
+  /** By kick, the side towards which the keeper shuffles first: -1 is left and 1 is right. */
+  keeperSides: readonly number[];
+  kickIndex: number;
+  /** Where the keeper stands before diving. */
+  guardPosition: Point;
+  keeperPosition: Point;
+  ball: Ball;
+  strike: Strike | null;
+  outcome: StrikeOutcome | null;
+}
+
+function getAdvice({ guardPosition, outcome }: PenaltyKickGame, { target }: Strike): string {
   if (outcome !== 'saved') return target.y > GOAL.heightM - BALL_RADIUS_M ? 'lower' : 'straighter';
   return Math.abs(target.x - guardPosition.x) > WELL_AIMED_DISTANCE_M ? 'harder' : 'openSide';
 }
 
-function resolveStrike(game, context, strike) {
+function resolveStrike(game: PenaltyKickGame, context: ActivityContext, strike: Strike): void {
   const outcome = judgeStrike(strike.target, game.keeperPosition);
   const callout = createCallout(
     `sportsShow.penaltyKick.outcomes.${outcome}`,
@@ -57,12 +83,12 @@ function resolveStrike(game, context, strike) {
   completeKick(game, context);
 }
 
-function completeKick(game, context) {
+function completeKick(game: PenaltyKickGame, context: ActivityContext): void {
   game.scorecard.ownRounds.push(game.outcome === 'goal' ? 1 : 0);
   enterPhase(game, context, 'outcome');
 }
 
-function advanceLooseBall(game) {
+function advanceLooseBall(game: PenaltyKickGame): void {
   const ball = advanceBall(game.ball, BALL_FLIGHT, TICK_SEC);
   const [xM, heightM, zM] = ball.position;
   const netZM = GOAL.distanceM + GOAL.depthM;
@@ -73,7 +99,7 @@ function advanceLooseBall(game) {
       : (bounceBall(ball, GRASS) ?? ball);
 }
 
-function startNextKick(game, context) {
+function startNextKick(game: PenaltyKickGame, context: ActivityContext): void {
   if (game.kickIndex === KICK_COUNT - 1) return enterPhase(game, context, 'over');
   game.kickIndex += 1;
   game.ball = RESTING_BALL;
@@ -83,7 +109,7 @@ function startNextKick(game, context) {
   enterPhase(game, context, 'ready');
 }
 
-export const PENALTY_KICK_RULES = createShowRules({
+export const PENALTY_KICK_RULES = createShowRules<PenaltyKickGame>({
   unit: 'goals',
   openingKey: 'sportsShow.penaltyKick.advice.openSide',
   createGame(seed) {

@@ -1,11 +1,13 @@
-import { getDistance } from '@/core/math/geometry';
+import type { Vector3 } from '@/core/animation/vector3';
+import type { RepetitionEvent } from '@/core/detectors/types';
+import { getDistance, type Point } from '@/core/math/geometry';
 import { getFraction, interpolate } from '@/core/math/scalar';
-import { aimBall, GRAVITY_ACCELERATION } from '@/core/physics/ballFlight';
+import { aimBall, GRAVITY_ACCELERATION, type Ball, type FlightModel } from '@/core/physics/ballFlight';
 
 export const GOAL = { distanceM: 11, halfWidthM: 3.66, heightM: 2.44, depthM: 1.6 };
 export const BALL_RADIUS_M = 0.16;
-export const PENALTY_SPOT = [0, BALL_RADIUS_M, 0];
-export const BALL_FLIGHT = { dragPerSec: 0.1, acceleration: GRAVITY_ACCELERATION };
+export const PENALTY_SPOT: Vector3 = [0, BALL_RADIUS_M, 0];
+export const BALL_FLIGHT: FlightModel = { dragPerSec: 0.1, acceleration: GRAVITY_ACCELERATION };
 const MIN_SPEED_M_PER_SEC = 12;
 const MAX_SPEED_M_PER_SEC = 27;
 /** The foot's direction is taken this long after contact, in its follow-through. */
@@ -20,7 +22,21 @@ const HIGH_KICK_DEPTH = 0;
 const MAX_TARGET_HEIGHT_M = 2.7;
 const KEEPER_REACH_M = 0.9;
 
-export function createStrike({ position = { x: 0, y: LOW_KICK_DEPTH }, velocity, intensity = 0 }) {
+export interface Strike {
+  ball: Ball;
+  /** Where the ball crosses the goal line, in metres right of the centre and above the grass. */
+  target: Point;
+  speedMPerSec: number;
+  durationSec: number;
+}
+
+export type StrikeOutcome = 'goal' | 'saved' | 'post' | 'wide' | 'high';
+
+export function createStrike({
+  position = { x: 0, y: LOW_KICK_DEPTH },
+  velocity,
+  intensity = 0,
+}: Pick<RepetitionEvent, 'position' | 'velocity' | 'intensity'>): Strike {
   const travel = position.x + (velocity?.x ?? 0) * FOLLOW_THROUGH_SEC;
   const target = {
     x: CORNER_X_M * Math.tanh(travel / CORNER_TRAVEL) + OVERSHOOT_M_PER_BODY_HEIGHT * travel,
@@ -36,7 +52,7 @@ export function createStrike({ position = { x: 0, y: LOW_KICK_DEPTH }, velocity,
   return { ball, target, speedMPerSec, durationSec };
 }
 
-export function judgeStrike(target, keeperPosition) {
+export function judgeStrike(target: Point, keeperPosition: Point): StrikeOutcome {
   const sideClearanceM = GOAL.halfWidthM - Math.abs(target.x);
   const topClearanceM = GOAL.heightM - target.y;
   if (sideClearanceM < -BALL_RADIUS_M) return 'wide';

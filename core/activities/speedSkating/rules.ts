@@ -8,12 +8,13 @@ import {
   speakMessage,
 } from '@/core/session/feedback';
 import { TICK_SEC } from '@/core/session/timing';
+import type { ActivityContext } from '@/core/session/types';
 
 import { createShowRules } from '../sportsShow/createShowRules';
-import { advanceRace, createRace, RACE_EVENT } from '../sportsShow/race';
+import { advanceRace, createRace, RACE_EVENT, type Race } from '../sportsShow/race';
 import { countAction, createCallout } from '../sportsShow/showFeedback';
-import { createStrideDetector } from './strideDetector';
-import { findBend, SKATING_COURSE, TRACK_HALF_WIDTH_M } from './track';
+import { createStrideDetector, type Stride, type StrideDetector } from './strideDetector';
+import { findBend, SKATING_COURSE, TRACK_HALF_WIDTH_M, type Bend } from './track';
 
 const FULL_PUSH_M_PER_SEC = 1.8;
 /** A quicker stride has less time on the ice, so shaking the hips gains nothing. */
@@ -40,11 +41,32 @@ const CRASH_RETENTION = 0.65;
 const MIN_CARVED_SHARE = 0.6;
 const BEND_POINTS = 150;
 
-function getActiveCornering({ cornering, race }) {
+interface Cornering {
+  bend: Bend;
+  /** In [0, 1]: how well the lean balances the bend. */
+  grip: number;
+  /** The distance in the bend, weighted by the grip. */
+  carvedM: number;
+  hasCrashed: boolean;
+}
+
+export interface SpeedSkatingGame {
+  race: Race;
+  detector: StrideDetector;
+  speedMPerSec: number;
+  /** From the middle of the track, towards the right. */
+  offsetM: number;
+  leanDeg: number;
+  lastStride: (Stride & { timeMs: number }) | null;
+  /** Set from the warning before a bend to its end. */
+  cornering: Cornering | null;
+}
+
+function getActiveCornering({ cornering, race }: SpeedSkatingGame): Cornering | null {
   return cornering && race.distanceM >= cornering.bend.startM ? cornering : null;
 }
 
-function applyStride(game, context, stride) {
+function applyStride(game: SpeedSkatingGame, context: ActivityContext, stride: Stride): void {
   const { width, intervalMs, steadiness } = stride;
   const strength =
     interpolate(MIN_PUSH_SHARE, 1, width) *
@@ -65,7 +87,7 @@ function applyStride(game, context, stride) {
 }
 
 /** Returns the drag per second, which depends on how well the lean balances the bend. */
-function skateBend(game, context, cornering) {
+function skateBend(game: SpeedSkatingGame, context: ActivityContext, cornering: Cornering): number {
   const { bend, grip } = cornering;
   const stepM = game.speedMPerSec * TICK_SEC;
   cornering.carvedM += grip * stepM;
@@ -82,7 +104,7 @@ function skateBend(game, context, cornering) {
   return interpolate(DRAG_PER_SEC.skidding, DRAG_PER_SEC.carving, grip);
 }
 
-function updateCornering(game, context) {
+function updateCornering(game: SpeedSkatingGame, context: ActivityContext): void {
   const bend = findBend(game.race.distanceM, BEND_WARNING_M);
   if (game.cornering && game.cornering.bend !== bend) {
     const {
@@ -106,11 +128,11 @@ function updateCornering(game, context) {
   game.detector.resetTempo();
 }
 
-export function getLeanKey({ direction }) {
+export function getLeanKey({ direction }: Bend): string {
   return `sportsShow.${direction < 0 ? 'leanLeft' : 'leanRight'}`;
 }
 
-export const SPEED_SKATING_RULES = createShowRules({
+export const SPEED_SKATING_RULES = createShowRules<SpeedSkatingGame>({
   ...RACE_EVENT,
   openingKey: 'sportsShow.speedSkating.opening',
   createGame: (seed) => ({

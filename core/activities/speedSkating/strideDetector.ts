@@ -12,14 +12,29 @@ const TEMPO_SMOOTHING = 0.5;
 const STEADY_DEVIATION = 0.18;
 const UNSTEADY_DEVIATION = 0.45;
 
+export interface Stride {
+  /** -1 is left and 1 is right. */
+  direction: number;
+  /** In [0, 1]. */
+  width: number;
+  intervalMs: number;
+  /** In [0, 1], or null while there is no tempo to keep. */
+  steadiness: number | null;
+}
+
+export interface StrideDetector {
+  processOffset(sideOffset: number, timestampMs: number): Stride | null;
+  resetTempo(): void;
+}
+
 /** Reports a stride whenever the hips reverse and travel sideways, wherever in the room the player stands. */
-export function createStrideDetector() {
+export function createStrideDetector(): StrideDetector {
   let direction = 0;
-  let extremeOffset;
-  let previousExtremeOffset;
+  let extremeOffset: number | undefined;
+  let previousExtremeOffset: number | undefined;
   let departureMs = 0;
   let strideMs = -Infinity;
-  let tempoMs = null;
+  let tempoMs: number | null = null;
   return {
     processOffset(sideOffset, timestampMs) {
       extremeOffset ??= sideOffset;
