@@ -20,15 +20,18 @@ const advanceMatch = (code, durationSec) =>
 
 const readSession = (page) =>
   page.evaluate(async () => {
-    const { phase, elapsedMs, countdownRemainingMs, settings } = (await loadSimulator()).getController().session;
+    const { phase, elapsedMs, countdownRemainingMs, settings } = (await loadSimulator()).getController()
+      .session;
     return { seed: settings.seed, matchTimeMs: phase === 'countdown' ? -countdownRemainingMs : elapsedMs };
   });
 
 async function expectServerClock(page, code) {
+  await expect(page.getByTestId('activity-setup')).toBeHidden();
   const { startAtMs, seed } = (await getRoomReference(code).get()).data();
-  await expect(page.getByTestId('live-row')).toHaveCount(2);
   const earlierMatchTimeMs = Date.now() - startAtMs;
-  await expect.poll(async () => (await readSession(page)).matchTimeMs).toBeGreaterThan(earlierMatchTimeMs - 200);
+  await expect
+    .poll(async () => (await readSession(page)).matchTimeMs)
+    .toBeGreaterThan(earlierMatchTimeMs - 200);
   const session = await readSession(page);
   expect(session.matchTimeMs).toBeLessThan(Date.now() - startAtMs + 50);
   expect(session.seed).toBe(seed);
@@ -107,6 +110,8 @@ test(
     for (const page of pages) await expect(page.getByTestId('lobby-player')).toHaveCount(2);
     await pressButton(guest, 'Back');
     await expect(host.getByTestId('lobby-player')).toHaveCount(1);
+    await guest.getByRole('tab', { name: 'Compete' }).click();
+    await guest.getByRole('radio', { name: 'Arena' }).click();
     await pressButton(guest, 'Past results');
     await expectRows(guest, 'past-match', [/Rope · 180 s\s+15 jumps.*\s+#1 of 2/]);
     await captureScreen(guest, 'arena-history');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ArenaFlow } from '@/components/arena/ArenaFlow';
@@ -8,29 +8,30 @@ import { RoomStandings } from '@/components/arena/RoomStandings';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { ApiError } from '@/core/api/errors';
+import type { EndpointOutput } from '@/core/api/endpoints';
+import { ApiError, type ApiErrorCode } from '@/core/api/errors';
 import { getEntryRefusal, getRulesRefusal } from '@/core/arena/getEntryRefusal';
-import { ARENA_RULES_VERSION, ROOM_CODE_FORMAT } from '@/core/arena/room';
+import { ARENA_RULES_VERSION, ROOM_CODE_FORMAT, type Room } from '@/core/arena/room';
 import { canPlayInRoom } from '@/core/arena/selectors';
 import { parseShortCode } from '@/core/competition/shortCode';
 import { useAuthUser } from '@/hooks/useAuthUser';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery, type ServerQuery } from '@/hooks/useServerQuery';
+import type { ScreenProps } from '@/types/navigation';
 
 /** Also the destination of a room's link. Opening it does not join the room. */
+const REFUSAL_CODES: ApiErrorCode[] = ['not-found', 'team-room', 'rate-limited'];
 
-const REFUSAL_CODES = ['not-found', 'team-room', 'rate-limited'];
-
-function getRefusal({ data, error }) {
+function getRefusal({ data, error }: ServerQuery<EndpointOutput<'getArenaRoom'>>): ApiError | null {
   if (error) return REFUSAL_CODES.includes(error.code) ? error : null;
   if (!data) return null;
   const isAdmitted = data.room !== null && data.room.state !== 'expired';
   return (isAdmitted ? getRulesRefusal : getEntryRefusal)(data.summary, ARENA_RULES_VERSION);
 }
 
-function RoomContent({ code, userId }) {
+function RoomContent({ code, userId }: { code: string | null; userId: string }): ReactElement {
   const { t } = useTranslation();
   // Once the flow is open it has its own connection, and no query result can interrupt it.
-  const [playedRoom, setPlayedRoom] = useState(null);
+  const [playedRoom, setPlayedRoom] = useState<Room | null>(null);
   const query = useServerQuery(
     'getArenaRoom',
     { code: code ?? '' },
@@ -46,6 +47,7 @@ function RoomContent({ code, userId }) {
     code === null ? new ApiError('not-found', 'The route has no room code.') : getRefusal(query);
   // A cached room may have ended since, so the camera waits for a fresh one.
   if (room && !refusal && !query.error && query.fetchStatus === 'idle') setPlayedRoom(room);
+
   return (
     <Screen title={t('compete.segments.arena')}>
       {refusal ? (
@@ -59,7 +61,7 @@ function RoomContent({ code, userId }) {
   );
 }
 
-export function ArenaRoomScreen({ route }) {
+export function ArenaRoomScreen({ route }: ScreenProps<{ code: string }>): ReactElement {
   const code = parseShortCode(route.params.code, ROOM_CODE_FORMAT);
   return <RoomContent key={code} code={code} userId={useAuthUser()?.uid ?? ''} />;
 }

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RoomOptionFields } from '@/components/arena/RoomOptionFields';
@@ -8,12 +8,12 @@ import { LockedState } from '@/components/membership/LockedState';
 import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { ARENA_RULES_VERSION } from '@/core/arena/room';
+import { ARENA_RULES_VERSION, type RoomOptions } from '@/core/arena/room';
 import { useMembership } from '@/hooks/useMembership';
 import { useServerMutation } from '@/hooks/useServerMutation';
 import { useServerQuery } from '@/hooks/useServerQuery';
 
-const DEFAULT_OPTIONS = {
+const DEFAULT_OPTIONS: RoomOptions = {
   activity: 'rope',
   durationSec: 60,
   maxPlayers: 8,
@@ -22,12 +22,12 @@ const DEFAULT_OPTIONS = {
   rulesVersion: ARENA_RULES_VERSION,
 };
 
-export function CreateRoomScreen() {
+export function CreateRoomScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isMember = useMembership().isActive;
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
-  const changeOptions = (changes) => setOptions({ ...options, ...changes });
+  const changeOptions = (changes: Partial<RoomOptions>): void => setOptions({ ...options, ...changes });
   const isTeamOnly = options.visibility === 'team';
   const teamsQuery = useServerQuery('listMyTeams', {}, { isEnabled: isTeamOnly });
   const teamId = isTeamOnly ? (options.teamId ?? teamsQuery.data?.teams.at(0)?.id ?? null) : null;

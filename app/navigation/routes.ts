@@ -114,6 +114,35 @@ export const STACK_ROUTES = {
     'pk-history',
     async () => (await import('@/app/compete/PkHistoryScreen')).PkHistoryScreen,
   ),
+  ArenaRoom: defineRoute(
+    'arena/:code',
+    async () => (await import('@/app/compete/ArenaRoomScreen')).ArenaRoomScreen,
+  ),
+  CreateRoom: defineRoute(
+    'new-room',
+    async () => (await import('@/app/compete/CreateRoomScreen')).CreateRoomScreen,
+  ),
+  ArenaHistory: defineRoute(
+    'arena-history',
+    async () => (await import('@/app/compete/ArenaHistoryScreen')).ArenaHistoryScreen,
+  ),
+  CreateTeam: defineRoute(
+    'teams/new',
+    async () => (await import('@/app/compete/CreateTeamScreen')).CreateTeamScreen,
+  ),
+  Team: defineRoute('teams/:teamId', async () => (await import('@/app/compete/TeamScreen')).TeamScreen),
+  CreateTeamTask: defineRoute(
+    'teams/:teamId/new-task',
+    async () => (await import('@/app/compete/CreateTeamTaskScreen')).CreateTeamTaskScreen,
+  ),
+  FindTeam: defineRoute(
+    'teams/find',
+    async () => (await import('@/app/compete/FindTeamScreen')).FindTeamScreen,
+  ),
+  TeamInvitation: defineRoute(
+    'teams/join/:code',
+    async () => (await import('@/app/compete/TeamInvitationScreen')).TeamInvitationScreen,
+  ),
   Membership: defineRoute(
     'membership',
     async () => (await import('@/app/account/MembershipScreen')).MembershipScreen,

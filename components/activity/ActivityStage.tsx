@@ -51,6 +51,7 @@ export function ActivityStage({
   const appearance = useAppearance();
   const { facing, isRecordingEnabled } = useStore(setupOptionsStore);
   const phase = useStore(snapshotStore, (snapshot) => snapshot.phase);
+  const isPlayerLocked = useStore(snapshotStore, (snapshot) => snapshot.isPlayerLocked);
   const framing = useStore(snapshotStore, (snapshot) => snapshot.framing);
   const cameraAspectRatio = useStore(snapshotStore, (snapshot) => snapshot.cameraAspectRatio);
   const viewport = createViewport(session.stage, { width, height }, useSafeAreaInsets(), reservedInsets);
@@ -75,7 +76,7 @@ export function ActivityStage({
           <PreviewComponent
             facing={facing}
             framing={framing}
-            isPlayerLocked={phase !== 'setup'}
+            isPlayerLocked={isPlayerLocked}
             isRecordingEnabled={isRecordingEnabled}
             playerCount={getPlayerCount(session.settings.playerMode)}
             onStatusChange={onCameraStatusChange}

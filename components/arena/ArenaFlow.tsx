@@ -1,20 +1,29 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import { ActivityFlow } from '@/components/activity/ActivityFlow';
 import { SetupHint } from '@/components/activity/SetupHint';
+import type { Room } from '@/core/arena/room';
 import { getRankingValue } from '@/core/session/ranking';
 import { useLobbyExit } from '@/hooks/arena/useLobbyExit';
 import { useRematch } from '@/hooks/arena/useRematch';
+import type { RoomConnectionState } from '@/lib/arena/roomConnection';
 
 import { Lobby } from './Lobby';
 import { MatchLayer } from './MatchLayer';
 import { MatchStandings } from './MatchStandings';
 
+interface ArenaFlowProps {
+  initialRoom: Room;
+  userId: string;
+  /** Called when there is neither a match to play nor a session to show. */
+  onClose(): void;
+}
+
 /** Lobby, match and Result of one room. */
-export function ArenaFlow({ initialRoom, userId, onClose }) {
+export function ArenaFlow({ initialRoom, userId, onClose }: ArenaFlowProps): ReactElement {
   const [store] = useState(() =>
-    createStore(() => ({ room: initialRoom, status: 'online', earlierTotal: 0 })),
+    createStore<RoomConnectionState>(() => ({ room: initialRoom, status: 'online', earlierTotal: 0 })),
   );
   const { room, status, earlierTotal } = useStore(store);
   const rematchAction = useRematch(room);
@@ -24,6 +33,7 @@ export function ArenaFlow({ initialRoom, userId, onClose }) {
   useEffect(() => {
     if (status === 'closed') closeFlow();
   }, [status]);
+
   return (
     <ActivityFlow
       activityId={room.activity}

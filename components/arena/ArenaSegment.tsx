@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentScrollView } from '@/components/compete/SegmentScrollView';
@@ -19,13 +20,14 @@ import { RoomList } from './RoomList';
 
 const LIST_REFETCH_INTERVAL_MS = 10_000;
 
-export function ArenaSegment() {
+export function ArenaSegment(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runGatedAction = usePremiumGate();
   const isMember = useMembership().isActive;
   const { joinRoom, isPending, errorMessage } = useJoinRoom({ isErrorInline: true });
   const query = useServerQuery('listArenaRooms', {}, { refetchIntervalMs: LIST_REFETCH_INTERVAL_MS });
+
   return (
     <SegmentScrollView>
       <ShortCodeForm

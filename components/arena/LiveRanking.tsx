@@ -1,13 +1,22 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
+import type { Participant } from '@/core/arena/room';
+
+interface LiveRankingProps {
+  rows: readonly Participant[];
+  userId: string;
+  isOffline: boolean;
+}
 
 /** The ranking over the game, in type that is legible from 3 m. Offline, only the own count is current. */
-export function LiveRanking({ rows, userId, isOffline }) {
+export function LiveRanking({ rows, userId, isOffline }: LiveRankingProps): ReactElement {
   const { t } = useTranslation();
+
   return (
     <View role="group" aria-label={t('arena.liveRanking')} style={styles.panel}>
       {isOffline && (

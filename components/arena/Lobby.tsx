@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ShortCodeCard } from '@/components/compete/ShortCodeCard';
@@ -6,15 +7,22 @@ import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { ROOM_CODE_FORMAT } from '@/core/arena/room';
+import { ROOM_CODE_FORMAT, type Room } from '@/core/arena/room';
 import { formatRoomTitle } from '@/lib/arena/formatRoomTitle';
 
 import { LobbyPlayer } from './LobbyPlayer';
 import { StartControl } from './StartControl';
 
-export function Lobby({ room, userId, isOffline }) {
+interface LobbyProps {
+  room: Room;
+  userId: string;
+  isOffline: boolean;
+}
+
+export function Lobby({ room, userId, isOffline }: LobbyProps): ReactElement {
   const { t } = useTranslation();
   const { participants, maxPlayers } = room;
+
   return (
     <>
       {isOffline ? (

@@ -1,22 +1,33 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlayerRow } from '@/components/compete/PlayerRow';
 import { PlayerSection } from '@/components/compete/PlayerSection';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import type { Room } from '@/core/arena/room';
 import { findParticipant } from '@/core/arena/selectors';
 import { getDeletedPlayer } from '@/lib/competition/getDeletedPlayer';
 import { formatDuration, formatNumber } from '@/lib/format';
 
 import { FinalRank } from './FinalRank';
 
+interface MatchStandingsProps {
+  room: Room;
+  userId: string;
+  isOffline?: boolean;
+  /** The total that this device counted, when it has just played the match. */
+  deviceTotal?: number;
+}
+
 /** The final ranks, or the live ones while the match goes on without this player. */
-export function MatchStandings({ room, userId, isOffline, deviceTotal }) {
+export function MatchStandings({ room, userId, isOffline, deviceTotal }: MatchStandingsProps): ReactElement {
   const { t } = useTranslation();
   const isFinished = room.state === 'finished';
   const ownResult = isFinished ? findParticipant(room, userId) : undefined;
   const remainingSec = Math.ceil(room.durationSec - Math.max(0, room.matchTimeMs ?? 0) / 1000);
   const hasPlayed = deviceTotal !== undefined;
+
   return (
     <>
       {ownResult ? (

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,13 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACING, TINTS } from '@/constants/theme';
+import type { RoomSummary } from '@/core/arena/room';
 import { useJoinRoom } from '@/hooks/arena/useJoinRoom';
 import { describeRoom } from '@/lib/arena/describeRoom';
 import { formatRoomTitle } from '@/lib/arena/formatRoomTitle';
 
-export function RoomInvitation({ summary }) {
+export function RoomInvitation({ summary }: { summary: RoomSummary }): ReactElement {
   const { t } = useTranslation();
   const { joinRoom, isPending } = useJoinRoom();
+
   return (
     <>
       <Card tint={TINTS.red} style={styles.card}>

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LabeledControl } from '@/components/profile/LabeledControl';
@@ -9,11 +10,23 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/constants/theme';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
-import { ARENA_ACTIVITY_IDS, MAX_PLAYER_COUNT, MIN_PLAYER_COUNT, ROOM_VISIBILITIES } from '@/core/arena/room';
+import {
+  ARENA_ACTIVITY_IDS,
+  MAX_PLAYER_COUNT,
+  MIN_PLAYER_COUNT,
+  ROOM_VISIBILITIES,
+  type RoomOptions,
+} from '@/core/arena/room';
 import { TIMED_TARGETS_SEC } from '@/core/schemas/session';
 
-export function RoomOptionFields({ options, onChange }) {
+interface RoomOptionFieldsProps {
+  options: RoomOptions;
+  onChange(changes: Partial<RoomOptions>): void;
+}
+
+export function RoomOptionFields({ options, onChange }: RoomOptionFieldsProps): ReactElement {
   const { t } = useTranslation();
+
   return (
     <>
       <ListGroup>

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { ApiError } from '@/core/api/errors';
 import { describeApiError } from '@/lib/api/describeApiError';
 
-export function RoomRefusal({ error }) {
+export function RoomRefusal({ error }: { error: ApiError }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+
   return (
     <EmptyState
       icon="ban"

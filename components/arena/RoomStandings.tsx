@@ -1,6 +1,9 @@
+import type { ReactElement } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import type { Room } from '@/core/arena/room';
 import { STANDINGS_POLL_INTERVAL_MS } from '@/core/arena/timing';
 import { useRematch } from '@/hooks/arena/useRematch';
 import { useServerQuery } from '@/hooks/useServerQuery';
@@ -10,10 +13,11 @@ import { MatchStandings } from './MatchStandings';
 
 /** The screen of a match that the player cannot play in any more. */
 
-export function RoomStandings({ room, userId }) {
+export function RoomStandings({ room, userId }: { room: Room; userId: string }): ReactElement {
   const { label, isRequested, onPress } = useRematch(room);
   const refetchIntervalMs = room.state === 'running' || isRequested ? STANDINGS_POLL_INTERVAL_MS : undefined;
   const query = useServerQuery('getArenaRoom', { code: room.code }, { refetchIntervalMs });
+
   return (
     <Screen title={formatRoomTitle(room)} footer={<Button label={label} onPress={onPress} />}>
       <QueryState query={query}>{() => <MatchStandings room={room} userId={userId} />}</QueryState>

@@ -26,9 +26,12 @@ export const ARENA_ENDPOINTS = {
     output: z.object({ summary: roomSummarySchema, room: roomSchema.nullable() }),
   },
   createArenaRoom: {
-    input: roomOptionsSchema.refine(({ visibility, teamId }) => (visibility === 'team') === (teamId !== null), {
-      error: 'teamId must be set exactly when visibility is "team".',
-    }),
+    input: roomOptionsSchema.refine(
+      ({ visibility, teamId }) => (visibility === 'team') === (teamId !== null),
+      {
+        error: 'teamId must be set exactly when visibility is "team".',
+      },
+    ),
     output: roomKeySchema,
   },
   joinArenaRoom: { input: entrySchema, output: roomKeySchema },

@@ -1,11 +1,13 @@
 import { assignRanks } from '@/core/competition/assignRanks';
 
-export function findParticipant({ participants }, userId) {
+import type { Participant, Room } from './room';
+
+export function findParticipant({ participants }: Room, userId: string): Participant | undefined {
   return participants.find(({ player }) => player?.userId === userId);
 }
 
 /** Whether `userId` can wait in the lobby, or still add to their total. */
-export function canPlayInRoom(room, userId) {
+export function canPlayInRoom(room: Room, userId: string): boolean {
   if (room.matchTimeMs === null) return room.state === 'waiting';
   return room.matchTimeMs < room.durationSec * 1000 && findParticipant(room, userId)?.isFinal === false;
 }
@@ -14,8 +16,13 @@ export function canPlayInRoom(room, userId) {
  * Returns `rowCount` rows of the live ranking: the leader, those just ahead of `userId`, and `userId`.
  * `ownTotal` is the device's count, which is newer than the server's.
  */
-export function selectLiveRows(room, userId, ownTotal, rowCount) {
-  const isOwn = ({ player }) => player?.userId === userId;
+export function selectLiveRows(
+  room: Room,
+  userId: string,
+  ownTotal: number,
+  rowCount: number,
+): Participant[] {
+  const isOwn = ({ player }: Participant): boolean => player?.userId === userId;
   const ranking = assignRanks(
     room.participants.map((row) => (isOwn(row) ? { ...row, total: ownTotal } : row)),
     ({ total }) => total,

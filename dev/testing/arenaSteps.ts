@@ -25,13 +25,23 @@ export function joinRoom(user: TestUser, code: string): Promise<EndpointOutput<'
   return user.call('joinArenaRoom', { code, rulesVersion: ARENA_RULES_VERSION });
 }
 
-export function reportStatus(user: TestUser, code: string, progress?: Progress): Promise<EndpointOutput<'reportArenaStatus'>> {
+export function reportStatus(
+  user: TestUser,
+  code: string,
+  progress?: Progress,
+): Promise<EndpointOutput<'reportArenaStatus'>> {
   return user.call('reportArenaStatus', { code, isFramed: true, progress });
 }
 
 /** Creates a room whose host is a member and whose guests are not. */
-export async function createLobby(server: TestServer, guestCount = 1, options: Partial<RoomOptions> = {}): Promise<TestRoom> {
-  const [host, ...guests] = await Promise.all(Array.from({ length: guestCount + 1 }, () => server.createUser()));
+export async function createLobby(
+  server: TestServer,
+  guestCount = 1,
+  options: Partial<RoomOptions> = {},
+): Promise<TestRoom> {
+  const [host, ...guests] = await Promise.all(
+    Array.from({ length: guestCount + 1 }, () => server.createUser()),
+  );
   await grantMembership(server.context.firestore, host.userId);
   const { code } = await host.call('createArenaRoom', { ...TEST_ROOM_OPTIONS, ...options });
   for (const guest of guests) await joinRoom(guest, code);

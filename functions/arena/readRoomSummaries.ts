@@ -8,7 +8,10 @@ export async function readRoomSummaries(
   { firestore, getNowMs }: ServerContext,
   rooms: readonly StoredRoom[],
 ): Promise<RoomSummary[]> {
-  const hosts = await readUsers(firestore, rooms.map(({ playerIds }) => playerIds[0]));
+  const hosts = await readUsers(
+    firestore,
+    rooms.map(({ playerIds }) => playerIds[0]),
+  );
   return rooms.map((room) => {
     const host = hosts.get(room.playerIds[0]);
     return {

@@ -6,7 +6,10 @@ import { getRooms, getRoomState, readRoom, type StoredRoom } from './roomDocumen
 const MIN_EXTENSION_MS = 30_000;
 
 /** Postpones the expiry of a lobby that the caller hosts, with at most one write per `MIN_EXTENSION_MS`. */
-export async function renewLobby({ firestore, userId, getNowMs }: UserContext, cachedRoom: StoredRoom): Promise<void> {
+export async function renewLobby(
+  { firestore, userId, getNowMs }: UserContext,
+  cachedRoom: StoredRoom,
+): Promise<void> {
   const { code, createdAtMs } = cachedRoom;
   const nowMs = getNowMs();
   const closesAtMs = Math.min(nowMs + LOBBY_IDLE_TIMEOUT_MS, createdAtMs + MAX_LOBBY_DURATION_MS);

@@ -4,7 +4,13 @@ import { getProgressRefusal, type ProgressRefusal } from '@/core/arena/progress'
 import type { Handler, UserContext } from '../context';
 import { readCachedSnapshot } from './readCachedSnapshot';
 import { renewLobby } from './renewLobby';
-import { getMatchTimeMs, getRoomState, getStatuses, type StoredRoom, type StoredStatus } from './roomDocuments';
+import {
+  getMatchTimeMs,
+  getRoomState,
+  getStatuses,
+  type StoredRoom,
+  type StoredStatus,
+} from './roomDocuments';
 import { toRoomView } from './roomSnapshot';
 
 /** Writes only the caller's own document. Returns null when the room takes no more reports. */
@@ -23,7 +29,12 @@ async function saveStatus(
     const previous = (await transaction.get(reference)).data();
     if (!previous) return null;
     const refusal = progress ? getProgressRefusal(match, previous.progress, progress) : null;
-    const status = { ...previous, isFramed, seenAtMs: receivedAtMs, ...(progress && !refusal && { progress }) };
+    const status = {
+      ...previous,
+      isFramed,
+      seenAtMs: receivedAtMs,
+      ...(progress && !refusal && { progress }),
+    };
     transaction.set(reference, status);
     return { status, refusal };
   });

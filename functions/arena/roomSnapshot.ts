@@ -6,7 +6,13 @@ import type { PublicPlayer } from '@/core/competition/publicPlayer';
 import { readPublicPlayers } from '../competition/readPublicPlayers';
 import type { ServerContext } from '../context';
 import { finishRoom } from './finishRoom';
-import { getMatchTimeMs, getRoomState, getStatuses, type StoredRoom, type StoredStatus } from './roomDocuments';
+import {
+  getMatchTimeMs,
+  getRoomState,
+  getStatuses,
+  type StoredRoom,
+  type StoredStatus,
+} from './roomDocuments';
 
 /** Both maps are keyed by user id. */
 export interface RoomSnapshot {

@@ -15,12 +15,15 @@ export const startArenaMatch: Handler<'startArenaMatch'> = (context, { code }) =
     }
     if (room.startAtMs !== null) return {};
     if (getRoomState(room, context.getNowMs()) === 'expired') {
- throw new ApiError('room-expired', `Room ${code} has expired.`);
-}
+      throw new ApiError('room-expired', `Room ${code} has expired.`);
+    }
     if (room.playerIds.length < MIN_PLAYER_COUNT) {
       throw new ApiError('too-few-players', `A match needs at least ${MIN_PLAYER_COUNT} players.`);
     }
     const startAtMs = context.getNowMs() + MATCH_COUNTDOWN_MS;
-    writeRoom({ ...context, transaction }, { ...room, startAtMs, closesAtMs: startAtMs + room.durationSec * 1000 });
+    writeRoom(
+      { ...context, transaction },
+      { ...room, startAtMs, closesAtMs: startAtMs + room.durationSec * 1000 },
+    );
     return {};
   });

@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import type { Room } from '@/core/arena/room';
 import { useServerMutation } from '@/hooks/useServerMutation';
 import { requestConfirmation } from '@/lib/confirmation';
 
 /** Gives up the player's place when they close the lobby. The host confirms first. */
-export function useLobbyExit(room, isHost) {
+export function useLobbyExit(room: Room, isHost: boolean): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const leaveMutation = useServerMutation('leaveArenaRoom', { feature: 'arena' });

@@ -2,12 +2,18 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ARENA_RULES_VERSION } from '@/core/arena/room';
+import { ARENA_RULES_VERSION, type Room } from '@/core/arena/room';
 import { useMembership } from '@/hooks/useMembership';
 import { useServerMutation } from '@/hooks/useServerMutation';
 
+interface RematchAction {
+  label: string;
+  isRequested: boolean;
+  onPress(): void;
+}
+
 /** A request waits for the final ranks and, without a membership, for a member to open the rematch. */
-export function useRematch({ code, state, hasRematch }) {
+export function useRematch({ code, state, hasRematch }: Room): RematchAction {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isMember = useMembership().isActive;
@@ -24,7 +30,7 @@ export function useRematch({ code, state, hasRematch }) {
       },
     );
   }, [isDue, code, mutate, navigation]);
-  function getStep() {
+  function getStep(): string {
     if (!isRequested) return hasRematch ? 'join' : 'request';
     return isMember || hasRematch ? 'joining' : 'waiting';
   }

@@ -1,24 +1,45 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import type { StoreApi } from 'zustand';
 
+import type { EndpointInput, EndpointOutput } from '@/core/api/endpoints';
 import { isApiError } from '@/core/api/errors';
+import type { Room } from '@/core/arena/room';
 import { canPlayInRoom, findParticipant } from '@/core/arena/selectors';
 import { REPORT_INTERVAL_MS, STANDINGS_POLL_INTERVAL_MS } from '@/core/arena/timing';
+import type { SessionController } from '@/lib/session/sessionController';
 
 import { catchUpMatchClock, getMatchProgress } from './matchSession';
 
 /** A finished room is polled only to learn of a rematch. */
 const REMATCH_POLL_DURATION_MS = 10 * millisecondsInMinute;
 
+export interface RoomConnectionState {
+  room: Room;
+  /** `closed` is final: this session has nothing to play or to show. */
+  status: 'online' | 'offline' | 'closed';
+  /** What a returning player had reached before this session. */
+  earlierTotal: number;
+}
+
+export type RoomStore = StoreApi<RoomConnectionState>;
+
+interface RoomConnectionOptions {
+  userId: string;
+  controller: SessionController;
+  store: RoomStore;
+  sendReport(report: EndpointInput<'reportArenaStatus'>): Promise<EndpointOutput<'reportArenaStatus'>>;
+}
+
 /**
  * Reports the session every second, starts it on the server's clock and keeps `store` current. Reports
  * carry totals, so a lost one needs no retry. Returns the function that disconnects.
  */
-export function connectToRoom({ userId, controller, store, sendReport }) {
+export function connectToRoom({ userId, controller, store, sendReport }: RoomConnectionOptions): () => void {
   const { session, snapshotStore, endingStore } = controller;
-  let timer;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   /** Only the latest report's reply is used. */
   let latestReportNumber = 0;
-  function applyRoom(room) {
+  function applyRoom(room: Room): void {
     const canPlay = canPlayInRoom(room, userId);
     const hasResult = session.phase !== 'setup' && endingStore.getState()?.status !== 'discarded';
     store.setState({ room, status: canPlay || hasResult ? 'online' : 'closed' });
@@ -28,14 +49,14 @@ export function connectToRoom({ userId, controller, store, sendReport }) {
     store.setState({ earlierTotal: findParticipant(room, userId)?.total ?? 0 });
     controller.dispatchInput({ type: 'start', countdownMs: -room.matchTimeMs });
   }
-  function scheduleReport(requestDurationMs) {
+  function scheduleReport(requestDurationMs: number): void {
     const { room, status } = store.getState();
     const isFinished = room.state === 'finished';
     if (status === 'closed' || (isFinished && (room.matchTimeMs ?? 0) > REMATCH_POLL_DURATION_MS)) return;
     const intervalMs = isFinished ? STANDINGS_POLL_INTERVAL_MS : REPORT_INTERVAL_MS;
     timer = setTimeout(() => void reportStatus(), Math.max(0, intervalMs - requestDurationMs));
   }
-  async function reportStatus() {
+  async function reportStatus(): Promise<void> {
     clearTimeout(timer);
     const reportNumber = ++latestReportNumber;
     const sentAtMs = performance.now();

@@ -1,6 +1,7 @@
 import { COLORS } from '@/constants/theme';
 import { getInPlaceCadencePerMin, MILESTONE_INTERVAL_M } from '@/core/activities/runInPlace/rules';
 import { RUN_IN_PLACE_ANIMATION } from '@/core/animation/movements/runInPlace';
+import { isLiveRankingVisible } from '@/core/session/selectors';
 
 import { drawMoveCue } from '../funSports/drawMoveCue';
 import { PILL_STYLE } from '../hud/drawPill';
@@ -81,7 +82,7 @@ export const RUN_IN_PLACE_OVERLAY = {
       particleRadius: 13,
       fallDistance: 280,
     });
-    drawFigures(scene);
+    if (!isLiveRankingVisible(scene.session)) drawFigures(scene);
     if (phase === 'running' && getInPlaceCadencePerMin(state, elapsedMs) === 0)
       drawMoveCue(scene, CUE_CENTER, RUN_IN_PLACE_ANIMATION, 'running.runInPlace.cue');
   },
