@@ -1,0 +1,55 @@
+import { describe, expect, it } from 'vitest';
+
+import type { PoseFrame } from '@/core/pose/types';
+import { createSettings } from '@/core/session/createSettings';
+import { replayFrames } from '@/core/session/replayFrames';
+import { readLabelledTraces } from '@/dev/testing/recordedMotion';
+
+import { CENTER_LANE_INDEX } from './hurdleRun/course';
+import type { HurdleRunState } from './hurdleRun/rules';
+import type { FunSportId } from './ids';
+import { AUTOMATIC_SERVE_DELAY_MS } from './rally/transitions';
+import type { RallyState } from './rally/types';
+
+async function replayState<State>(activityId: FunSportId, frames: readonly PoseFrame[]) {
+  return (await replayFrames(createSettings(activityId), frames)).state as State;
+}
+
+describe.each(['badminton', 'table-tennis'] as const)('%s', (activityId) => {
+  async function hasServedBySwing(frames: readonly PoseFrame[]) {
+    const endMs = frames[0].timestampMs + AUTOMATIC_SERVE_DELAY_MS - 100;
+    const state = await replayState<RallyState>(
+      activityId,
+      frames.filter(({ timestampMs }) => timestampMs < endMs),
+    );
+    return state.shotCount > 0;
+  }
+
+  it.each(readLabelledTraces(/^(bat-swing|sword-swing|throw)$/))('serves on $id', async ({ frames }) => {
+    expect(await hasServedBySwing(frames)).toBe(true);
+  });
+
+  it.each(readLabelledTraces(/^none$/).filter(({ id }) => /^(idle|walk)/.test(id)))(
+    'does not serve on $id',
+    async ({ frames }) => {
+      expect(await hasServedBySwing(frames)).toBe(false);
+    },
+  );
+});
+
+describe('hurdle-run', () => {
+  const replayRunner = async (frames: readonly PoseFrame[]) =>
+    (await replayState<HurdleRunState>('hurdle-run', frames)).runner;
+
+  it.each(readLabelledTraces(/^(run-in-place|high-knees)$/))('runs on $id', async ({ frames }) => {
+    expect((await replayRunner(frames)).distanceM).toBeGreaterThan(3);
+  });
+
+  it.each(readLabelledTraces(/^(jump|jump-in-place)$/))('jumps on $id', async ({ frames }) => {
+    expect((await replayRunner(frames)).jumpMs).toBeGreaterThan(0);
+  });
+
+  it.each(readLabelledTraces(/^side-step$/))('changes lane on $id', async ({ frames }) => {
+    expect((await replayRunner(frames)).laneIndex).not.toBe(CENTER_LANE_INDEX);
+  });
+});
