@@ -62,7 +62,11 @@ test('a second check-in on one day is refused', { tag: '@acceptance-07' }, async
   await captureScreen(page, 'teams-list');
 });
 
-test('an owner sets a task, renames the team, removes a member and hands the team on', async ({ page, account, openDevice }) => {
+test('an owner sets a task, renames the team, removes a member and hands the team on', async ({
+  page,
+  account,
+  openDevice,
+}) => {
   const suffix = randomUUID().slice(0, 8);
   const member = await createAccount({ nickname: 'Robin' });
   const memberPage = await openDevice(member);

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { useServerMutation } from '@/hooks/useServerMutation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 
-export function CreateTeamScreen() {
+export function CreateTeamScreen(): ReactElement {
   const { t } = useTranslation();
   const { closeToTeam } = useTeamNavigation();
   const { isHidden } = useProfile();
@@ -32,7 +32,8 @@ export function CreateTeamScreen() {
       closeToTeam(teamId);
     },
   });
-  const submitForm = () => void handleSubmit((settings) => mutate({ requestId, settings }))();
+  const submitForm = (): void => void handleSubmit((settings) => mutate({ requestId, settings }))();
+
   return (
     <Screen
       title={t('teams.createTitle')}

@@ -53,14 +53,29 @@ export function CreateTeamTaskScreen({ route }: ScreenProps<{ teamId: string }>)
           onChange={changeActivity}
         />
       </ListGroup>
-      <FormTextField control={control} name="targetCount" label={t('teams.tasks.target')} suffix={getCountLabel(activity)} inputMode="numeric" />
-      <FormTextField control={control} name="durationDays" label={t('teams.tasks.duration')} suffix={t('teams.tasks.durationUnit')} inputMode="numeric" />
+      <FormTextField
+        control={control}
+        name="targetCount"
+        label={t('teams.tasks.target')}
+        suffix={getCountLabel(activity)}
+        inputMode="numeric"
+      />
+      <FormTextField
+        control={control}
+        name="durationDays"
+        label={t('teams.tasks.duration')}
+        suffix={t('teams.tasks.durationUnit')}
+        inputMode="numeric"
+      />
       <Button
         label={t('teams.tasks.submit')}
         isLoading={isPending}
         onPress={() => void handleSubmit((goal) => mutate({ teamId, requestId, goal }))()}
       />
-      <TaskTemplateList isDisabled={isPending} onSelect={(templateId) => mutate({ teamId, requestId, goal: { templateId } })} />
+      <TaskTemplateList
+        isDisabled={isPending}
+        onSelect={(templateId) => mutate({ teamId, requestId, goal: { templateId } })}
+      />
     </Screen>
   );
 }

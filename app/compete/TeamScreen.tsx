@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentScrollView } from '@/components/compete/SegmentScrollView';
@@ -12,15 +12,17 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import type { ApiErrorCode } from '@/core/api/errors';
 import { MAX_TEAM_MEMBER_COUNT, TEAM_CODE_FORMAT } from '@/core/teams/team';
 import { useTeamNavigation } from '@/hooks/teams/useTeamNavigation';
 import { useAuthUser } from '@/hooks/useAuthUser';
 import { useServerQuery } from '@/hooks/useServerQuery';
+import type { ScreenProps } from '@/types/navigation';
 
 const REFRESH_INTERVAL_MS = 30_000;
-const REFUSAL_CODES = ['not-found', 'forbidden', 'invalid-input'];
+const REFUSAL_CODES: ApiErrorCode[] = ['not-found', 'forbidden', 'invalid-input'];
 
-export function TeamScreen({ route }) {
+export function TeamScreen({ route }: ScreenProps<{ teamId: string }>): ReactElement {
   const { t } = useTranslation();
   const { teamId } = route.params;
   const { openTeamList } = useTeamNavigation();
@@ -29,6 +31,7 @@ export function TeamScreen({ route }) {
   const query = useServerQuery('getTeam', { teamId }, { refetchIntervalMs: REFRESH_INTERVAL_MS });
   const { data, error } = query;
   const isOwner = data !== undefined && data.ownerId === userId;
+
   if (error && REFUSAL_CODES.includes(error.code)) {
     return (
       <Screen title={t('teams.team')}>

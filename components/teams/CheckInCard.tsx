@@ -28,7 +28,13 @@ export function CheckInCard({ team: { id, members } }: { team: TeamDetails }): R
   return (
     <Card tint={hasCheckedIn ? COLORS.success : undefined} testID="check-in-card">
       <Row gap="lg">
-        <ProgressRing label={t('teams.checkIn.title')} progress={checkInCount / members.length} size={88} strokeWidth={9} color={COLORS.success}>
+        <ProgressRing
+          label={t('teams.checkIn.title')}
+          progress={checkInCount / members.length}
+          size={88}
+          strokeWidth={9}
+          color={COLORS.success}
+        >
           <Text variant="label" testID="check-in-count">{`${checkInCount}/${members.length}`}</Text>
         </ProgressRing>
         <View style={styles.summary}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlayerRow } from '@/components/compete/PlayerRow';
@@ -6,18 +6,21 @@ import { PlayerSection } from '@/components/compete/PlayerSection';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { COLORS } from '@/constants/theme';
+import type { TeamDetails, TeamMember } from '@/core/teams/team';
 
 import { MemberSheet } from './MemberSheet';
 
-export function MemberList({ team, isOwner }) {
+export function MemberList({ team, isOwner }: { team: TeamDetails; isOwner: boolean }): ReactElement {
   const { t } = useTranslation();
-  const [selectedId, setSelectedId] = useState(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedMember = team.members.find((member) => member.userId === selectedId);
   const members = [...team.members].sort((first, second) => second.streakDays - first.streakDays);
-  function describeMember({ userId, level, streakDays }) {
+
+  function describeMember({ userId, level, streakDays }: TeamMember): string {
     const role = userId === team.ownerId ? t('teams.owner') : t('common.level', { level });
     return streakDays > 1 ? `${role} · ${t('teams.checkIn.streak', { value: streakDays })}` : role;
   }
+
   return (
     <PlayerSection title={t('teams.members')}>
       {members.map((member) => {

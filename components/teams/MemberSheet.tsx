@@ -24,7 +24,8 @@ export function MemberSheet({ teamId, member, onClose }: MemberSheetProps): Reac
   const errorMessage = mutations.transfer.errorMessage ?? mutations.remove.errorMessage;
 
   async function runAction(action: keyof typeof mutations): Promise<void> {
-    if (await confirmTeamAction(action, member.nickname)) mutations[action].mutate({ teamId, memberId: member.userId });
+    if (await confirmTeamAction(action, member.nickname))
+      mutations[action].mutate({ teamId, memberId: member.userId });
   }
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/theme';
+import type { TeamDetails } from '@/core/teams/team';
 import { formatDate } from '@/lib/format';
 import { getTaskTitle } from '@/lib/teams/describeTask';
 
@@ -19,10 +20,10 @@ import { TaskSummary } from './TaskSummary';
 
 const COLLAPSED_CLOSED_TASK_COUNT = 2;
 
-export function TaskList({ team, isOwner }) {
+export function TaskList({ team, isOwner }: { team: TeamDetails; isOwner: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [selectedId, setSelectedId] = useState(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const selectedTask = team.tasks.find((task) => task.id === selectedId);
   const openTasks = team.tasks.filter((task) => task.state === 'open').reverse();
@@ -35,6 +36,7 @@ export function TaskList({ team, isOwner }) {
     label: t('teams.tasks.create'),
     onPress: () => navigation.navigate('CreateTeamTask', { teamId: team.id }),
   };
+
   return (
     <PlayerSection title={t('teams.tasks.title')} action={isOwner ? createAction : undefined}>
       {team.tasks.length === 0 && (

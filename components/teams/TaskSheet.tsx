@@ -51,25 +51,45 @@ export function TaskSheet({ team, task, isOwner, onClose }: TaskSheetProps): Rea
       onClose={onClose}
       footer={
         task.state === 'open' && (
-          <Button label={t('teams.tasks.play', { activity: getActivityTitle(task.activity) })} onPress={startActivity} />
+          <Button
+            label={t('teams.tasks.play', { activity: getActivityTitle(task.activity) })}
+            onPress={startActivity}
+          />
         )
       }
     >
       <TaskSummary task={task} />
       <Text variant="caption">
-        {t('teams.tasks.period', { start: formatDateTime(task.startMs), end: formatDateTime(task.endMs - 1) })}
+        {t('teams.tasks.period', {
+          start: formatDateTime(task.startMs),
+          end: formatDateTime(task.endMs - 1),
+        })}
       </Text>
       <PlayerSection title={t('teams.tasks.contributions')}>
         {rankedMembers.map((member) => (
-          <PlayerRow key={member.userId} player={member} rank={task.progress > 0 ? member.rank : undefined} value={task.contributions[member.userId]} testID="contribution-row" />
+          <PlayerRow
+            key={member.userId}
+            player={member}
+            rank={task.progress > 0 ? member.rank : undefined}
+            value={task.contributions[member.userId]}
+            testID="contribution-row"
+          />
         ))}
         {formerMemberTotal > 0 && (
-          <Text variant="caption">{t('teams.tasks.formerMembers', { value: formatNumber(formerMemberTotal) })}</Text>
+          <Text variant="caption">
+            {t('teams.tasks.formerMembers', { value: formatNumber(formerMemberTotal) })}
+          </Text>
         )}
       </PlayerSection>
       {deletion.errorMessage ? <Notice tone="error" message={deletion.errorMessage} /> : null}
       {isOwner && (
-        <Button label={t('teams.actions.deleteTask.label')} variant="danger" size="small" isLoading={deletion.isPending} onPress={() => void deleteTask()} />
+        <Button
+          label={t('teams.actions.deleteTask.label')}
+          variant="danger"
+          size="small"
+          isLoading={deletion.isPending}
+          onPress={() => void deleteTask()}
+        />
       )}
     </Sheet>
   );

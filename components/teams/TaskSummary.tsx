@@ -25,7 +25,8 @@ export function TaskSummary({ task }: { task: TeamTask }): ReactElement {
   const { state, progress, targetCount, endMs } = task;
   const { tone, color } = STATE_STYLES[state];
   // A task is never upcoming, even to a device whose clock is behind.
-  const stateLabel = state === 'open' ? formatEventTime({ startMs: 0, endMs }, nowMs) : t(`teams.tasks.${state}`);
+  const stateLabel =
+    state === 'open' ? formatEventTime({ startMs: 0, endMs }, nowMs) : t(`teams.tasks.${state}`);
 
   return (
     <>

@@ -32,7 +32,15 @@ export function TaskTemplateList({ isDisabled, onSelect }: TaskTemplateListProps
             subtitle={`${formatNumber(targetCount)} ${getCountLabel(activity)} · ${t('teams.tasks.days', { count: durationDays })}`}
             leading={<ActivityArtwork activityId={activity} size={36} />}
             testID={`task-template-${id}`}
-            trailing={<Button label={t('common.start')} variant="secondary" size="small" disabled={isDisabled} onPress={() => onSelect(id)} />}
+            trailing={
+              <Button
+                label={t('common.start')}
+                variant="secondary"
+                size="small"
+                disabled={isDisabled}
+                onPress={() => onSelect(id)}
+              />
+            }
           />
         ))}
       </ListGroup>

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -6,13 +7,20 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Pill } from '@/components/ui/Pill';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { MAX_TEAM_MEMBER_COUNT } from '@/core/teams/team';
+import { MAX_TEAM_MEMBER_COUNT, type TeamSummary } from '@/core/teams/team';
 import { useServerMutation } from '@/hooks/useServerMutation';
 import { useServerQuery } from '@/hooks/useServerQuery';
 
 import { TeamRow } from './TeamRow';
 
-export function TeamDirectory({ searchText, onOpenTeam }) {
+interface TeamDirectoryProps {
+  /** Empty for the teams that have room. */
+  searchText: string;
+  /** Called after a join, and for a team that the user is already in. */
+  onOpenTeam(teamId: string): void;
+}
+
+export function TeamDirectory({ searchText, onOpenTeam }: TeamDirectoryProps): ReactElement {
   const { t } = useTranslation();
   const query = useServerQuery('searchTeams', { text: searchText });
   const { mutate, isPending, variables } = useServerMutation('joinTeam', {
@@ -21,7 +29,8 @@ export function TeamDirectory({ searchText, onOpenTeam }) {
   });
   const joiningTeamId = isPending && 'teamId' in variables ? variables.teamId : null;
   const textKey = searchText ? 'teams.find.results' : 'teams.find.open';
-  function renderJoinControl({ id, memberCount }) {
+
+  function renderJoinControl({ id, memberCount }: TeamSummary): ReactElement {
     if (memberCount >= MAX_TEAM_MEMBER_COUNT) return <Pill size="small" label={t('teams.find.full')} />;
     return (
       <Button
@@ -34,6 +43,7 @@ export function TeamDirectory({ searchText, onOpenTeam }) {
       />
     );
   }
+
   return (
     <>
       <SectionHeader title={t(`${textKey}.title`)} />

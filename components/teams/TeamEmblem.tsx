@@ -1,11 +1,10 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { applyOpacity, TINTS } from '@/constants/theme';
 
-/** The icon and hue derive from the hexadecimal `teamId`, so they survive a rename. */
-
-const ICON_NAMES = [
+const ICON_NAMES: IconName[] = [
   'flame',
   'flash',
   'paw',
@@ -18,13 +17,14 @@ const ICON_NAMES = [
   'sunny',
   'moon',
 ];
-
 const HUES = Object.values(TINTS);
 
-export function TeamEmblem({ teamId, size }) {
+/** The icon and hue derive from the hexadecimal `teamId`, so they survive a rename. */
+export function TeamEmblem({ teamId, size }: { teamId: string; size: number }): ReactElement {
   const key = Number.parseInt(teamId.slice(0, 6), 16);
   const hue = HUES[key % HUES.length];
   const surface = { backgroundColor: applyOpacity(hue, 0.16), borderColor: applyOpacity(hue, 0.4) };
+
   return (
     <View style={[styles.emblem, surface, { borderRadius: size * 0.3, height: size, width: size }]}>
       <Icon name={ICON_NAMES[key % ICON_NAMES.length]} size={size / 2} color={hue} />

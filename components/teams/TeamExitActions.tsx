@@ -15,7 +15,9 @@ export function TeamExitActions({ team, isOwner }: { team: TeamDetails; isOwner:
   const successor = team.members.find((member) => member.userId !== team.ownerId);
 
   async function leaveTeam(): Promise<void> {
-    const confirmation = isOwner ? confirmTeamAction('leaveAsOwner', successor?.nickname) : confirmTeamAction('leave', team.name);
+    const confirmation = isOwner
+      ? confirmTeamAction('leaveAsOwner', successor?.nickname)
+      : confirmTeamAction('leave', team.name);
     if (await confirmation) leaveMutation.mutate({ teamId: team.id });
   }
 
@@ -26,10 +28,20 @@ export function TeamExitActions({ team, isOwner }: { team: TeamDetails; isOwner:
   return (
     <>
       {successor && (
-        <Button label={t('teams.actions.leave.label')} variant="secondary" isLoading={leaveMutation.isPending} onPress={() => void leaveTeam()} />
+        <Button
+          label={t('teams.actions.leave.label')}
+          variant="secondary"
+          isLoading={leaveMutation.isPending}
+          onPress={() => void leaveTeam()}
+        />
       )}
       {isOwner && (
-        <Button label={t('teams.actions.disband.label')} variant="danger" isLoading={disbandMutation.isPending} onPress={() => void disbandTeam()} />
+        <Button
+          label={t('teams.actions.disband.label')}
+          variant="danger"
+          isLoading={disbandMutation.isPending}
+          onPress={() => void disbandTeam()}
+        />
       )}
     </>
   );

@@ -1,11 +1,16 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { MAX_TEAM_MEMBER_COUNT } from '@/core/teams/team';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { MAX_TEAM_MEMBER_COUNT, type TeamSummary } from '@/core/teams/team';
 
 import { TeamEmblem } from './TeamEmblem';
 
-export function TeamRow({ team, ...rowProps }) {
+interface TeamRowProps extends Pick<ListRowProps, 'trailing' | 'onPress' | 'testID'> {
+  team: TeamSummary;
+}
+
+export function TeamRow({ team, ...rowProps }: TeamRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ListRow

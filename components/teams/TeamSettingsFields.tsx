@@ -1,15 +1,27 @@
-import { useController } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { TEAM_NAME_LENGTH_RANGE } from '@/core/teams/team';
+import { TEAM_NAME_LENGTH_RANGE, type TeamSettings } from '@/core/teams/team';
 
-export function TeamSettingsFields({ control, errorMessage, onSubmit }) {
+interface TeamSettingsFieldsProps {
+  control: Control<TeamSettings>;
+  errorMessage: string | undefined;
+  onSubmit(): void;
+}
+
+export function TeamSettingsFields({
+  control,
+  errorMessage,
+  onSubmit,
+}: TeamSettingsFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { value: isListed, onChange } = useController({ control, name: 'isListed' }).field;
+
   return (
     <>
       <FormTextField

@@ -13,7 +13,11 @@ import { TeamSettingsFields } from './TeamSettingsFields';
 
 export function TeamSettingsSheet({ team, onClose }: { team: TeamDetails; onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState: { isDirty } } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: zodResolver(createTeamSettingsSchema(t)),
     defaultValues: { name: team.name, isListed: team.isListed },
   });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentScrollView } from '@/components/compete/SegmentScrollView';
@@ -14,10 +15,12 @@ import { useServerQuery } from '@/hooks/useServerQuery';
 import { TeamDirectory } from './TeamDirectory';
 import { TeamRow } from './TeamRow';
 
-export function TeamsSegment() {
+export function TeamsSegment(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useServerQuery('listMyTeams', {});
+  const openTeam = (teamId: string): void => navigation.navigate('Team', { teamId });
+
   return (
     <QueryState query={query}>
       {({ teams }) => (
@@ -33,7 +36,7 @@ export function TeamsSegment() {
                   key={team.id}
                   team={team}
                   testID="my-team-row"
-                  onPress={() => navigation.navigate('Team', { teamId: team.id })}
+                  onPress={() => openTeam(team.id)}
                   trailing={
                     team.hasCheckedIn ? (
                       <Pill size="small" tone="success" icon="checkmark" label={t('teams.checkIn.done')} />
@@ -51,9 +54,7 @@ export function TeamsSegment() {
               onPress={() => navigation.navigate('FindTeam')}
             />
           </Grid>
-          {teams.length === 0 && (
-            <TeamDirectory searchText="" onOpenTeam={(teamId) => navigation.navigate('Team', { teamId })} />
-          )}
+          {teams.length === 0 && <TeamDirectory searchText="" onOpenTeam={openTeam} />}
         </SegmentScrollView>
       )}
     </QueryState>

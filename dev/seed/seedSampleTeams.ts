@@ -23,16 +23,26 @@ const TEAM_REQUEST_ID = '00000000-0000-4000-8000-000000000000';
 export async function seedSampleTeams(context: ServerContext): Promise<void> {
   for (const { name, players, targetCount } of SAMPLE_TEAMS) {
     const ownerContext = { ...context, userId: players[0].userId };
-    const { teamId } = await createTeam(ownerContext, { requestId: TEAM_REQUEST_ID, settings: { name, isListed: true } });
+    const { teamId } = await createTeam(ownerContext, {
+      requestId: TEAM_REQUEST_ID,
+      settings: { name, isListed: true },
+    });
     for (const { userId } of players.slice(1)) await joinTeam({ ...context, userId }, { teamId });
 
     const { members, tasks } = await getTeam(ownerContext, { teamId });
     if (!tasks.some((task) => task.endMs > context.getNowMs())) {
-      await createTeamTask(ownerContext, { teamId, requestId: randomUUID(), goal: { activity: 'rope', targetCount, durationDays: 7 } });
+      await createTeamTask(ownerContext, {
+        teamId,
+        requestId: randomUUID(),
+        goal: { activity: 'rope', targetCount, durationDays: 7 },
+      });
     }
-    for (const [index, { userId, streakDays }] of members.entries()) {
-      if (index % 2 === 1 || streakDays > 0) continue;
-      await storeSampleSessions({ ...context, userId }, [{ mode: 'free', target: 0, count: 90 + 11 * index }]);
+    for (const [index, { userId }] of players.entries()) {
+      const hasCheckedIn = members.some((member) => member.userId === userId && member.streakDays > 0);
+      if (index % 2 === 1 || hasCheckedIn) continue;
+      await storeSampleSessions({ ...context, userId }, [
+        { mode: 'free', target: 0, count: 90 + 11 * index },
+      ]);
       await checkInToTeam({ ...context, userId }, { teamId, timeZone: context.timeZone });
     }
   }

@@ -13,7 +13,11 @@ export async function createTestTeam(owner: TestUser, ...members: TestUser[]): P
 }
 
 /** Returns the id of a new task: 100 jumps in seven days, unless `overrides` differ. */
-export async function createTestTask(owner: TestUser, teamId: string, overrides: Partial<TaskGoal> = {}): Promise<string> {
+export async function createTestTask(
+  owner: TestUser,
+  teamId: string,
+  overrides: Partial<TaskGoal> = {},
+): Promise<string> {
   const goal: TaskGoal = { activity: 'rope', targetCount: 100, durationDays: 7, ...overrides };
   return (await owner.call('createTeamTask', { teamId, requestId: randomUUID(), goal })).taskId;
 }

@@ -12,7 +12,10 @@ async function createMember() {
   const user = await server.createUser();
   const teamId = await createTestTeam(user);
   const checkIn = (timeZone, id = teamId) =>
-    user.call('checkInToTeam', { teamId: id, timeZone }).then(({ date }) => date, ({ code }) => code);
+    user.call('checkInToTeam', { teamId: id, timeZone }).then(
+      ({ date }) => date,
+      ({ code }) => code,
+    );
   async function playAndCheckIn(time, timeZone) {
     setTime(time);
     await uploadSessions(server, user, {});
@@ -59,7 +62,8 @@ test('naming another time zone allows no second check-in', async () => {
   expect(await playAndCheckIn('2026-06-01T10:35Z', 'Pacific/Kiritimati')).toBe('already-checked-in');
   expect(await checkIn('Pacific/Pago_Pago')).toBe('already-checked-in');
   expect(await playAndCheckIn('2026-06-02T00:30Z', 'America/New_York')).toBe('already-checked-in');
-  for (const timeZone of ['Mars/Olympus', '+99:00', 'constructor']) expect(await checkIn(timeZone)).toBe('invalid-input');
+  for (const timeZone of ['Mars/Olympus', '+99:00', 'constructor'])
+    expect(await checkIn(timeZone)).toBe('invalid-input');
 });
 
 test('one session cannot serve two dates', async () => {
@@ -75,7 +79,8 @@ test("teammates see a check-in until its member's midnight, with the streak", as
   const { user, teamId, playAndCheckIn } = await createMember();
   const teammate = await server.createUser();
   await teammate.call('joinTeam', { teamId });
-  const readStreaks = async () => (await teammate.call('getTeam', { teamId })).members.map((member) => member.streakDays);
+  const readStreaks = async () =>
+    (await teammate.call('getTeam', { teamId })).members.map((member) => member.streakDays);
 
   await playAndCheckIn('2026-06-01T14:00Z', 'Asia/Tokyo');
   await playAndCheckIn('2026-06-02T14:00Z', 'Asia/Tokyo');

@@ -28,7 +28,9 @@ test("a task totals each member's count, and is done at its target", async () =>
   await uploadSessions(server, owner, { count: 30 }, { count: 20 });
   await uploadSessions(server, member, { count: 49 });
   await uploadSessions(server, await server.createUser(), { count: 70 });
-  expect(await readTasks()).toMatchObject([{ state: 'open', progress: 99, contributions: { [owner.userId]: 50, [member.userId]: 49 } }]);
+  expect(await readTasks()).toMatchObject([
+    { state: 'open', progress: 99, contributions: { [owner.userId]: 50, [member.userId]: 49 } },
+  ]);
 
   await uploadSessions(server, member, { count: 1 });
   setTime('2026-07-01T00:00Z');
@@ -64,7 +66,12 @@ test("a task expires at the operator's midnight, and takes sessions that sync wi
   expect(await readTasks()).toMatchObject([{ state: 'expired', progress: 0 }]);
 
   setTime('2026-06-10T10:00Z');
-  await uploadSessions(server, member, { count: 7, startedAt: '2026-06-03T09:00:00.000Z' }, { count: 100, startedAt: '2026-06-03T11:00:00.000Z' });
+  await uploadSessions(
+    server,
+    member,
+    { count: 7, startedAt: '2026-06-03T09:00:00.000Z' },
+    { count: 100, startedAt: '2026-06-03T11:00:00.000Z' },
+  );
   expect(await readTasks()).toMatchObject([{ state: 'done', progress: 100 }]);
 });
 
@@ -84,7 +91,9 @@ test('concurrent uploads of teammates all count', async () => {
   for (const member of members) await member.call('joinTeam', { teamId });
   await createTestTask(owner, teamId);
 
-  await Promise.all(members.map((member) => uploadSessions(server, member, { count: 5, mode: 'free', target: 0 })));
+  await Promise.all(
+    members.map((member) => uploadSessions(server, member, { count: 5, mode: 'free', target: 0 })),
+  );
 
   expect(await readTasks()).toMatchObject([{ progress: 60 }]);
 });
@@ -132,7 +141,12 @@ test("only its own team's owner deletes a task, and its sessions can still be de
 
 test('goals out of range and tasks beyond the limit are refused', async () => {
   const { owner, teamId, readTasks } = await createTeam();
-  for (const overrides of [{ targetCount: 0 }, { targetCount: 10.5 }, { durationDays: 0 }, { durationDays: 91 }]) {
+  for (const overrides of [
+    { targetCount: 0 },
+    { targetCount: 10.5 },
+    { durationDays: 0 },
+    { durationDays: 91 },
+  ]) {
     await expect(createTestTask(owner, teamId, overrides)).rejects.toMatchObject({ code: 'invalid-input' });
   }
 
@@ -157,5 +171,7 @@ test("a task is copied once from the operator's template, and outlives it", asyn
   await publishTestContent(server, 'teamTasks', []);
 
   expect(await readTasks()).toMatchObject([{ ...fields, dueDate: '2026-08-04' }]);
-  await expect(owner.call('createTeamTask', { ...input, requestId: randomUUID() })).rejects.toMatchObject({ code: 'not-found' });
+  await expect(owner.call('createTeamTask', { ...input, requestId: randomUUID() })).rejects.toMatchObject({
+    code: 'not-found',
+  });
 });

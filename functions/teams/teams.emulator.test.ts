@@ -19,16 +19,29 @@ const { firestore } = server.context;
 const CONTENTION_OPTIONS = { timeout: 90_000 };
 
 const createUsers = (count) => Promise.all(Array.from({ length: count }, () => server.createUser()));
-const getOutcome = (request) => request.then(() => 'accepted', (error) => error.code);
-const readMemberIds = async (user, teamId) => (await user.call('getTeam', { teamId })).members.map((member) => member.userId);
-const searchNames = async (user, text) => (await user.call('searchTeams', { text })).teams.map((team) => team.name);
+const getOutcome = (request) =>
+  request.then(
+    () => 'accepted',
+    (error) => error.code,
+  );
+const readMemberIds = async (user, teamId) =>
+  (await user.call('getTeam', { teamId })).members.map((member) => member.userId);
+const searchNames = async (user, text) =>
+  (await user.call('searchTeams', { text })).teams.map((team) => team.name);
 
 async function createNamedTeam(owner, name, isListed = true) {
-  return owner.call('getTeam', await owner.call('createTeam', { requestId: randomUUID(), settings: { name, isListed } }));
+  return owner.call(
+    'getTeam',
+    await owner.call('createTeam', { requestId: randomUUID(), settings: { name, isListed } }),
+  );
 }
 
 async function countTeamDocuments(teamId) {
-  const snapshots = await Promise.all([getTasks(firestore), getCheckIns(firestore)].map((collection) => collection.where('teamId', '==', teamId).get()));
+  const snapshots = await Promise.all(
+    [getTasks(firestore), getCheckIns(firestore)].map((collection) =>
+      collection.where('teamId', '==', teamId).get(),
+    ),
+  );
   return Number((await getTeams(firestore).doc(teamId).get()).exists) + snapshots[0].size + snapshots[1].size;
 }
 
@@ -53,32 +66,35 @@ describe('roles', () => {
     deleteTeamTask: OWNER,
   };
 
-  test.each(Object.keys(TEAM_ENDPOINTS) as (keyof typeof TEAM_ENDPOINTS)[])('%s admits only its roles', async (name) => {
-    const [owner, member, outsider] = await createUsers(3);
-    const teamId = await createTestTeam(owner, member);
-    if (name === 'checkInToTeam') {
-      for (const user of [owner, member, outsider]) await uploadSessions(server, user, {});
-    }
-    // Each endpoint's schema drops the fields that it does not declare.
-    const input = {
-      teamId,
-      code: (await owner.call('getTeam', { teamId })).code,
-      taskId: await createTestTask(owner, teamId),
-      memberId: member.userId,
-      requestId: randomUUID(),
-      settings: { name: 'Renamed', isListed: false },
-      goal: { templateId: 'rope-week' },
-      timeZone: 'UTC',
-      text: '',
-    };
+  test.each(Object.keys(TEAM_ENDPOINTS) as (keyof typeof TEAM_ENDPOINTS)[])(
+    '%s admits only its roles',
+    async (name) => {
+      const [owner, member, outsider] = await createUsers(3);
+      const teamId = await createTestTeam(owner, member);
+      if (name === 'checkInToTeam') {
+        for (const user of [owner, member, outsider]) await uploadSessions(server, user, {});
+      }
+      // Each endpoint's schema drops the fields that it does not declare.
+      const input = {
+        teamId,
+        code: (await owner.call('getTeam', { teamId })).code,
+        taskId: await createTestTask(owner, teamId),
+        memberId: member.userId,
+        requestId: randomUUID(),
+        settings: { name: 'Renamed', isListed: false },
+        goal: { templateId: 'rope-week' },
+        timeZone: 'UTC',
+        text: '',
+      };
 
-    const outcomes = {};
-    for (const [role, user] of Object.entries({ signedOut: undefined, outsider, member, owner })) {
-      outcomes[role] = await getOutcome(server.call(name, input, user));
-    }
+      const outcomes = {};
+      for (const [role, user] of Object.entries({ signedOut: undefined, outsider, member, owner })) {
+        outcomes[role] = await getOutcome(server.call(name, input, user));
+      }
 
-    expect(outcomes).toEqual({ signedOut: 'unauthenticated', ...EXPECTED_OUTCOMES[name] });
-  });
+      expect(outcomes).toEqual({ signedOut: 'unauthenticated', ...EXPECTED_OUTCOMES[name] });
+    },
+  );
 
   test('an outsider sees only the name and size, and their leaving changes nothing', async () => {
     const [owner, outsider] = await createUsers(2);
@@ -88,7 +104,9 @@ describe('roles', () => {
     await outsider.call('leaveTeam', { teamId: id });
 
     expect(await outsider.call('getTeamInvitation', { code })).toEqual({ ...summary, isMember: false });
-    expect(await outsider.call('searchTeams', { text: 'quokka' })).toEqual({ teams: [{ ...summary, isMember: false }] });
+    expect(await outsider.call('searchTeams', { text: 'quokka' })).toEqual({
+      teams: [{ ...summary, isMember: false }],
+    });
     expect(await outsider.call('listMyTeams', {})).toEqual({ teams: [] });
     expect(await owner.call('listMyTeams', {})).toEqual({ teams: [{ ...summary, hasCheckedIn: false }] });
     expect(Object.keys(members[0]).sort()).toEqual(['avatar', 'level', 'nickname', 'streakDays', 'userId']);
@@ -135,7 +153,12 @@ describe('creating and searching', () => {
   test('a whole name comes before a full page of larger teams that contain it', async () => {
     const owner = await server.createUser();
     const { id } = await createNamedTeam(owner, 'Yak herd');
-    const largeTeam = { ...(await getTeams(firestore).doc(id).get()).data()!, memberCount: 5, ownerId: 'other', memberIds: [] };
+    const largeTeam = {
+      ...(await getTeams(firestore).doc(id).get()).data()!,
+      memberCount: 5,
+      ownerId: 'other',
+      memberIds: [],
+    };
     await Promise.all(Array.from({ length: DIRECTORY_PAGE_SIZE }, () => getTeams(firestore).add(largeTeam)));
     await createNamedTeam(owner, 'Yak');
 
@@ -167,11 +190,14 @@ describe('joining', () => {
     const [owner, ...members] = await createUsers(28);
     const teamId = await createTestTeam(owner, ...members);
     const { code } = await owner.call('getTeam', { teamId });
-    const isOffered = async () => (await owner.call('searchTeams', { text: '' })).teams.some(({ id }) => id === teamId);
+    const isOffered = async () =>
+      (await owner.call('searchTeams', { text: '' })).teams.some(({ id }) => id === teamId);
     expect(await isOffered()).toBe(true);
 
     const outcomes = await Promise.all(
-      (await createUsers(6)).map((user, index) => getOutcome(user.call('joinTeam', index % 3 ? { teamId } : { code }))),
+      (await createUsers(6)).map((user, index) =>
+        getOutcome(user.call('joinTeam', index % 3 ? { teamId } : { code })),
+      ),
     );
 
     expect(outcomes.sort()).toEqual([...Array(2).fill('accepted'), ...Array(4).fill('team-full')]);
@@ -184,7 +210,9 @@ describe('joining', () => {
     const teamId = await createTestTeam(owner);
     for (let count = 1; count < MAX_TEAMS_PER_USER; count++) await createTestTeam(user);
 
-    const outcomes = await Promise.all([user.call('joinTeam', { teamId }), createTestTeam(user)].map(getOutcome));
+    const outcomes = await Promise.all(
+      [user.call('joinTeam', { teamId }), createTestTeam(user)].map(getOutcome),
+    );
 
     expect(outcomes.sort()).toEqual(['accepted', 'too-many-teams']);
   });
@@ -209,8 +237,12 @@ describe('departures', () => {
     const [owner, member, outsider] = await createUsers(3);
     const teamId = await createTestTeam(owner, member);
 
-    expect(await getOutcome(owner.call('removeTeamMember', { teamId, memberId: owner.userId }))).toBe('invalid-input');
-    expect(await getOutcome(owner.call('transferTeam', { teamId, memberId: outsider.userId }))).toBe('not-found');
+    expect(await getOutcome(owner.call('removeTeamMember', { teamId, memberId: owner.userId }))).toBe(
+      'invalid-input',
+    );
+    expect(await getOutcome(owner.call('transferTeam', { teamId, memberId: outsider.userId }))).toBe(
+      'not-found',
+    );
     await owner.call('transferTeam', { teamId, memberId: member.userId });
 
     expect(await owner.call('getTeam', { teamId })).toMatchObject({ ownerId: member.userId });
@@ -227,18 +259,21 @@ describe('departures', () => {
     expect(await readMemberIds(first, teamId)).toEqual([first.userId, second.userId]);
   });
 
-  test.each(['disbandTeam', 'leaveTeam'] as const)('%s by the only member deletes every document', async (name) => {
-    const owner = await server.createUser();
-    const teamId = await createTestTeam(owner);
-    await createTestTask(owner, teamId);
-    await uploadSessions(server, owner, {});
-    await owner.call('checkInToTeam', { teamId, timeZone: 'UTC' });
-    expect(await countTeamDocuments(teamId)).toBe(3);
+  test.each(['disbandTeam', 'leaveTeam'] as const)(
+    '%s by the only member deletes every document',
+    async (name) => {
+      const owner = await server.createUser();
+      const teamId = await createTestTeam(owner);
+      await createTestTask(owner, teamId);
+      await uploadSessions(server, owner, {});
+      await owner.call('checkInToTeam', { teamId, timeZone: 'UTC' });
+      expect(await countTeamDocuments(teamId)).toBe(3);
 
-    await owner.call(name, { teamId });
+      await owner.call(name, { teamId });
 
-    expect(await countTeamDocuments(teamId)).toBe(0);
-  });
+      expect(await countTeamDocuments(teamId)).toBe(0);
+    },
+  );
 
   test('account deletion hands owned teams on and leaves no trace in present or former teams', async () => {
     const [user, other] = await createUsers(2);
@@ -248,7 +283,8 @@ describe('departures', () => {
     await createTestTask(user, ownedTeamId);
     await createTestTask(other, formerTeamId);
     await uploadSessions(server, user, { count: 50 });
-    for (const teamId of [soleTeamId, ownedTeamId, formerTeamId]) await user.call('checkInToTeam', { teamId, timeZone: 'UTC' });
+    for (const teamId of [soleTeamId, ownedTeamId, formerTeamId])
+      await user.call('checkInToTeam', { teamId, timeZone: 'UTC' });
     await other.call('removeTeamMember', { teamId: formerTeamId, memberId: user.userId });
 
     await purgeAccounts(server.context, [user]);
