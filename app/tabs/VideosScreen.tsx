@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -9,18 +9,20 @@ import { Screen } from '@/components/ui/Screen';
 import { VideoRow } from '@/components/videos/VideoRow';
 import { SPACING } from '@/constants/theme';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import type { Video } from '@/lib/videos/types';
 import { readVideos } from '@/lib/videos/videoStore';
 
 const PAGE_SIZE = 30;
 
-export function VideosScreen() {
+export function VideosScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useLocalQuery(['videos', limit], (executor) => readVideos(executor, limit), {
     keepsPreviousData: true,
   });
-  function renderVideos(videos) {
+
+  function renderVideos(videos: Video[]): ReactElement {
     if (videos.length === 0) {
       return (
         <EmptyState
@@ -43,6 +45,7 @@ export function VideosScreen() {
       />
     );
   }
+
   return (
     <Screen title={t('common.tabs.videos')} isScrollable={false}>
       <QueryState query={query}>{renderVideos}</QueryState>

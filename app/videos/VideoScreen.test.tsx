@@ -1,5 +1,4 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { Picture, Skia } from '@shopify/react-native-skia';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
@@ -8,9 +7,9 @@ import { shareAsync } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 import { useViewRecorder as getViewRecorder } from 'react-native-view-recorder';
 
+import { encodeWav } from '@/core/audio/encodeWav';
 import { createSettings } from '@/core/session/createSettings';
 import { openMemoryDatabase } from '@/dev/database/openMemoryDatabase';
-import { createFakeSkiaVideo, FAKE_FRAME_INTERVAL_MS } from '@/dev/media/createFakeSkiaVideo';
 import { createLiveSession } from '@/dev/testing/createLiveSession';
 import { createTestProfile } from '@/dev/testing/createTestProfile';
 import { resolveConfirmation, useConfirmationStore } from '@/lib/confirmation';
@@ -26,26 +25,32 @@ import { getFilePath, getVideoFile } from '@/lib/videos/nativePaths';
 import { getVideoKey } from '@/lib/videos/resolveVideoFile';
 import { waitForDuration } from '@/lib/waitForDuration';
 
-import { VideoScreen } from './VideoScreen';
-
 const WAIT_OPTIONS = { timeout: 60_000 };
 const DURATION_MS = 1300;
-const mockSoundFile = new File(Paths.cache, 'microphone.m4a');
+const mockSoundFile = new File(Paths.cache, 'microphone.wav');
+const mockWavBytes = encodeWav(Float32Array.of(1), 44_100);
+let Picture, Skia, VideoScreen;
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-audio', () => {
-  const methods = { prepareToRecordAsync() {}, record() {}, start() {}, pause() {}, stop() {}, release() {} };
+  const methods = { prepareToRecordAsync() {}, record() {}, stop() {}, release() {} };
   return {
+    AudioQuality: {},
+    IOSOutputFormat: {},
     setAudioModeAsync: jest.fn(),
     getRecordingPermissionsAsync: async () => ({ granted: true }),
     AudioModule: {
-      AudioRecorder: jest.fn(() => ({ ...methods, uri: mockSoundFile.uri, stop: () => mockSoundFile.write('aac') })),
+      AudioRecorder: jest.fn(() => ({
+        ...methods,
+        uri: mockSoundFile.uri,
+        stop: async () => mockSoundFile.write(mockWavBytes),
+      })),
       AudioStream: jest.fn(() => {
         let emitBuffer;
         return {
           ...methods,
           addListener: (_, listener) => (emitBuffer = listener) && { remove() {} },
-          start: () => emitBuffer({ data: Int16Array.of(1234).buffer }),
+          start: () => emitBuffer({ data: Int16Array.of(32_767).buffer }),
         };
       }),
     },
@@ -68,13 +73,19 @@ async function recordRope() {
   const live = await createLiveSession(createSettings('rope'));
   const { id, session } = live;
   const clock = jest.spyOn(performance, 'now').mockImplementation(live.getTimeMs);
-  recordSession(live, startCameraRecording, () => ({ session, appearance: { avatar: createTestProfile().avatar } }));
+  recordSession(live, startCameraRecording, () => ({
+    session,
+    appearance: { avatar: createTestProfile().avatar },
+  }));
   await live.playUntil(() => session.phase === 'countdown');
   await waitForDuration(0);
   await live.playUntil(() => session.elapsedMs >= DURATION_MS);
   live.runner.dispatchInput({ type: 'finish' });
   clock.mockImplementation(Date.now);
-  await waitFor(() => expect(recordingStore.getState()[id]).toEqual({ step: 'stopped', earlyStopReason: null }), WAIT_OPTIONS);
+  await waitFor(
+    () => expect(recordingStore.getState()[id]).toEqual({ step: 'stopped', earlyStopReason: null }),
+    WAIT_OPTIONS,
+  );
   return { videoId: id, getFile: (fileName) => getVideoFile(getVideoKey(id), fileName) };
 }
 
@@ -82,10 +93,16 @@ async function recordRope() {
 function captureFrame() {
   const surface = Skia.Surface.Make(540, 960);
   surface.getCanvas().drawPicture(screen.UNSAFE_getByType(Picture).props.picture.get());
-  const pixels = surface.getCanvas().readPixels(0, 0, { width: 540, height: 960, colorType: 4, alphaType: 3 });
+  const pixels = surface
+    .getCanvas()
+    .readPixels(0, 0, { width: 540, height: 960, colorType: 4, alphaType: 3 });
   surface.dispose();
   const readRow = (x, y, width) => [...pixels.subarray(4 * (540 * y + x), 4 * (540 * y + x + width))];
-  return { wall: readRow(20, 480, 1), timer: readRow(220, 46, 100).join(), cameraFrameIndex: readRow(20, 780, 1)[0] };
+  return {
+    wall: readRow(20, 480, 1),
+    timer: readRow(220, 46, 100).join(),
+    cameraFrameIndex: readRow(20, 780, 1)[0],
+  };
 }
 
 function encodeFrames(frames, onCapture = () => {}) {
@@ -111,8 +128,15 @@ function openVideo(params) {
 }
 
 beforeAll(async () => {
+  // Skia can be imported only after the shared setup has loaded CanvasKit.
+  ({ Picture, Skia } = await import('@shopify/react-native-skia'));
+  ({ VideoScreen } = await import('./VideoScreen'));
+  const { createFakeSkiaVideo } = await import('@/dev/media/createFakeSkiaVideo');
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  queryClient.setDefaultOptions({ queries: { gcTime: Infinity, networkMode: 'always' }, mutations: { gcTime: Infinity, networkMode: 'always' } });
+  queryClient.setDefaultOptions({
+    queries: { gcTime: Infinity, networkMode: 'always' },
+    mutations: { gcTime: Infinity, networkMode: 'always' },
+  });
   setServices({ loadPoseSource: async () => null, loadMediaStore: async () => null });
   setDatabase(await openMemoryDatabase());
   initializeI18n();
@@ -124,25 +148,39 @@ beforeAll(async () => {
 
 test('Share exports the upright camera in step with the game, with sound, and Save asks for the library', async () => {
   const { videoId, getFile } = await recordRope();
-  const soundFile = getFile(Platform.OS === 'ios' ? 'raw/sound.m4a' : 'raw/sound.wav');
+  const soundFile = getFile('raw/sound.wav');
   const sound = Buffer.from(soundFile.bytesSync());
   const frames = [];
   const { record } = getViewRecorder();
   record.mockImplementation(encodeFrames(frames));
   openVideo({ videoId, nextAction: 'share' });
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(getFile('hopcade.mp4').uri, { mimeType: 'video/mp4' }), WAIT_OPTIONS);
+  await waitFor(
+    () => expect(shareAsync).toHaveBeenCalledWith(getFile('hopcade.mp4').uri, { mimeType: 'video/mp4' }),
+    WAIT_OPTIONS,
+  );
 
-  expect(record.mock.lastCall[0]).toMatchObject({ codec: 'h264', width: 720, height: 1280, audioFile: { path: getFilePath(soundFile) } });
-  if (Platform.OS === 'android') expect([sound.readInt16LE(44), sound.length]).toEqual([1234, 44 + (frames.length / 30) * 88_200]);
+  expect(record.mock.lastCall[0]).toMatchObject({
+    codec: 'h264',
+    width: 720,
+    height: 1280,
+    audioFile: { path: getFilePath(soundFile) },
+  });
+  expect([sound.readInt16LE(sound.length - 2), sound.length]).toEqual([
+    32_767,
+    44 + (frames.length / 30) * 88_200,
+  ]);
   expect(frames.map(({ wall }) => wall)).toEqual(frames.map(() => [128, 128, 128, 255]));
   // The timer changed 4 s into the clip: after the countdown and one second of play.
   const { cameraFrameIndex } = frames.find(({ timer }) => timer !== frames[0].timer);
-  expect(Math.abs(cameraFrameIndex * FAKE_FRAME_INTERVAL_MS - 4000)).toBeLessThanOrEqual(100);
+  expect(Math.abs((cameraFrameIndex * 1000) / 30 - 4000)).toBeLessThanOrEqual(100);
   expect(getFile('raw/clip0.mp4').exists).toBe(false);
 
   requestPermissionsAsync.mockResolvedValueOnce({ granted: false }).mockResolvedValue({ granted: true });
   fireEvent.press(await screen.findByText('Save video', {}, WAIT_OPTIONS));
-  await waitFor(() => expect(useConfirmationStore.getState().request?.title).toBe('Allow saving to Photos'), WAIT_OPTIONS);
+  await waitFor(
+    () => expect(useConfirmationStore.getState().request?.title).toBe('Allow saving to Photos'),
+    WAIT_OPTIONS,
+  );
   expect(Asset.create).not.toHaveBeenCalled();
   resolveConfirmation(false);
   fireEvent.press(await screen.findByRole('button', { name: 'Save video', disabled: false }, WAIT_OPTIONS));
@@ -187,5 +225,8 @@ test('a recording made under other rules is exported without the game', async ()
   getViewRecorder().record.mockImplementation(encodeFrames(frames));
   openVideo({ videoId });
   await screen.findByText('On this device', {}, WAIT_OPTIONS);
-  expect(frames.at(-1)).toMatchObject({ wall: [128, 128, 128, 255], timer: expect.stringMatching(/^[0,]+$/) });
+  expect(frames.at(-1)).toMatchObject({
+    wall: [128, 128, 128, 255],
+    timer: expect.stringMatching(/^[0,]+$/),
+  });
 });

@@ -1,6 +1,7 @@
 import { onlineManager, useQuery } from '@tanstack/react-query';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,13 +10,13 @@ import { OfflineState } from '@/components/ui/OfflineState';
 import { QueryState } from '@/components/ui/QueryState';
 import { COLORS, RADII } from '@/constants/theme';
 import { getPlaybackUri } from '@/lib/videos/resolveVideoFile';
+import type { Video } from '@/lib/videos/types';
 
-/** Fills the remaining height. */
-
-function Playback({ uri, onRetry }) {
+function Playback({ uri, onRetry }: { uri: string; onRetry(): void }): ReactElement {
   const { t } = useTranslation();
   const player = useVideoPlayer(uri, (newPlayer) => newPlayer.play());
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+
   if (status === 'error') {
     if (!onlineManager.isOnline()) return <OfflineState onRetry={onRetry} />;
     return (
@@ -39,12 +40,13 @@ function Playback({ uri, onRetry }) {
   );
 }
 
-export function VideoPlayer({ video }) {
+/** Fills the remaining height. */
+export function VideoPlayer({ video }: { video: Video }): ReactElement {
   const query = useQuery({
     queryKey: ['playbackUri', video.id],
     queryFn: () => getPlaybackUri(video),
-    refetchOnWindowFocus: false,
-    // A remote URL may expire.
+    // A new URL would restart the playback, and a kept one may have expired by the next visit.
+    staleTime: Infinity,
     gcTime: 0,
   });
   return (

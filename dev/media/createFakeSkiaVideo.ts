@@ -1,6 +1,6 @@
 import { Skia, type SkImage, type Video } from '@shopify/react-native-skia';
 
-export const FAKE_FRAME_INTERVAL_MS = 1000 / 30;
+const FRAME_INTERVAL_MS = 1000 / 30;
 const DURATION_MS = 6000;
 
 /** Grey, with a strip along the upright image's bottom whose red value is `frameIndex`. */
@@ -9,7 +9,9 @@ function drawFrame(frameIndex: number, isSideways: boolean): SkImage {
   const paint = Skia.Paint();
   paint.setColor(Float32Array.of(frameIndex / 255, 0, 0, 1));
   surface.getCanvas().clear(Skia.Color('#808080'));
-  surface.getCanvas().drawRect({ x: isSideways ? 48 : 0, y: isSideways ? 0 : 48, width: 64, height: 64 }, paint);
+  surface
+    .getCanvas()
+    .drawRect({ x: isSideways ? 48 : 0, y: isSideways ? 0 : 48, width: 64, height: 64 }, paint);
   const image = surface.makeImageSnapshot();
   surface.dispose();
   return Object.assign(image, { makeNonTextureImage: () => drawFrame(frameIndex, isSideways) });
@@ -24,11 +26,11 @@ export function createFakeSkiaVideo(platform: string): Partial<Video> {
     duration: () => DURATION_MS,
     size: () => (isAndroid ? { width: 64, height: 48 } : { width: 48, height: 64 }),
     rotation: () => (isAndroid ? 90 : 0),
-    currentTime: () => Math.max(0, frameIndex) * FAKE_FRAME_INTERVAL_MS,
+    currentTime: () => Math.max(0, frameIndex) * FRAME_INTERVAL_MS,
     isPlaying: () => isPlaying,
     play: () => setTimeout(() => (isPlaying = true)),
     pause: () => (isPlaying = false),
-    seek: (timeMs) => setTimeout(() => (frameIndex = isAndroid ? 0 : Math.floor(timeMs / FAKE_FRAME_INTERVAL_MS))),
+    seek: (timeMs) => setTimeout(() => (frameIndex = isAndroid ? 0 : Math.floor(timeMs / FRAME_INTERVAL_MS))),
     nextImage() {
       if (isAndroid && isPlaying) frameIndex += 1;
       return frameIndex < 0 ? null : drawFrame(frameIndex, isAndroid);

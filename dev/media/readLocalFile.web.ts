@@ -1,3 +1,3 @@
-export async function readLocalFile(uri) {
+export async function readLocalFile(uri: string): Promise<ArrayBuffer> {
   return (await fetch(uri)).arrayBuffer();
 }

@@ -1,6 +1,6 @@
 import { setKeyPressed, setPointer } from './manualControl';
 
-export function connectInputDevices() {
+export function connectInputDevices(): void {
   window.addEventListener('keydown', ({ code }) => setKeyPressed(code, true));
   window.addEventListener('keyup', ({ code }) => setKeyPressed(code, false));
   window.addEventListener('pointermove', ({ clientX, clientY }) =>

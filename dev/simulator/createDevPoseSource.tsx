@@ -1,6 +1,8 @@
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { createPoseSource } from '@/lib/camera/createPoseSource';
+import type { PosePreviewProps, PoseSource } from '@/lib/camera/types';
 
 import { connectInputDevices } from './connectInputDevices';
 import { simulatedFrameStore } from './frameEmitter';
@@ -11,13 +13,14 @@ import { startSimulatedRecording } from './startSimulatedRecording';
 connectInputDevices();
 
 /** The real camera, or the simulated player while the dev toolbar selects it. */
-export function createDevPoseSource() {
-  var _s = $RefreshSig$();
+export function createDevPoseSource(): PoseSource {
   const camera = createPoseSource();
-  function PreviewComponent(props) {
+
+  function PreviewComponent(props: PosePreviewProps): ReactElement {
     const isSimulated = useStore(simulatorStore, (state) => state.isEnabled);
     return isSimulated ? <SimulatedPreview {...props} /> : <camera.PreviewComponent {...props} />;
   }
+
   return {
     PreviewComponent,
     startRecording: (request) =>

@@ -1,30 +1,35 @@
 import { sampleAnimation } from '@/core/animation/animation';
 import { MOVEMENTS } from '@/core/animation/movements/registry';
-import { interpolatePosture, mirrorPosture, STANDING_POSTURE } from '@/core/animation/posture';
+import { interpolatePosture, mirrorPosture, STANDING_POSTURE, type Posture } from '@/core/animation/posture';
+import type { Placement } from '@/core/animation/projectPosture';
 import { createRandom } from '@/core/math/random';
 import { easeInOut, getFraction } from '@/core/math/scalar';
+import type { PoseFrame } from '@/core/pose/types';
 import { CONTROL_POSTURE } from '@/core/session/controlGesture';
 import { STAGE_SIZES } from '@/core/session/stage';
+import type { Session, SessionPlayer } from '@/core/session/types';
 import { getConnectedController } from '@/lib/session/sessionController';
 
 import { SKILLED_PLAYERS } from '../bots/botRegistry';
 import { TRAINING_BOTS } from '../bots/trainingBots';
-import { createSimulatedBody } from '../simulation/simulatedBody';
+import { createSimulatedBody, type SimulatedBody } from '../simulation/simulatedBody';
 import { capturePose, getCameraAspectRatio, getPlacement } from '../simulation/simulatedCamera';
+import type { SkilledPlayer } from '../simulation/types';
 import { getManualPosture } from './manualControl';
-import { simulatorStore } from './simulatorStore';
+import { simulatorStore, type SimulatedPlayer } from './simulatorStore';
 
 /** An adult beside a child. */
 const HEIGHTS_CM = [175, 130];
 /** A new behaviour starts after a blend from the previous posture, since a real body never jumps between them. */
 const TRANSITION_DURATION_MS = 500;
+
 const noise = createRandom(1);
-const skilledBodies = new WeakMap();
-const startPostures = new WeakMap();
+const skilledBodies = new WeakMap<SessionPlayer, SimulatedBody>();
+const startPostures = new WeakMap<SimulatedPlayer, Posture>();
 const latestPostures = [STANDING_POSTURE, STANDING_POSTURE];
 
-function getSkilledPosture(session, playerIndex, placement) {
-  const skilledPlayers = SKILLED_PLAYERS;
+function getSkilledPosture(session: Session, playerIndex: number, placement: Placement): Posture {
+  const skilledPlayers: Partial<Record<string, SkilledPlayer>> = SKILLED_PLAYERS;
   const { activityId } = session.settings;
   const createBot = skilledPlayers[activityId]?.createBot ?? TRAINING_BOTS[activityId];
   if (!createBot) return STANDING_POSTURE;
@@ -35,11 +40,16 @@ function getSkilledPosture(session, playerIndex, placement) {
 }
 
 /** Returns the simulated players' poses at `timeMs`, arranged for the session that is open. */
-export function generateFrame(timeMs) {
+export function generateFrame(timeMs: number): PoseFrame {
   const session = getConnectedController()?.session;
   const stage = session?.stage ?? STAGE_SIZES.portrait;
   const players = simulatorStore.getState().players.slice(0, session?.players.length ?? 1);
-  function getTargetPosture({ behavior, startMs }, index, placement) {
+
+  function getTargetPosture(
+    { behavior, startMs }: SimulatedPlayer,
+    index: number,
+    placement: Placement,
+  ): Posture {
     if (typeof behavior === 'object') {
       const { animation } = MOVEMENTS[behavior.movement];
       const elapsedMs = Math.max(0, timeMs - startMs - TRANSITION_DURATION_MS);
@@ -55,6 +65,7 @@ export function generateFrame(timeMs) {
     if (behavior === 'pointRight') return CONTROL_POSTURE;
     return behavior === 'pointLeft' ? mirrorPosture(CONTROL_POSTURE) : STANDING_POSTURE;
   }
+
   const poses = players.flatMap((player, index) => {
     if (player.behavior === 'absent') return [];
     const placement = getPlacement(stage, index, players.length, HEIGHTS_CM[index]);

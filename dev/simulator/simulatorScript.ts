@@ -1,3 +1,4 @@
+import type { SessionPhase } from '@/core/session/types';
 import { getDatabase } from '@/lib/db/currentDatabase';
 import { getConnectedController } from '@/lib/session/sessionController';
 
@@ -6,7 +7,7 @@ import { emitFrame, FRAME_INTERVAL_MS } from './frameEmitter';
 import { setBehavior } from './simulatorStore';
 
 /** Plays `durationMs` of simulated frames at once, stopping early when the session enters `stopPhase`. */
-function advanceTime(durationMs, stopPhase) {
+function advanceTime(durationMs: number, stopPhase?: SessionPhase): void {
   for (let index = 0; index < Math.round(durationMs / FRAME_INTERVAL_MS); index++) {
     if (stopPhase && getConnectedController()?.session.phase === stopPhase) return;
     advanceDevClock(FRAME_INTERVAL_MS);
@@ -20,6 +21,10 @@ export const SIMULATOR_SCRIPT = {
   setBehavior,
   advanceTime,
   /** Resolves once every queued database write has been committed. */
-  waitForDatabase: () => getDatabase().write('silent', async () => undefined),
+  waitForDatabase: (): Promise<void> => getDatabase().write('silent', async () => undefined),
   getController: getConnectedController,
 };
+
+declare global {
+  function loadSimulator(): Promise<typeof SIMULATOR_SCRIPT>;
+}

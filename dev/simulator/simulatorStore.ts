@@ -2,11 +2,36 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { DetectorName } from '@/core/detectors/registry';
+
 import { getDevTimeMs, setDevClockFrozen } from './devClock';
 
 /** What a simulated player does. `manual` follows the keyboard and pointer, and `skilled` plays the game. */
+export type Behavior =
+  | 'absent'
+  | 'standing'
+  | 'lying'
+  | 'manual'
+  | 'skilled'
+  | 'pointLeft'
+  | 'pointRight'
+  /** Repeats a movement's animation, then holds its first keyframe. */
+  | { movement: DetectorName; loopCount?: number };
 
-const INITIAL_STATE = {
+export interface SimulatedPlayer {
+  behavior: Behavior;
+  startMs: number;
+}
+
+interface SimulatorState {
+  /** False selects the real camera. */
+  isEnabled: boolean;
+  /** Tests store this before the page loads, so that no real time passes before their first step. */
+  startsFrozen: boolean;
+  players: readonly SimulatedPlayer[];
+}
+
+const INITIAL_STATE: SimulatorState = {
   isEnabled: false,
   startsFrozen: false,
   players: [
@@ -15,7 +40,7 @@ const INITIAL_STATE = {
   ],
 };
 
-export const simulatorStore = createStore()(
+export const simulatorStore = createStore<SimulatorState>()(
   persist(() => INITIAL_STATE, {
     name: 'devSimulator',
     storage: createJSONStorage(() => AsyncStorage),
@@ -26,7 +51,7 @@ export const simulatorStore = createStore()(
   }),
 );
 
-export function setBehavior(playerIndex, behavior) {
+export function setBehavior(playerIndex: number, behavior: Behavior): void {
   const players = [...simulatorStore.getState().players];
   players[playerIndex] = { behavior, startMs: getDevTimeMs() };
   simulatorStore.setState({ players });

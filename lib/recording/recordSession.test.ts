@@ -35,12 +35,15 @@ async function startRope(settings, createOverrides = () => ({})) {
   const stopRecording = recordSession(live, startRecording, () => ({}));
   const getStatus = () => recordingStore.getState()[live.id];
   const getVideo = () => getDatabase().read((executor) => readVideo(executor, live.id));
-  const expectStopped = (earlyStopReason) => expect.poll(getStatus, { timeout: 20_000 }).toEqual({ step: 'stopped', earlyStopReason });
+  const expectStopped = (earlyStopReason) =>
+    expect.poll(getStatus, { timeout: 20_000 }).toEqual({ step: 'stopped', earlyStopReason });
   return { ...live, phases, stopRecording, getStatus, getVideo, expectStopped };
 }
 
 test('a video is recording from the countdown, then saved and linked to its session', async () => {
-  const { id, session, runner, endingStore, playUntil, phases, getVideo, expectStopped } = await startRope({ target: 30 });
+  const { id, session, runner, endingStore, playUntil, phases, getVideo, expectStopped } = await startRope({
+    target: 30,
+  });
   await playUntil(() => session.elapsedMs > 1000);
   expect(await getVideo()).toMatchObject({ activity: 'rope', state: 'recording' });
   runner.dispatchInput({ type: 'pause', reason: 'user' });
@@ -51,7 +54,9 @@ test('a video is recording from the countdown, then saved and linked to its sess
   expect(phases).toEqual(['countdown', 'running', 'paused', 'countdown', 'running']);
   expect(await getVideo()).toMatchObject({ state: 'saved', durationSec: 30 });
   endingStore.setState({ status: 'saved', record: createSampleSession({ id }) });
-  expect(await getDatabase().read((executor) => readRecord(executor, 'session', id))).toMatchObject({ videoId: id });
+  expect(await getDatabase().read((executor) => readRecord(executor, 'session', id))).toMatchObject({
+    videoId: id,
+  });
 });
 
 test('leaving in Setup records nothing', async () => {

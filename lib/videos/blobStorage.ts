@@ -1,10 +1,13 @@
 // A browser's video files, in one Cache Storage cache per account. For web modules only.
+import type { VideoKey } from './types';
 
-const objectUrls = new Map();
-const getCacheName = (userId) => `videos-${userId}`;
-const getPath = ({ userId, videoId }, fileName) => `/${userId}/${videoId}/${fileName}`;
+const objectUrls = new Map<string, string>();
 
-function revokeObjectUrls(pathPrefix) {
+const getCacheName = (userId: string): string => `videos-${userId}`;
+const getPath = ({ userId, videoId }: VideoKey, fileName: string): string =>
+  `/${userId}/${videoId}/${fileName}`;
+
+function revokeObjectUrls(pathPrefix: string): void {
   for (const [path, url] of objectUrls) {
     if (!path.startsWith(pathPrefix)) continue;
     URL.revokeObjectURL(url);
@@ -12,12 +15,12 @@ function revokeObjectUrls(pathPrefix) {
   }
 }
 
-export async function storeBlob(key, fileName, blob) {
+export async function storeBlob(key: VideoKey, fileName: string, blob: Blob): Promise<void> {
   const cache = await caches.open(getCacheName(key.userId));
   await cache.put(getPath(key, fileName), new Response(blob));
 }
 
-export async function getBlobUrl(key, fileName) {
+export async function getBlobUrl(key: VideoKey, fileName: string): Promise<string | null> {
   const path = getPath(key, fileName);
   if (!objectUrls.has(path)) {
     const response = await caches.match(path, { cacheName: getCacheName(key.userId) });
@@ -26,12 +29,12 @@ export async function getBlobUrl(key, fileName) {
   return objectUrls.get(path) ?? null;
 }
 
-export async function removeBlob(key, fileName) {
+export async function removeBlob(key: VideoKey, fileName: string): Promise<void> {
   revokeObjectUrls(getPath(key, fileName));
   await (await caches.open(getCacheName(key.userId))).delete(getPath(key, fileName));
 }
 
-export async function removeAccountBlobs(userId) {
+export async function removeAccountBlobs(userId: string): Promise<void> {
   revokeObjectUrls(`/${userId}/`);
   await caches.delete(getCacheName(userId));
 }

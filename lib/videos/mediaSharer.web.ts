@@ -1,15 +1,17 @@
 import { downloadBlob } from '@/lib/export/downloadBlob';
 
-async function readFile({ uri, name, mimeType }) {
+import type { MediaFile, MediaSharer } from './types';
+
+async function readFile({ uri, name, mimeType }: MediaFile): Promise<File> {
   return new File([await (await fetch(uri)).blob()], name, { type: mimeType });
 }
 
-function downloadFile(file) {
+function downloadFile(file: File): 'downloaded' {
   downloadBlob(file, file.name);
   return 'downloaded';
 }
 
-export const MEDIA_SHARER = {
+export const MEDIA_SHARER: MediaSharer = {
   saveToLibrary: async (mediaFile) => downloadFile(await readFile(mediaFile)),
   // Many desktop browsers have no share sheet, and all refuse to open it long after the press.
   async shareFile(mediaFile) {
@@ -18,7 +20,7 @@ export const MEDIA_SHARER = {
     try {
       await navigator.share({ files: [file] });
     } catch (error) {
-      if (error.name !== 'AbortError') return downloadFile(file);
+      if ((error as DOMException).name !== 'AbortError') return downloadFile(file);
     }
     return 'shared';
   },

@@ -16,7 +16,8 @@ import { addLocalVideo, readVideos, updateLocalVideo } from './videoStore';
 const localFiles = vi.hoisted(() => new Map());
 vi.mock('./videoFiles', () => ({
   VIDEO_FILES: {
-    getUri: async ({ videoId }, fileName) => (localFiles.get(videoId) === fileName ? `file:///${videoId}` : null),
+    getUri: async ({ videoId }, fileName) =>
+      localFiles.get(videoId) === fileName ? `file:///${videoId}` : null,
     removeVideo: async ({ videoId }) => localFiles.delete(videoId),
   },
 }));
@@ -38,7 +39,14 @@ async function restartQueue() {
 }
 
 async function addVideo(overrides = {}, fileName = VIDEO_FILE_NAME) {
-  const video = { id: randomUUID(), activity: 'rope', startedAt: '2027-01-01T08:00:00.000Z', durationSec: 60, state: 'saved', ...overrides };
+  const video = {
+    id: randomUUID(),
+    activity: 'rope',
+    startedAt: '2027-01-01T08:00:00.000Z',
+    durationSec: 60,
+    state: 'saved',
+    ...overrides,
+  };
   localFiles.set(video.id, fileName);
   await addLocalVideo(database, video);
   return video;
@@ -64,7 +72,11 @@ test('nothing about a video leaves the device until its upload is requested', as
   await deleteVideo(database, (await addVideo()).id);
   const video = await addVideo();
   await restartQueue();
-  expect([mediaStore.upload.mock.calls, mediaStore.remove.mock.calls, await database.read(countUnsyncedChanges)]).toEqual([[], [], 0]);
+  expect([
+    mediaStore.upload.mock.calls,
+    mediaStore.remove.mock.calls,
+    await database.read(countUnsyncedChanges),
+  ]).toEqual([[], [], 0]);
 
   await requestUpload(video);
   expect(mediaStore.upload.mock.calls).toEqual([[`file:///${video.id}`, video.id]]);
@@ -140,7 +152,12 @@ test('a video deleted during its upload is removed once that has ended', async (
 test("another device's videos are listed by time, and its deletion removes the local copy", async () => {
   const oldest = await requestUpload(await addVideo());
   const newest = await addVideo({ startedAt: '2027-01-03T08:00:00.000Z' });
-  const remote = { ...oldest, id: randomUUID(), startedAt: '2027-01-02T08:00:00.000Z', remoteUrl: REMOTE_URL };
+  const remote = {
+    ...oldest,
+    id: randomUUID(),
+    startedAt: '2027-01-02T08:00:00.000Z',
+    remoteUrl: REMOTE_URL,
+  };
   await saveRecord('video', remote, database);
   expect(await listVideos(2)).toMatchObject([newest, { id: remote.id, state: 'uploaded' }]);
   await deleteRecord('video', oldest.id, database);

@@ -13,7 +13,7 @@ export const RESULT_CARD_SIZE: Size = { width: 540, height: 675 };
 const MARGIN = 28;
 const FIGURE_ROW = { y: 547, height: 100, gap: 12 };
 const AVATAR_PLACEMENT = { x: 270, floorY: 524, bodyHeight: 160 };
-const CHEERING_POSTURE = createPosture({ leftHand: [0.2, 0.25, 0], rightHand: [0.2, 0.25, 0] });
+const CHEERING_POSTURE = createPosture({ leftHand: [-0.2, 0.25, 0], rightHand: [0.2, 0.25, 0] });
 
 export interface ResultCard {
   appName: string;

@@ -14,6 +14,7 @@ import {
   MANIFEST_FILE_NAME,
   RAW_DIRECTORY_NAME,
   REPLAY_LOG_FILE_NAME,
+  SOUND_FILE_NAME,
   THUMBNAIL_FILE_NAME,
   VIDEO_FILE_NAME,
 } from '@/lib/videos/fileNames';
@@ -27,6 +28,8 @@ import type { Manifest } from './types';
 const PIXELS_PER_UNIT = 4 / 3;
 const THUMBNAIL_PIXELS_PER_UNIT = 0.3;
 const BITS_PER_SEC = 4_000_000;
+/** Each holds a camera image whose size the garbage collector cannot see. The UI thread is done with older ones. */
+const RETAINED_PICTURE_COUNT = 4;
 
 /** The mounted view whose pixels are encoded. */
 export interface ExportView {
@@ -60,6 +63,14 @@ export async function exportRecording(videoId: string, view: ExportView, signal:
     openVideo: (fileName) => Skia.Video(getVideoFile(key, fileName).uri),
   });
 
+  const recentPictures: SkPicture[] = [];
+
+  async function showFrame(frameIndex: number): Promise<void> {
+    const picture = createPicture(await prepareFrame(frameIndex), stage);
+    if (recentPictures.push(picture) > RETAINED_PICTURE_COUNT) recentPictures.shift()?.dispose();
+    await view.showPicture(picture);
+  }
+
   await view.showStage(stage);
   await view.recorder
     .record({
@@ -69,12 +80,9 @@ export async function exportRecording(videoId: string, view: ExportView, signal:
       bitrate: BITS_PER_SEC,
       fps: VIDEO_FRAMES_PER_SEC,
       totalFrames: frameCount,
-      audioFile: manifest.soundFileName
-        ? { path: getFilePath(getVideoFile(key, manifest.soundFileName)) }
-        : undefined,
+      audioFile: manifest.hasSound ? { path: getFilePath(getVideoFile(key, SOUND_FILE_NAME)) } : undefined,
       signal,
-      onFrame: async ({ frameIndex }) =>
-        view.showPicture(createPicture(await prepareFrame(frameIndex), stage)),
+      onFrame: ({ frameIndex }) => showFrame(frameIndex),
       onProgress: ({ framesEncoded }) => view.onProgress(framesEncoded / frameCount),
     })
     .finally(dispose);

@@ -1,46 +1,48 @@
-import { AudioModule, RecordingPresets } from 'expo-audio';
+import { AudioModule, AudioQuality, IOSOutputFormat } from 'expo-audio';
 import { File } from 'expo-file-system';
 
+import { getWavSampleBytes } from '@/core/audio/getWavSampleBytes';
 import { configureAudio } from '@/lib/audio/soundEffects';
-import { RAW_DIRECTORY_NAME } from '@/lib/videos/fileNames';
-import { getVideoFile } from '@/lib/videos/nativePaths';
-import type { VideoKey } from '@/lib/videos/types';
 
-import type { Microphone } from './types';
+import type { Microphone, StopCapture } from './types';
 
-const SOUND_FILE_NAME = `${RAW_DIRECTORY_NAME}/sound.m4a`;
+const BITS_PER_SAMPLE = 16;
+const WAV_OPTIONS = {
+  extension: '.wav',
+  numberOfChannels: 1,
+  outputFormat: IOSOutputFormat.LINEARPCM,
+  audioQuality: AudioQuality.MAX,
+  linearPCMBitDepth: BITS_PER_SAMPLE,
+  linearPCMIsBigEndian: false,
+  linearPCMIsFloat: false,
+};
 
-/**
- * iOS: one AAC file, recorded in the audio session that plays the cues. VisionCamera's own microphone would
- * reconfigure that session, and expo-audio's PCM stream would mute it.
- */
-export async function openMicrophone(key: VideoKey): Promise<Microphone> {
-  const preset = RecordingPresets.HIGH_QUALITY;
-  await configureAudio({ allowsRecording: true });
-  const recorder = new AudioModule.AudioRecorder({ ...preset, ...preset.ios, numberOfChannels: 1 });
-
-  async function releaseMicrophone(): Promise<void> {
-    recorder.release();
-    await configureAudio();
-  }
-
-  async function storeSound(): Promise<string> {
-    const { uri } = recorder;
-    await recorder.stop();
-    if (!uri) throw new Error('AudioRecorder.uri is null');
-    await new File(uri).move(getVideoFile(key, SOUND_FILE_NAME));
-    return SOUND_FILE_NAME;
-  }
-
+/** A recorder is never left paused, because expo-audio resumes every one when the app returns to the foreground. */
+async function startCapture(sampleRateHz: number): Promise<StopCapture> {
+  const recorder = new AudioModule.AudioRecorder({
+    ...WAV_OPTIONS,
+    sampleRate: sampleRateHz,
+    bitRate: sampleRateHz * BITS_PER_SAMPLE,
+  });
   try {
     await recorder.prepareToRecordAsync();
+    recorder.record();
   } catch (error) {
-    await releaseMicrophone();
+    recorder.release();
     throw error;
   }
-  return {
-    resume: () => recorder.record(),
-    pause: () => recorder.pause(),
-    stop: () => storeSound().finally(releaseMicrophone),
+  return async () => {
+    const file = new File(recorder.uri!);
+    await recorder.stop().finally(() => recorder.release());
+    return [getWavSampleBytes(await file.bytes().finally(() => file.delete()))];
   };
+}
+
+/**
+ * iOS: records in the audio session that plays the cues. VisionCamera's microphone would reconfigure that
+ * session, and expo-audio's PCM stream would mute it.
+ */
+export async function openMicrophone(): Promise<Microphone> {
+  await configureAudio({ allowsRecording: true });
+  return { startCapture, close: configureAudio };
 }

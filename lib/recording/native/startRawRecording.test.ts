@@ -15,17 +15,21 @@ import { recordingStore } from '../recordingStore';
 import { recordSession } from '../recordSession';
 import { PREVIEW_DELAY_MS, startRawRecording } from './startRawRecording';
 
-vi.mock('@/lib/videos/videoFiles', () => ({ VIDEO_FILES: { getFreeBytes: async () => 1e10, removeVideo: vi.fn() } }));
+vi.mock('@/lib/videos/videoFiles', () => ({
+  VIDEO_FILES: { getFreeBytes: async () => 1e10, removeVideo: vi.fn() },
+}));
 vi.spyOn(console, 'warn').mockImplementation(() => {});
 
 /** Returns every drawing call of a frame with its arguments. */
 function serializeFrame(scene) {
   const calls = [];
-  const createMethod = (_, name) => (...parameters) => {
-    calls.push([name, parameters]);
-    if (name.startsWith('with')) parameters.at(-1)();
-    return 100;
-  };
+  const createMethod =
+    (_, name) =>
+    (...parameters) => {
+      calls.push([name, parameters]);
+      if (name.startsWith('with')) parameters.at(-1)();
+      return 100;
+    };
   drawVideoFrame(new Proxy({}, { get: createMethod }), scene, (rect) => calls.push(rect));
   // Maze cells are passed as points, and refer to each other through `exits`.
   return JSON.stringify(calls, (key, value) => (key === 'exits' ? undefined : value));
@@ -43,13 +47,20 @@ async function startRecordedSession(settings, deviceOverrides = {}) {
   const files = { log: '', manifest: null };
   const clipStartsMs = [];
   const device = {
-    startClip: async () => ({ startTimeMs: clipStartsMs[clipStartsMs.push(live.getTimeMs()) - 1], stop: async () => {} }),
+    startClip: async () => ({
+      startTimeMs: clipStartsMs[clipStartsMs.push(live.getTimeMs()) - 1],
+      stop: async () => {},
+    }),
     openMicrophone: async () => null,
     appendToLog: (text) => (files.log += text),
     writeManifest: (manifest) => (files.manifest = JSON.parse(JSON.stringify(manifest))),
     ...deviceOverrides,
   };
-  recordSession(live, (request) => startRawRecording(request, device), () => scene);
+  recordSession(
+    live,
+    (request) => startRawRecording(request, device),
+    () => scene,
+  );
 
   async function playWithPause(durationMs) {
     const { session, runner, playUntil } = live;
@@ -60,7 +71,10 @@ async function startRecordedSession(settings, deviceOverrides = {}) {
     runner.dispatchInput({ type: 'resume' });
     await playUntil(() => session.elapsedMs >= durationMs);
     runner.dispatchInput({ type: 'finish' });
-    await vi.waitUntil(() => recordingStore.getState()[live.id].step === 'stopped', { interval: 1, timeout: 20_000 });
+    await vi.waitUntil(() => recordingStore.getState()[live.id].step === 'stopped', {
+      interval: 1,
+      timeout: 20_000,
+    });
   }
   return { ...live, scene, files, clipStartsMs, playWithPause };
 }
@@ -74,7 +88,10 @@ test.each([
 ])('the replay log reproduces the frames of %s', async (_, settings, countdownMs) => {
   const { session, runner, scene, files, playWithPause } = await startRecordedSession(settings);
   const liveFrames = new Map();
-  runner.addObserver({ onTick: () => session.activeTickCount % 10 === 1 && liveFrames.set(session.tickCount, serializeFrame(scene)) });
+  runner.addObserver({
+    onTick: () =>
+      session.activeTickCount % 10 === 1 && liveFrames.set(session.tickCount, serializeFrame(scene)),
+  });
   if (countdownMs !== null) runner.dispatchInput({ type: 'start', countdownMs });
   await playWithPause(14_000);
 
@@ -91,22 +108,34 @@ test.each([
 });
 
 test('a pause starts a new clip, and frames follow the camera clock when music shifts the session clock', async () => {
-  const { session, runner, files, clipStartsMs, getTimeMs, playWithPause } = await startRecordedSession(createSettings('rope'));
+  const { session, runner, files, clipStartsMs, getTimeMs, playWithPause } = await startRecordedSession(
+    createSettings('rope'),
+  );
   const tickTimesMs = new Map();
-  runner.addObserver({ onTick: () => tickTimesMs.set(session.tickCount, getTimeMs()), onInput: () => runner.shiftClock(-3) });
+  runner.addObserver({
+    onTick: () => tickTimesMs.set(session.tickCount, getTimeMs()),
+    onInput: () => runner.shiftClock(-3),
+  });
   await playWithPause(10_000);
 
   const { clips } = files.manifest;
-  expect(clips.map(({ fileName, frames }) => [fileName, Math.round(frames.length / 30)])).toEqual([['raw/clip0.mp4', 5], ['raw/clip1.mp4', 5]]);
+  expect(clips.map(({ fileName, frames }) => [fileName, Math.round(frames.length / 30)])).toEqual([
+    ['raw/clip0.mp4', 5],
+    ['raw/clip1.mp4', 5],
+  ]);
   clips.forEach(({ frames }, index) => {
     for (const { tickCount, timeMs } of frames) {
-      expect(Math.abs(clipStartsMs[index] + timeMs + PREVIEW_DELAY_MS - tickTimesMs.get(tickCount))).toBeLessThan(37);
+      expect(
+        Math.abs(clipStartsMs[index] + timeMs + PREVIEW_DELAY_MS - tickTimesMs.get(tickCount)),
+      ).toBeLessThan(37);
     }
   });
 });
 
 test('the last frame is the tick that finished the session', async () => {
-  const { session, files, playWithPause } = await startRecordedSession(createSettings('rope', { mode: 'count', target: 10 }));
+  const { session, files, playWithPause } = await startRecordedSession(
+    createSettings('rope', { mode: 'count', target: 10 }),
+  );
   await playWithPause(60_000);
   const replay = createReplay(files.manifest.start, `${files.log}[1,{"unterminated`, session.rules);
   replay.advanceToTick(files.manifest.clips[0].frames.at(-1).tickCount);
@@ -114,8 +143,13 @@ test('the last frame is the tick that finished the session', async () => {
 });
 
 test('a camera failure keeps the clips before it', async () => {
-  const startClip = vi.fn().mockResolvedValueOnce({ startTimeMs: 0, stop: async () => {} }).mockRejectedValue(new Error('Busy'));
-  const { id, session, files, playWithPause } = await startRecordedSession(createSettings('rope'), { startClip });
+  const startClip = vi
+    .fn()
+    .mockResolvedValueOnce({ startTimeMs: 0, stop: async () => {} })
+    .mockRejectedValue(new Error('Busy'));
+  const { id, session, files, playWithPause } = await startRecordedSession(createSettings('rope'), {
+    startClip,
+  });
   await playWithPause(4000);
   expect(files.manifest.clips).toHaveLength(1);
   expect(recordingStore.getState()[id].earlyStopReason).toBe('error');

@@ -30,7 +30,7 @@ export function startRawRecording(
   { scene: { session, appearance }, getTickTimeMs, onError }: RecordingRequest,
   device: RecordingDevice,
 ): Recording {
-  const manifest: Manifest = { start: createReplayStart(session), appearance, clips: [] };
+  const manifest: Manifest = { start: createReplayStart(session), appearance, clips: [], hasSound: false };
   const soundTrack = startSoundTrack(device.openMicrophone);
   const enqueueTask = createTaskQueue();
   const logLines: string[] = [];
@@ -83,14 +83,15 @@ export function startRawRecording(
       if (phase === 'paused') return closeClip();
       // The camera starts with the countdown, so that its start-up delay costs no frame.
       openClip ??= startClip();
-      if (phase === 'running') void soundTrack.resume();
+      if (phase === 'running') soundTrack.resume();
     },
     stop() {
       closeClip();
       return enqueueTask(async () => {
-        manifest.soundFileName = await soundTrack.stop();
+        const wavBytes = await soundTrack.stop();
         if (manifest.clips.length === 0) return null;
-        device.writeManifest(manifest);
+        if (wavBytes) device.writeSound(wavBytes);
+        device.writeManifest({ ...manifest, hasSound: wavBytes !== null });
         const storedFrameCount = computeSum(manifest.clips.map(({ frames }) => frames.length));
         return { state: 'recording', durationMs: storedFrameCount * VIDEO_FRAME_INTERVAL_MS };
       });

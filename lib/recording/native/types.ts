@@ -20,8 +20,7 @@ export interface Manifest {
   start: ReplayStart;
   appearance: Appearance;
   clips: Clip[];
-  /** Covers the clips' frames without gaps. */
-  soundFileName?: string;
+  hasSound: boolean;
 }
 
 export interface ClipRecorder {
@@ -31,12 +30,12 @@ export interface ClipRecorder {
   stop(): Promise<void>;
 }
 
+/** Resolves to consecutive chunks of mono 16-bit PCM. */
+export type StopCapture = () => Promise<Uint8Array[]>;
+
 export interface Microphone {
-  resume(): Promise<void> | void;
-  /** `videoDurationMs` is the length of the video so far. */
-  pause(videoDurationMs: number): void;
-  /** Releases the microphone, and resolves to the name of the sound file. */
-  stop(): Promise<string>;
+  startCapture(sampleRateHz: number): Promise<StopCapture>;
+  close?(): Promise<void>;
 }
 
 /** The phone's side of a raw recording. File names are relative to the video's directory. */
@@ -45,6 +44,7 @@ export interface RecordingDevice {
   /** Resolves to null without permission. */
   openMicrophone(): Promise<Microphone | null>;
   appendToLog(text: string): void;
+  writeSound(wavBytes: Uint8Array): void;
   writeManifest(manifest: Manifest): void;
 }
 

@@ -5,7 +5,10 @@ const VIDEO_BITS_PER_SEC = 2_500_000;
 const KEY_FRAME_INTERVAL_MS = 2000;
 
 /** The recorder receives a frame whenever `canvas` has been drawn on. */
-export function createMediaRecorder(canvas, audioTracks) {
+export function createMediaRecorder(
+  canvas: HTMLCanvasElement,
+  audioTracks: MediaStreamTrack[],
+): MediaRecorder {
   const options = {
     mimeType:
       audioTracks.length > 0

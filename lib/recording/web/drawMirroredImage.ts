@@ -1,4 +1,10 @@
-export function drawMirroredImage(context, image, rect) {
+import type { Rect } from '@/core/math/geometry';
+
+export function drawMirroredImage(
+  context: CanvasRenderingContext2D,
+  image: CanvasImageSource,
+  rect: Rect,
+): void {
   context.save();
   context.globalAlpha = 1;
   context.scale(-1, 1);

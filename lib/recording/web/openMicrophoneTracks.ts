@@ -1,5 +1,5 @@
 /** Resolves to no track unless access was granted before: the player is too far away to answer a prompt. */
-export async function openMicrophoneTracks() {
+export async function openMicrophoneTracks(): Promise<MediaStreamTrack[]> {
   try {
     if ((await navigator.permissions.query({ name: 'microphone' })).state !== 'granted') return [];
     // Speech processing would remove the game's own music and cues.

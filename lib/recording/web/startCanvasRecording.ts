@@ -1,3 +1,4 @@
+import type { Rect } from '@/core/math/geometry';
 import { VIDEO_FRAME_INTERVAL_MS } from '@/core/recording/limits';
 import { storeBlob } from '@/lib/videos/blobStorage';
 import { THUMBNAIL_FILE_NAME, VIDEO_FILE_NAME } from '@/lib/videos/fileNames';
@@ -5,6 +6,7 @@ import { waitForDuration } from '@/lib/waitForDuration';
 import { createCanvasPainter, getCanvasPixelRatio } from '@/overlays/painter/canvasPainter';
 import { drawVideoFrame } from '@/overlays/video/drawVideoFrame';
 
+import type { Recording, RecordingRequest, RecordingResult } from '../types';
 import { createMediaRecorder } from './createMediaRecorder';
 import { createThumbnail } from './createThumbnail';
 import { openMicrophoneTracks } from './openMicrophoneTracks';
@@ -13,22 +15,27 @@ import { openMicrophoneTracks } from './openMicrophoneTracks';
 const ENCODER_DRAIN_MS = 150;
 
 /** Draws the camera image and the scene on a detached canvas, and encodes that in real time. */
-export function startCanvasRecording({ key, scene, onError }, drawCameraImage) {
+export function startCanvasRecording(
+  { key, scene, onError }: RecordingRequest,
+  drawCameraImage: (context: CanvasRenderingContext2D, rect: Rect) => void,
+): Recording {
   const canvas = Object.assign(document.createElement('canvas'), scene.session.stage);
-  const context = canvas.getContext('2d', { alpha: false });
+  const context = canvas.getContext('2d', { alpha: false })!;
   // With the screen's layer scale, both canvases share their cached layers.
   const painter = createCanvasPainter(context, getCanvasPixelRatio());
-  const chunks = [];
-  let audioTracks = [];
+  const chunks: Blob[] = [];
+  let audioTracks: MediaStreamTrack[] = [];
   const microphoneOpening = openMicrophoneTracks().then((tracks) => (audioTracks = tracks));
-  let recorder;
-  let recorderStop;
-  let capture;
+  let recorder: MediaRecorder | undefined;
+  let recorderStop: Promise<unknown> | undefined;
+  let capture: { timer: number; startMs: number } | undefined;
   let durationMs = 0;
-  function drawFrame() {
+
+  function drawFrame(): void {
     drawVideoFrame(painter, scene, (rect) => drawCameraImage(context, rect));
   }
-  function startRecorder() {
+
+  function startRecorder(): MediaRecorder {
     const newRecorder = createMediaRecorder(canvas, audioTracks);
     newRecorder.ondataavailable = ({ data }) => chunks.push(data);
     newRecorder.onerror = onError;
@@ -36,19 +43,22 @@ export function startCanvasRecording({ key, scene, onError }, drawCameraImage) {
     recorderStop = new Promise((resolve) => (newRecorder.onstop = resolve));
     return newRecorder;
   }
-  function startCapture() {
+
+  function startCapture(): void {
     recorder?.resume();
     recorder ??= startRecorder();
     capture = { timer: window.setInterval(drawFrame, VIDEO_FRAME_INTERVAL_MS), startMs: performance.now() };
     drawFrame();
   }
-  function endCapture() {
+
+  function endCapture(): void {
     if (!capture) return;
     clearInterval(capture.timer);
     durationMs += performance.now() - capture.startMs;
     capture = undefined;
   }
-  async function storeVideo() {
+
+  async function storeVideo(): Promise<RecordingResult | null> {
     if (!recorder) return null;
     if (capture) {
       endCapture();
@@ -64,6 +74,7 @@ export function startCanvasRecording({ key, scene, onError }, drawCameraImage) {
     await storeBlob(key, THUMBNAIL_FILE_NAME, await createThumbnail(canvas));
     return { state: 'saved', durationMs };
   }
+
   return {
     enterPhase(phase) {
       if (phase === 'running') return startCapture();
