@@ -1,35 +1,29 @@
-import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { type App, deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { findUserId, grantPeriod, revokeMembership } from './operator/membershipCommands';
 import { mergeContentFiles } from './operator/mergeContentFiles';
-import { parseCommand, USAGE } from './operator/parseCommand';
+import { parseCommand, type ProjectCommand, type ProjectTarget, USAGE } from './operator/parseCommand';
 import { publishContent } from './operator/publishContent';
 import { readContentFiles } from './operator/readContentFiles';
 
-async function createApp(target) {
+/** dev/ loads only for the emulator, so the command works in a checkout without it. */
+async function createApp(target: ProjectTarget): Promise<App> {
   if (target !== 'emulator') return initializeApp(target);
-  const { createEmulatorApp } = await import('@/dev/createEmulatorApp').then((e) => {
-    const t = 'default';
-    return e[t] && typeof e[t] == 'object' && '__esModule' in e[t] ? e[t] : e;
-  });
-  const { DEV_PROJECT_ID } = await import('@/dev/firebaseSettings').then((e) => {
-    const t = 'default';
-    return e[t] && typeof e[t] == 'object' && '__esModule' in e[t] ? e[t] : e;
-  });
+  const { createEmulatorApp } = await import('@/dev/createEmulatorApp');
+  const { DEV_PROJECT_ID } = await import('@/dev/firebaseSettings');
   return createEmulatorApp(DEV_PROJECT_ID);
 }
 
-async function runProjectCommand(app, command) {
+async function runProjectCommand(app: App, command: ProjectCommand): Promise<string> {
   const firestore = getFirestore(app);
   if (command.name === 'publish') {
     const changes = await publishContent(firestore, readContentFiles(command.path), command);
     const summary = command.isDryRun
       ? 'Valid; nothing was published.'
       : `Published to ${app.options.projectId}.`;
-    return `${changes.join('\n') || 'No changes.'}
-${summary}`;
+    return `${changes.join('\n') || 'No changes.'}\n${summary}`;
   }
   const userId = await findUserId(getAuth(app), command.account);
   return command.name === 'grant'
@@ -37,7 +31,7 @@ ${summary}`;
     : revokeMembership(firestore, userId, Date.now());
 }
 
-async function runOperator(args) {
+async function runOperator(args: string[]): Promise<string> {
   const command = parseCommand(args);
   if (command.name === 'help') return USAGE;
   if (command.name === 'validate') {
@@ -49,7 +43,7 @@ async function runOperator(args) {
   return runProjectCommand(app, command).finally(() => deleteApp(app));
 }
 
-runOperator(process.argv.slice(2)).then(console.log, (error) => {
+runOperator(process.argv.slice(2)).then(console.log, (error: unknown) => {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,11 +12,12 @@ import { getEventPhase } from '@/core/events/scheduledEvent';
 import { useScheduledEvents } from '@/hooks/events/useScheduledEvents';
 import { useMembership } from '@/hooks/useMembership';
 import { useNowMs } from '@/hooks/useNowMs';
+import { useOpenActivity } from '@/hooks/useOpenActivity';
 import type { ScreenProps } from '@/types/navigation';
 
 export function EventScreen({ route }: ScreenProps<{ eventId: string }>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openActivity = useOpenActivity();
   const nowMs = useNowMs();
   const { isActive } = useMembership();
   const { eventId } = route.params;
@@ -30,7 +30,7 @@ export function EventScreen({ route }: ScreenProps<{ eventId: string }>): ReactE
     <Button
       label={t('events.play', { activity: t(`${ACTIVITY_DEFINITIONS[event.activity].textKey}.title`) })}
       icon="play"
-      onPress={() => navigation.navigate('Activity', { activityId: event.activity })}
+      onPress={() => openActivity(event.activity)}
     />
   );
 

@@ -31,7 +31,9 @@ export function PkFlow({ targetId, target }: { targetId: string; target: PkTarge
         </>
       )}
       renderSessionLayer={(controller) => <PartyMusic controller={controller} />}
-      renderResultHeadline={(record) => <PkVerdict record={record} target={target} />}
+      renderResultHeadline={(record, { isNewRecord }) => (
+        <PkVerdict record={record} target={target} isNewRecord={isNewRecord} />
+      )}
     />
   );
 }

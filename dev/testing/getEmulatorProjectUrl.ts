@@ -1,5 +1,5 @@
 import { LOOPBACK_HOST, PORTS } from '@/dev/ports';
 
-export function getEmulatorProjectUrl(projectId) {
+export function getEmulatorProjectUrl(projectId: string): string {
   return `http://${LOOPBACK_HOST}:${PORTS.firestore}/emulator/v1/projects/${projectId}`;
 }

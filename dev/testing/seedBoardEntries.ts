@@ -1,3 +1,5 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+
 import { LEADERBOARD_ROW_COUNT } from '@/core/competition/leaderboard';
 import { getBoardEntries } from '@/functions/leaderboard/boardEntries';
 import { HISTOGRAM_SHARD_COUNT, updateHistogram } from '@/functions/leaderboard/histogram';
@@ -7,7 +9,8 @@ import { createTestProfile } from './createTestProfile';
 
 const MAX_BATCH_SIZE = 500;
 
-export async function seedBoardEntries(board, values) {
+/** Adds one listed entry per value, in enough batches to reach many shards. Only top rows get a profile. */
+export async function seedBoardEntries(board: DocumentReference, values: number[]): Promise<void> {
   const { firestore } = board;
   const minTopValue = [...values].sort((first, second) => second - first)[LEADERBOARD_ROW_COUNT - 1] ?? 0;
   const batchSize = Math.min(MAX_BATCH_SIZE, Math.ceil(values.length / HISTOGRAM_SHARD_COUNT));

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 
 import type { PublicPlayer } from '@/core/competition/publicPlayer';
-import type { PublicPlayer } from '@/core/competition/publicPlayer';
 import { DEFAULT_AVATAR } from '@/core/schemas/profile';
 
 /** Represents a deleted account in other players' results. */

@@ -1,11 +1,15 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
 import { addPeriod } from '@/core/membership/addPeriod';
+import type { MembershipPeriod } from '@/core/membership/entitlement';
 import { hasActiveMembership } from '@/core/membership/hasActiveMembership';
 import { ignoreMissingUser } from '@/functions/account/ignoreMissingUser';
 import { readEntitlement } from '@/functions/membership/readEntitlement';
 import { saveOperatorGrant } from '@/functions/membership/saveOperatorGrant';
 import { queryUserSubscriptions, saveSubscription } from '@/functions/membership/subscriptions';
 
-export async function findUserId(auth, account) {
+export async function findUserId(auth: Auth, account: string): Promise<string> {
   const identifier = account.trim();
   const user = await ignoreMissingUser(
     identifier.includes('@') ? auth.getUserByEmail(identifier.toLowerCase()) : auth.getUser(identifier),
@@ -14,7 +18,13 @@ export async function findUserId(auth, account) {
   return user.uid;
 }
 
-export async function grantPeriod(firestore, userId, period, nowMs) {
+/** Adds `period` to the end of an active membership, or to `nowMs`. Returns the operator's message. */
+export async function grantPeriod(
+  firestore: Firestore,
+  userId: string,
+  period: MembershipPeriod,
+  nowMs: number,
+): Promise<string> {
   const current = await readEntitlement({ firestore, userId });
   const startMs = current && hasActiveMembership(current, nowMs) ? Date.parse(current.expiresAt) : nowMs;
   const grant = { active: true, period, expiresAt: addPeriod(startMs, period) };
@@ -22,7 +32,8 @@ export async function grantPeriod(firestore, userId, period, nowMs) {
   return `${userId} is a member until ${expiresAt}.`;
 }
 
-export async function revokeMembership(firestore, userId, nowMs) {
+/** Ends the grant and the paid period of each store subscription. Returns the operator's message. */
+export async function revokeMembership(firestore: Firestore, userId: string, nowMs: number): Promise<string> {
   const { docs: documents } = await queryUserSubscriptions(firestore, userId).get();
   const subscriptions = documents
     .map((document) => document.data())

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { MEMBERSHIP_PERIODS } from '@/core/membership/entitlement';
+import { MEMBERSHIP_PERIODS, type MembershipPeriod } from '@/core/membership/entitlement';
 
 export const USAGE = `Usage: npm run operator -- <command> (--project <id> | --emulator)
 
@@ -16,9 +16,19 @@ const OPTIONS = {
   'dry-run': { type: 'boolean', default: false },
   period: { type: 'string' },
   help: { type: 'boolean', short: 'h', default: false },
-};
+} as const;
 
-export function parseCommand(args) {
+export type ProjectTarget = { projectId: string } | 'emulator';
+
+export type ProjectCommand = { target: ProjectTarget } & (
+  | { name: 'publish'; path: string; isDryRun: boolean }
+  | { name: 'grant'; account: string; period: MembershipPeriod }
+  | { name: 'revoke'; account: string }
+);
+
+type Command = ProjectCommand | { name: 'validate'; path: string } | { name: 'help' };
+
+export function parseCommand(args: string[]): Command {
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
   const { project: projectId, emulator: isEmulator, 'dry-run': isDryRun } = values;
   const [name, operand] = positionals;
@@ -27,6 +37,7 @@ export function parseCommand(args) {
   if (isDryRun && name !== 'publish') throw new Error('--dry-run applies only to publish');
   if (values.period !== undefined && name !== 'grant') throw new Error('--period applies only to grant');
   if (isDryRun && !projectId && !isEmulator) return { name: 'validate', path: operand };
+
   if (Boolean(projectId) === isEmulator) throw new Error(`${name} needs either --project <id> or --emulator`);
   const target = projectId ? { projectId } : 'emulator';
   if (name === 'publish') return { name, path: operand, isDryRun, target };
