@@ -5,7 +5,15 @@ import { MEDIA_DIRECTORY } from '@/dev/paths';
 import { runScheduledJobs } from '@/dev/testing/httpClient';
 
 import { getAdminFirestore } from './support/accounts';
-import { advanceTime, enableSimulator, expectPhase, playToResult, readResult, setBehavior, startSession } from './support/activity';
+import {
+  advanceTime,
+  enableSimulator,
+  expectPhase,
+  playToResult,
+  readResult,
+  setBehavior,
+  startSession,
+} from './support/activity';
 import { captureScreen } from './support/captureScreen';
 import { pressButton } from './support/controls';
 import { expectAccessible } from './support/expectAccessible';
@@ -15,7 +23,11 @@ import { decodeVideoFile, downloadFile, installShareSheet } from './support/vide
 const getToggle = (page) => page.getByRole('switch', { name: 'Record video' });
 const getBadge = (page) => page.getByRole('img', { name: 'Recording video' });
 const countStoredFiles = (page) =>
-  page.evaluate(async () => (await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()))).flat().length);
+  page.evaluate(
+    async () =>
+      (await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()))).flat()
+        .length,
+  );
 
 /** Steps the frozen clock at about the speed of the real one, which the encoder follows. */
 function playFrames(page, frameCount) {
@@ -42,50 +54,73 @@ async function setUploadBehavior(page, behavior) {
   await pressButton(page.getByRole('dialog'), 'Close');
 }
 
-test('the saved video shows camera and overlay in step, and Share opens the sheet', { tag: '@acceptance-10' }, async ({ page, account: _account }, testInfo) => {
-  await enableSimulator(page);
-  await installShareSheet(page);
-  await page.goto('/play/fruit-slice');
-  await expect(getToggle(page)).not.toBeChecked();
-  await getToggle(page).check();
-  await expect(page.getByText('Without sound')).toBeVisible();
-  await captureScreen(page, 'video-setup');
-  await setBehavior(page, 'standing');
-  await startSession(page);
-  await expect(getBadge(page)).toBeVisible();
+test(
+  'the saved video shows camera and overlay in step, and Share opens the sheet',
+  { tag: '@acceptance-10' },
+  async ({ page, account: _account }, testInfo) => {
+    await enableSimulator(page);
+    await installShareSheet(page);
+    await page.goto('/play/fruit-slice');
+    await expect(getToggle(page)).not.toBeChecked();
+    await getToggle(page).check();
+    await expect(page.getByText('Without sound')).toBeVisible();
+    await captureScreen(page, 'video-setup');
+    await setBehavior(page, 'standing');
+    await startSession(page);
+    await expect(getBadge(page)).toBeVisible();
 
-  await playFrames(page, 15);
-  const { shoulderCenter, hands } = await page.evaluate(async () => (await loadSimulator()).getController().session.players[0].body);
-  for (const behavior of ['absent', 'standing', 'absent']) {
-    await setBehavior(page, behavior);
-    await playFrames(page, 8);
-  }
-  await setBehavior(page, 'skilled');
-  await advanceTime(page, 20);
-  await captureScreen(page, 'video-recording');
-  await playToResult(page);
-  await expect(getBadge(page)).toBeHidden();
+    await playFrames(page, 15);
+    const { shoulderCenter, hands } = await page.evaluate(
+      async () => (await loadSimulator()).getController().session.players[0].body,
+    );
+    for (const behavior of ['absent', 'standing', 'absent']) {
+      await setBehavior(page, behavior);
+      await playFrames(page, 8);
+    }
+    await setBehavior(page, 'skilled');
+    await advanceTime(page, 20);
+    await captureScreen(page, 'video-recording');
+    await playToResult(page);
+    await expect(getBadge(page)).toBeHidden();
 
-  const videoPath = await downloadFile(page.getByTestId('activity-finished'), 'Save video', testInfo.outputPath('video.mp4'));
-  await captureScreen(page, 'video-result');
-  const { streams, frames } = decodeVideoFile(videoPath);
-  expect(streams).toMatchObject([{ codec_name: 'h264' }]);
-  const findChangesMs = ({ x, y }, threshold) => {
-    const isBright = frames.map(({ getColor }) => getColor(x, y)[2] > threshold);
-    return frames.filter((_, index) => index > 0 && isBright[index] !== isBright[index - 1]).map(({ timeMs }) => timeMs);
-  };
-  // The grey body is part of the camera image, and the white cursor on its hand is part of the overlay.
-  const bodyChangesMs = findChangesMs(shoulderCenter, 90);
-  const cursorChangesMs = findChangesMs(hands.left.position, 200);
-  for (const index of [0, 1, 2]) expect(Math.abs(bodyChangesMs[index] - cursorChangesMs[index])).toBeLessThanOrEqual(100);
+    const videoPath = await downloadFile(
+      page.getByTestId('activity-finished'),
+      'Save video',
+      testInfo.outputPath('video.mp4'),
+    );
+    await captureScreen(page, 'video-result');
+    const { streams, frames } = decodeVideoFile(videoPath);
+    expect(streams).toMatchObject([{ codec_name: 'h264' }]);
+    const findChangesMs = ({ x, y }, threshold) => {
+      const isBright = frames.map(({ getColor }) => getColor(x, y)[2] > threshold);
+      return frames
+        .filter((_, index) => index > 0 && isBright[index] !== isBright[index - 1])
+        .map(({ timeMs }) => timeMs);
+    };
+    // The grey body is part of the camera image, and the white cursor on its hand is part of the overlay.
+    const bodyChangesMs = findChangesMs(shoulderCenter, 90);
+    const cursorChangesMs = findChangesMs(hands.left.position, 200);
+    for (const index of [0, 1, 2])
+      expect(Math.abs(bodyChangesMs[index] - cursorChangesMs[index])).toBeLessThanOrEqual(100);
 
-  await page.getByRole('button', { name: 'Share', exact: true }).last().click();
-  await expect
-    .poll(() => page.evaluate('sharedFiles'))
-    .toEqual([{ name: expect.stringMatching(/^hopcade-fruit-slice-.*\.mp4$/), type: 'video/mp4', size: readFileSync(videoPath).length }]);
-});
+    await page.getByRole('button', { name: 'Share', exact: true }).last().click();
+    await expect
+      .poll(() => page.evaluate('sharedFiles'))
+      .toEqual([
+        {
+          name: expect.stringMatching(/^hopcade-fruit-slice-.*\.mp4$/),
+          type: 'video/mp4',
+          size: readFileSync(videoPath).length,
+        },
+      ]);
+  },
+);
 
-test('a video survives a reload, uploads, plays on a second device and is deleted everywhere', async ({ page, account, openDevice }, testInfo) => {
+test('a video survives a reload, uploads, plays on a second device and is deleted everywhere', async ({
+  page,
+  account,
+  openDevice,
+}, testInfo) => {
   const remoteDirectory = join(MEDIA_DIRECTORY, account.uid);
   const rows = page.getByTestId('screen-Videos').getByTestId('video-row');
   await enableSimulator(page);
@@ -121,7 +156,11 @@ test('a video survives a reload, uploads, plays on a second device and is delete
   await pressButton(secondDevice, /Uploaded/);
   await expect(secondDevice.locator('video')).toHaveJSProperty('videoWidth', 960);
   await captureScreen(secondDevice, 'video-player');
-  const copyPath = await downloadFile(secondDevice.getByTestId('screen-Video'), 'Save video', testInfo.outputPath('copy.mp4'));
+  const copyPath = await downloadFile(
+    secondDevice.getByTestId('screen-Video'),
+    'Save video',
+    testInfo.outputPath('copy.mp4'),
+  );
   expect(readFileSync(copyPath).equals(readFileSync(join(remoteDirectory, remoteName)))).toBe(true);
   await pressButton(secondDevice.getByTestId('screen-Video'), 'Delete video');
   await pressButton(secondDevice.getByRole('dialog'), 'Delete');
@@ -143,9 +182,14 @@ test('a video survives a reload, uploads, plays on a second device and is delete
   expect(existsSync(remoteDirectory)).toBe(false);
 });
 
-test('low storage ends the recording but not the session, which is shared as a picture', async ({ page, account: _account }, testInfo) => {
+test('low storage ends the recording but not the session, which is shared as a picture', async ({
+  page,
+  account: _account,
+}, testInfo) => {
   await enableSimulator(page);
-  await page.addInitScript('if (navigator.storage) navigator.storage.estimate = async () => ({ quota: 1e9, usage: 801e6 })');
+  await page.addInitScript(
+    'if (navigator.storage) navigator.storage.estimate = async () => ({ quota: 1e9, usage: 801e6 })',
+  );
   await page.goto('/play/rope');
   await getToggle(page).check();
   await advanceTime(page, 20, 'countdown');
@@ -158,6 +202,12 @@ test('low storage ends the recording but not the session, which is shared as a p
   await expect(page.getByText('less than 200 MB')).toBeAttached();
   await expect(page.getByRole('button', { name: 'Save video' })).toBeHidden();
 
-  const card = readFileSync(await downloadFile(page.getByTestId('activity-finished'), 'Share', testInfo.outputPath('card.png')));
-  expect([card.toString('latin1', 1, 4), card.readUInt32BE(16), card.readUInt32BE(20)]).toEqual(['PNG', 1080, 1350]);
+  const card = readFileSync(
+    await downloadFile(page.getByTestId('activity-finished'), 'Share', testInfo.outputPath('card.png')),
+  );
+  expect([card.toString('latin1', 1, 4), card.readUInt32BE(16), card.readUInt32BE(20)]).toEqual([
+    'PNG',
+    1080,
+    1350,
+  ]);
 });

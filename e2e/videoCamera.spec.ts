@@ -16,8 +16,23 @@ const test = base.extend({
   async launchOptions({ browserName: _browserName }, provide) {
     const temporaryDirectory = mkdtempSync(join(tmpdir(), 'hopcade-camera-'));
     const cameraPath = join(temporaryDirectory, 'camera.y4m');
-    execFileSync('ffmpeg', ['-v', 'error', '-f', 'lavfi', '-i', CAMERA_IMAGE, '-pix_fmt', 'yuv420p', cameraPath]);
-    await provide(getChromiumLaunchOptions(['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${cameraPath}`]));
+    execFileSync('ffmpeg', [
+      '-v',
+      'error',
+      '-f',
+      'lavfi',
+      '-i',
+      CAMERA_IMAGE,
+      '-pix_fmt',
+      'yuv420p',
+      cameraPath,
+    ]);
+    await provide(
+      getChromiumLaunchOptions([
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${cameraPath}`,
+      ]),
+    );
     rmSync(temporaryDirectory, { recursive: true });
   },
 });
@@ -29,7 +44,14 @@ async function playWithHangingFruit() {
     while (!isDone()) await new Promise((resolve) => setTimeout(resolve, 10));
   };
   const flight = { startX: 270, endX: 270, baseY: 480, apexY: 480, durationMs: 2e9, ageMs: 1e9 };
-  session.state.fields[0].projectiles.push({ kind: 'strawberry', radius: 90, launchTimeMs: 0, lastCutMs: -1e9, remainingCutCount: 1, ...flight });
+  session.state.fields[0].projectiles.push({
+    kind: 'strawberry',
+    radius: 90,
+    launchTimeMs: 0,
+    lastCutMs: -1e9,
+    remainingCutCount: 1,
+    ...flight,
+  });
   session.players[0].count = 1;
   dispatchInput({ type: 'start', countdownMs: 2000 });
   await waitUntil(() => session.elapsedMs >= 2500);
@@ -43,22 +65,39 @@ async function playWithHangingFruit() {
   return session.elapsedMs / 1000;
 }
 
-test('records the mirrored camera, the fruit and sound, without the pause', { tag: '@acceptance-10' }, async ({ page, account: _account }, testInfo) => {
-  await page.goto('/play/fruit-slice');
-  await page.getByRole('switch', { name: 'Record video' }).check();
-  await expect(page.getByRole('progressbar')).toBeHidden();
-  const activeDurationSec = await page.evaluate(playWithHangingFruit);
+test(
+  'records the mirrored camera, the fruit and sound, without the pause',
+  { tag: '@acceptance-10' },
+  async ({ page, account: _account }, testInfo) => {
+    await page.goto('/play/fruit-slice');
+    await page.getByRole('switch', { name: 'Record video' }).check();
+    await expect(page.getByRole('progressbar')).toBeHidden();
+    const activeDurationSec = await page.evaluate(playWithHangingFruit);
 
-  const video = decodeVideoFile(await downloadFile(page.getByTestId('activity-finished'), 'Save video', testInfo.outputPath('video.mp4')));
-  expect(video.formatName).toContain('mp4');
-  expect(video.streams.map((stream) => stream.codec_type).sort()).toEqual(['audio', 'video']);
-  expect(video.streams).toContainEqual(expect.objectContaining({ codec_name: 'h264', width: 540, height: 960 }));
-  expect(Math.abs(video.durationSec - activeDurationSec)).toBeLessThan(1);
-  for (const { getColor } of video.frames) {
-    const [red, green, blue] = getColor(270, 480);
-    expect(red - Math.max(green, blue), 'the fruit is red').toBeGreaterThan(100);
-    expect(Math.max(...getColor(60, 660).map((value) => Math.abs(value - 128))), 'the camera is grey').toBeLessThan(16);
-    expect(getColor(480, 660)[2] - getColor(480, 660)[0], 'the blue patch is mirrored').toBeGreaterThan(150);
-    expect(Math.min(...getColor(496, 36), ...getColor(44, 36)), 'no badge or button').toBeGreaterThan(110);
-  }
-});
+    const video = decodeVideoFile(
+      await downloadFile(
+        page.getByTestId('activity-finished'),
+        'Save video',
+        testInfo.outputPath('video.mp4'),
+      ),
+    );
+    expect(video.formatName).toContain('mp4');
+    expect(video.streams.map((stream) => stream.codec_type).sort()).toEqual(['audio', 'video']);
+    expect(video.streams).toContainEqual(
+      expect.objectContaining({ codec_name: 'h264', width: 540, height: 960 }),
+    );
+    expect(Math.abs(video.durationSec - activeDurationSec)).toBeLessThan(1);
+    for (const { getColor } of video.frames) {
+      const [red, green, blue] = getColor(270, 480);
+      expect(red - Math.max(green, blue), 'the fruit is red').toBeGreaterThan(100);
+      expect(
+        Math.max(...getColor(60, 660).map((value) => Math.abs(value - 128))),
+        'the camera is grey',
+      ).toBeLessThan(16);
+      expect(getColor(480, 660)[2] - getColor(480, 660)[0], 'the blue patch is mirrored').toBeGreaterThan(
+        150,
+      );
+      expect(Math.min(...getColor(496, 36), ...getColor(44, 36)), 'no badge or button').toBeGreaterThan(110);
+    }
+  },
+);

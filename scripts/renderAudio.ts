@@ -1,7 +1,8 @@
+// Renders assets/sounds and assets/music. Needs FFmpeg on PATH.
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 
-import { TRACKS } from '@/core/activities/party/tracks';
+import { TRACKS, type TrackId } from '@/core/activities/party/tracks';
 import { encodeWav } from '@/core/audio/encodeWav';
 
 import { mixSong, MUSIC_CHANNEL_COUNT, MUSIC_SAMPLE_RATE_HZ } from './audio/mixSong';
@@ -22,5 +23,7 @@ for (const [name, voices] of Object.entries(SOUND_RECIPES)) {
 
 for (const [trackId, track] of Object.entries(TRACKS)) {
   const options = `-v error -y ${PCM_INPUT_OPTIONS} ${MP3_OUTPUT_OPTIONS} assets/music/${trackId}.mp3`;
-  execFileSync('ffmpeg', options.split(' '), { input: Buffer.from(mixSong(SONGS[trackId], track).buffer) });
+  execFileSync('ffmpeg', options.split(' '), {
+    input: Buffer.from(mixSong(SONGS[trackId as TrackId], track).buffer),
+  });
 }

@@ -27,9 +27,12 @@ export interface LiveSession extends Pick<SessionController, 'id' | 'session' | 
 export async function createLiveSession(settings: SessionSettings): Promise<LiveSession> {
   const session = createSession(settings, await RULES_LOADERS[settings.activityId]());
   const { stage, players } = session;
-  const createBot = TRAINING_BOTS[settings.activityId] ?? SKILLED_PLAYERS[settings.activityId as GameId].createBot;
+  const createBot =
+    TRAINING_BOTS[settings.activityId] ?? SKILLED_PLAYERS[settings.activityId as GameId].createBot;
   const bodies = players.map(() => createSimulatedBody(createBot()));
-  const placements = players.map(({ index }) => getPlacement(stage, index, players.length, settings.heightCm));
+  const placements = players.map(({ index }) =>
+    getPlacement(stage, index, players.length, settings.heightCm),
+  );
   const noise = createRandom(1);
   let timeMs = 1000;
   const runner = createSessionRunner(session, timeMs);
@@ -46,7 +49,10 @@ export async function createLiveSession(settings: SessionSettings): Promise<Live
         const poses = placements.map((placement, index) =>
           capturePose(bodies[index].getPosture(session, index, placement), placement, stage, noise),
         );
-        runner.processFrame({ timestampMs: timeMs - CAMERA_LATENCY_MS, aspectRatio: getCameraAspectRatio(stage), poses }, timeMs);
+        runner.processFrame(
+          { timestampMs: timeMs - CAMERA_LATENCY_MS, aspectRatio: getCameraAspectRatio(stage), poses },
+          timeMs,
+        );
         await Promise.resolve();
       }
     },

@@ -1,4 +1,4 @@
-import { Suspense, useState } from 'react';
+import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -9,10 +9,11 @@ import { COLORS, LAYOUT, RADII, SPACING } from '@/constants/theme';
 
 import { DEV_PANELS } from './devPanels';
 
-export function DevToolbar({ children }) {
+export function DevToolbar({ children }: { children: ReactNode }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [panelIndex, setPanelIndex] = useState(0);
   const Panel = DEV_PANELS[panelIndex]?.Panel;
+
   return (
     <View style={styles.root}>
       {children}

@@ -1,6 +1,18 @@
-import { lazy } from 'react';
+import { lazy, type ComponentType } from 'react';
 
-export const DEV_PANELS = [
+export interface DevPanelProps {
+  /** Closes the toolbar's sheet. */
+  onClose(): void;
+}
+
+interface DevPanel {
+  title: string;
+  Panel: ComponentType<DevPanelProps>;
+  /** Stays mounted above the app while the sheet is closed. */
+  Overlay?: ComponentType;
+}
+
+export const DEV_PANELS: DevPanel[] = [
   {
     title: 'Player',
     Panel: lazy(async () => ({ default: (await import('./panels/PlayerPanel')).PlayerPanel })),

@@ -23,14 +23,19 @@ export interface DecodedVideo {
 export function decodeVideoFile(path: string): DecodedVideo {
   const runTool = (tool: string, options: string): Buffer =>
     execFileSync(tool, ['-v', 'error', '-i', path, ...options.split(' ')], { maxBuffer: 2 ** 30 });
-  const { format, streams, frames } = JSON.parse(String(runTool('ffprobe', '-of json -show_format -show_streams -show_frames'))) as {
+  const { format, streams, frames } = JSON.parse(
+    String(runTool('ffprobe', '-of json -show_format -show_streams -show_frames')),
+  ) as {
     format: { format_name: string; duration: string };
     streams: DecodedVideo['streams'];
     frames: { media_type: string; best_effort_timestamp_time: string; width: number; height: number }[];
   };
   const videoFrames = frames.filter((frame) => frame.media_type === 'video');
   const [width, height] = [videoFrames[0].width / DOWNSCALE_FACTOR, videoFrames[0].height / DOWNSCALE_FACTOR];
-  const pixels = runTool('ffmpeg', `-vf scale=${width}:${height},setpts=N/TB -fps_mode passthrough -pix_fmt rgb24 -f rawvideo -`);
+  const pixels = runTool(
+    'ffmpeg',
+    `-vf scale=${width}:${height},setpts=N/TB -fps_mode passthrough -pix_fmt rgb24 -f rawvideo -`,
+  );
   return {
     formatName: format.format_name,
     durationSec: Number(format.duration),
@@ -38,7 +43,9 @@ export function decodeVideoFile(path: string): DecodedVideo {
     frames: videoFrames.map((frame, index) => ({
       timeMs: 1000 * Number(frame.best_effort_timestamp_time),
       getColor(x, y) {
-        const offset = 3 * ((index * height + Math.floor(y / DOWNSCALE_FACTOR)) * width + Math.floor(x / DOWNSCALE_FACTOR));
+        const offset =
+          3 *
+          ((index * height + Math.floor(y / DOWNSCALE_FACTOR)) * width + Math.floor(x / DOWNSCALE_FACTOR));
         return [...pixels.subarray(offset, offset + 3)];
       },
     })),
@@ -47,7 +54,10 @@ export function decodeVideoFile(path: string): DecodedVideo {
 
 /** Presses a button that starts a download, and stores the file at `outputPath`. */
 export async function downloadFile(scope: Locator, buttonName: string, outputPath: string): Promise<string> {
-  const [download] = await Promise.all([scope.page().waitForEvent('download'), pressButton(scope, buttonName)]);
+  const [download] = await Promise.all([
+    scope.page().waitForEvent('download'),
+    pressButton(scope, buttonName),
+  ]);
   await download.saveAs(outputPath);
   return outputPath;
 }

@@ -2,19 +2,33 @@ import { TARGET_STYLES } from '@/assets/art/party';
 import { STAR_ART } from '@/assets/art/pickups';
 import { COLORS } from '@/constants/theme';
 import { placeTargets, TARGET_RADIUS } from '@/core/activities/party/matching';
+import type { Move } from '@/core/activities/party/moves';
 import { isUnison } from '@/core/activities/party/scoring';
+import type { Grade, Judgement, PartyState } from '@/core/activities/party/types';
 import { easeOut, getFraction } from '@/core/math/scalar';
 
 import { drawArt } from '../painter/drawArt';
 import { drawBurst } from '../painter/drawBurst';
-import { drawBodyLabel } from './dancerView';
+import type { Painter } from '../painter/types';
+import type { Scene } from '../types';
+import { drawBodyLabel, type DancerView } from './dancerView';
 import { drawPoseOutline } from './drawPoseOutline';
 import { getMoveColor } from './getMoveColor';
 
 const JUDGEMENT_DURATION_MS = 600;
-const GRADE_COLORS = { perfect: COLORS.highlight, good: COLORS.success, miss: COLORS.danger };
+const GRADE_COLORS: Record<Grade, string> = {
+  perfect: COLORS.highlight,
+  good: COLORS.success,
+  miss: COLORS.danger,
+};
 
-function drawTargetEffect(painter, view, move, grade, progress) {
+function drawTargetEffect(
+  painter: Painter,
+  view: DancerView,
+  move: Move,
+  grade: Grade,
+  progress: number,
+): void {
   const radius = TARGET_RADIUS * view.bodyHeight;
   const opacity = 1 - progress;
   for (const center of placeTargets(move, view.anchor, view.bodyHeight, view.player.area)) {
@@ -46,7 +60,13 @@ function drawTargetEffect(painter, view, move, grade, progress) {
   }
 }
 
-function drawPoseEffect(painter, { anchor, bodyHeight }, move, grade, progress) {
+function drawPoseEffect(
+  painter: Painter,
+  { anchor, bodyHeight }: DancerView,
+  move: Move,
+  grade: Grade,
+  progress: number,
+): void {
   const color = GRADE_COLORS[grade];
   const growth = (grade === 'miss' ? -0.2 : 0.25) * easeOut(progress);
   painter.withTransform(
@@ -65,13 +85,13 @@ function drawPoseEffect(painter, { anchor, bodyHeight }, move, grade, progress) 
   });
 }
 
-function getLabelName({ grade, timingErrorMs }) {
+function getLabelName({ grade, timingErrorMs }: Judgement): Grade | 'early' | 'late' {
   if (grade !== 'good' || timingErrorMs === null) return grade;
   return timingErrorMs < 0 ? 'early' : 'late';
 }
 
 /** Draws the effect and the grade of the player's latest note. */
-export function drawJudgement(scene, view) {
+export function drawJudgement(scene: Scene<PartyState>, view: DancerView): void {
   const { painter, session, translate } = scene;
   const { judgements } = view.dancer;
   const judgement = judgements.at(-1);

@@ -1,11 +1,16 @@
 import { COLORS } from '@/constants/theme';
+import type { Move } from '@/core/activities/party/moves';
+import type { PartyState } from '@/core/activities/party/types';
 import { sampleAnimation } from '@/core/animation/animation';
 import { projectPosture } from '@/core/animation/projectPosture';
 import { addScaled } from '@/core/animation/vector3';
+import type { Point } from '@/core/math/geometry';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawFigure } from '../guides/drawFigure';
 import { PILL_STYLE } from '../hud/drawPill';
+import type { Painter } from '../painter/types';
+import type { Scene } from '../types';
 import { getBeat } from './getBeat';
 import { getLane } from './getLane';
 import { getMoveColor } from './getMoveColor';
@@ -14,7 +19,7 @@ const PREVIEW_BEATS = 4.5;
 /** In body heights. */
 const COACH_BOUNCE = 0.025;
 
-function drawPictogram(painter, move, center, height) {
+function drawPictogram(painter: Painter, move: Move, center: Point, height: number): void {
   const color = getMoveColor(move);
   painter.withTransform({ x: center.x, y: center.y - 0.27 * height, scale: height }, () => {
     drawFigure(painter, move.pose, 1, move.kind === 'targets' ? COLORS.text : color);
@@ -23,16 +28,17 @@ function drawPictogram(painter, move, center, height) {
 }
 
 /** Previews the coming moves, beside the account holder's avatar, who dances them. */
-export function drawLane(scene) {
+export function drawLane(scene: Scene<PartyState>): void {
   const { painter, session, appearance } = scene;
   const { chart, choreography } = session.state;
   const { rect, marker, beatStep, figureHeight, coach } = getLane(scene);
   const { position, pulse, section } = getBeat(scene);
   const radius = Math.min(rect.width, rect.height) / 2;
-  const getLanePoint = (beatsAhead) => ({
+  const getLanePoint = (beatsAhead: number): Point => ({
     x: marker.x + beatStep.x * beatsAhead,
     y: marker.y + beatStep.y * beatsAhead,
   });
+
   painter.drawRect(rect, PILL_STYLE, 28);
   painter.drawCircle(marker, radius - 6, { fill: COLORS.highlight, opacity: 0.1 + 0.25 * pulse });
   painter.drawCircle(marker, radius - 6, { stroke: COLORS.highlight, strokeWidth: 3 + 5 * pulse });
@@ -45,6 +51,7 @@ export function drawLane(scene) {
       drawPictogram(painter, move, getLanePoint(Math.max(0, beatsAhead)), figureHeight);
     }
   });
+
   const posture = sampleAnimation(choreography, position * chart.track.beatMs);
   const pose = projectPosture(
     { ...posture, hip: addScaled(posture.hip, [0, -COACH_BOUNCE, 0], pulse) },

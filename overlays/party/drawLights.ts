@@ -1,14 +1,20 @@
 import { TRACK_THEMES } from '@/assets/art/party';
+import type { PartyState } from '@/core/activities/party/types';
 import { hashToFraction } from '@/core/math/random';
 
-import { getBeat } from './getBeat';
+import type { Scene } from '../types';
+import { getBeat, type Beat } from './getBeat';
 
 const BEAM_HALF_WIDTH = 42;
 const LEVEL_BAR_COUNT = 8;
 const CONFETTI_COUNT = 16;
 const CONFETTI_FALL_BEATS = 8;
 
-function drawBeams({ painter, session: { stage } }, beat, colors) {
+function drawBeams(
+  { painter, session: { stage } }: Scene<PartyState>,
+  beat: Beat,
+  colors: readonly string[],
+): void {
   for (const side of [0, 1]) {
     const sweep = Math.cos((beat.position / 4 + side) * Math.PI);
     const x = stage.width * (0.5 + 0.4 * sweep);
@@ -23,7 +29,11 @@ function drawBeams({ painter, session: { stage } }, beat, colors) {
   }
 }
 
-function drawLevelBars({ painter, session, safeArea }, beat, colors) {
+function drawLevelBars(
+  { painter, session, safeArea }: Scene<PartyState>,
+  beat: Beat,
+  colors: readonly string[],
+): void {
   const spacing = (session.stage.height * 0.36) / LEVEL_BAR_COUNT;
   const maxLength = beat.section.kind === 'chorus' ? 52 : 28;
   for (let index = 0; index < LEVEL_BAR_COUNT; index++) {
@@ -37,7 +47,7 @@ function drawLevelBars({ painter, session, safeArea }, beat, colors) {
   }
 }
 
-function drawConfetti({ painter, bounds }, beat, colors) {
+function drawConfetti({ painter, bounds }: Scene<PartyState>, beat: Beat, colors: readonly string[]): void {
   for (let index = 0; index < CONFETTI_COUNT; index++) {
     const angle = beat.position * 2 + index;
     const x = bounds.x + bounds.width * hashToFraction(index) + 18 * Math.sin(angle / 2);
@@ -47,7 +57,11 @@ function drawConfetti({ painter, bounds }, beat, colors) {
   }
 }
 
-function drawDanceFloors({ painter, session }, beat, colors) {
+function drawDanceFloors(
+  { painter, session }: Scene<PartyState>,
+  beat: Beat,
+  colors: readonly string[],
+): void {
   const color = colors[Math.floor(beat.position) % colors.length];
   for (const { body, index } of session.players) {
     const { anchor } = session.state.dancers[index];
@@ -65,7 +79,7 @@ function drawDanceFloors({ painter, session }, beat, colors) {
 }
 
 /** The lights mark every beat, so the rhythm can be followed without sound. */
-export function drawLights(scene) {
+export function drawLights(scene: Scene<PartyState>): void {
   const { colors } = TRACK_THEMES[scene.session.state.chart.trackId];
   const beat = getBeat(scene);
   drawBeams(scene, beat, colors);

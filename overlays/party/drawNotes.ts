@@ -1,19 +1,28 @@
 import { POSE_COLOR, TARGET_STYLES } from '@/assets/art/party';
 import { COLORS } from '@/constants/theme';
 import { measurePoseFit, placeTargets, TARGET_RADIUS } from '@/core/activities/party/matching';
+import type { Move } from '@/core/activities/party/moves';
 import { getTrackTimeMs } from '@/core/activities/party/timing';
+import type { PartyState } from '@/core/activities/party/types';
 import { easeOut, getFraction } from '@/core/math/scalar';
 
 import { drawTimingRing } from '../funSports/drawTimingRing';
 import { drawArt } from '../painter/drawArt';
-import { drawBodyLabel } from './dancerView';
+import type { Scene } from '../types';
+import { drawBodyLabel, type DancerView } from './dancerView';
 import { drawPoseOutline } from './drawPoseOutline';
 
 const PREVIEW_DURATION_MS = 1500;
 const ENTRANCE_DURATION_MS = 300;
 const NEXT_NOTE_OPACITY = 0.5;
 
-function drawTargets({ painter }, view, move, remainingMs, entrance) {
+function drawTargets(
+  { painter }: Scene<PartyState>,
+  view: DancerView,
+  move: Move,
+  remainingMs: number,
+  entrance: number,
+): void {
   const { color, art } = TARGET_STYLES[move.targets.length - 1];
   const radius = TARGET_RADIUS * view.bodyHeight * entrance;
   const centers = placeTargets(move, view.anchor, view.bodyHeight, view.player.area);
@@ -21,7 +30,13 @@ function drawTargets({ painter }, view, move, remainingMs, entrance) {
   for (const center of centers) drawArt(painter, art, 2 * radius, center);
 }
 
-function drawPose(scene, view, move, remainingMs, entrance) {
+function drawPose(
+  scene: Scene<PartyState>,
+  view: DancerView,
+  move: Move,
+  remainingMs: number,
+  entrance: number,
+): void {
   const { painter, translate } = scene;
   const { player, anchor, bodyHeight } = view;
   const fit = player.pose && measurePoseFit(move, player.pose, bodyHeight);
@@ -40,7 +55,7 @@ function drawPose(scene, view, move, remainingMs, entrance) {
 }
 
 /** Draws the current note around the player's body, and the targets of the next one faintly. */
-export function drawNotes(scene, view) {
+export function drawNotes(scene: Scene<PartyState>, view: DancerView): void {
   const { painter, session } = scene;
   for (const offset of [1, 0]) {
     const note = session.state.chart.notes.at(view.dancer.judgements.length + offset);

@@ -1,14 +1,20 @@
+import type { Fit } from '@/core/activities/poseWall/measureFit';
 import { getMidpoint } from '@/core/math/geometry';
 import { JOINTS, SIDES } from '@/core/pose/keypoints';
+import type { Pose } from '@/core/pose/types';
+
+import type { Painter } from '../painter/types';
 
 /** Draws `pose`, which is in body heights, as neon tubes through which the player stays visible. */
-export function drawPoseOutline(painter, pose, getColor) {
+export function drawPoseOutline(painter: Painter, pose: Pose, getColor: (part: keyof Fit) => string): void {
   const { left, right } = JOINTS;
-  function drawTube(part, keypointIndices) {
+
+  function drawTube(part: keyof Fit, keypointIndices: number[]): void {
     const points = keypointIndices.map((index) => pose[index]);
     painter.drawPolygon(points, { stroke: getColor(part), strokeWidth: 0.08, opacity: 0.35 });
     painter.drawPolygon(points, { stroke: getColor(part), strokeWidth: 0.022 });
   }
+
   drawTube('trunk', [left.shoulder, right.shoulder, right.hip, left.hip, left.shoulder]);
   painter.drawCircle(getMidpoint(pose[left.ear], pose[right.ear]), 0.07, {
     stroke: getColor('trunk'),

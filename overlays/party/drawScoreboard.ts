@@ -3,20 +3,26 @@ import { STAR_ART } from '@/assets/art/pickups';
 import { COLORS, PLAYER_COLORS } from '@/constants/theme';
 import { getMultiplier } from '@/core/activities/party/scoring';
 import { getAccuracyPercent, STAR_THRESHOLDS_PERCENT } from '@/core/activities/party/stars';
-import { getRectCenter } from '@/core/math/geometry';
+import type { PartyState } from '@/core/activities/party/types';
+import { getRectCenter, type Point } from '@/core/math/geometry';
+import type { SessionPlayer } from '@/core/session/types';
 
 import { PILL_STYLE } from '../hud/drawPill';
 import { drawArt } from '../painter/drawArt';
+import type { Scene } from '../types';
 import { getBeat } from './getBeat';
 
 const METER_WIDTH = 320;
 const METER_HEIGHT = 28;
 const MIN_SHOWN_COMBO = 3;
 
-function drawStarMeter(scene, playerIndex, { x, y }) {
+function drawStarMeter(scene: Scene<PartyState>, playerIndex: number, { x, y }: Point): void {
   const { painter, session } = scene;
   const accuracyPercent = getAccuracyPercent(session.state, session, playerIndex);
-  const getPoint = (percent) => ({ x: x + (METER_WIDTH - METER_HEIGHT) * (percent / 100 - 0.5), y });
+  const getPoint = (percent: number): Point => ({
+    x: x + (METER_WIDTH - METER_HEIGHT) * (percent / 100 - 0.5),
+    y,
+  });
   const rect = { x: x - METER_WIDTH / 2, y: y - METER_HEIGHT / 2, width: METER_WIDTH, height: METER_HEIGHT };
   painter.drawRect(rect, PILL_STYLE, METER_HEIGHT / 2);
   painter.drawLine(getPoint(0), getPoint(accuracyPercent), COLORS.warning, METER_HEIGHT - 10);
@@ -32,7 +38,7 @@ function drawStarMeter(scene, playerIndex, { x, y }) {
 }
 
 /** Draws the player's score, combo, multiplier and progress towards the stars. */
-export function drawScoreboard(scene, player) {
+export function drawScoreboard(scene: Scene<PartyState>, player: SessionPlayer): void {
   const { painter, session, safeArea, translate } = scene;
   const { x } = getRectCenter(player.area);
   const isSolo = session.players.length === 1;

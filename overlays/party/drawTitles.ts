@@ -3,17 +3,22 @@ import { STAR_ART } from '@/assets/art/pickups';
 import { COLORS } from '@/constants/theme';
 import { computeStars, getAccuracyPercent, STAR_THRESHOLDS_PERCENT } from '@/core/activities/party/stars';
 import { BEATS_PER_BAR } from '@/core/activities/party/tracks';
+import type { PartyState } from '@/core/activities/party/types';
 import { getRectCenter } from '@/core/math/geometry';
 import { easeOut, getFraction } from '@/core/math/scalar';
 
 import { PILL_STYLE } from '../hud/drawPill';
 import { drawArt } from '../painter/drawArt';
-import { getBeat } from './getBeat';
+import type { Scene } from '../types';
+import { getBeat, type Beat } from './getBeat';
 
 /** The card has faded this many beats before the first note, whose preview then starts. */
 const CARD_CLEARANCE_BEATS = 3;
 
-function drawTrackCard({ painter, session, translate }, { position, pulse, section }) {
+function drawTrackCard(
+  { painter, session, translate }: Scene<PartyState>,
+  { position, pulse, section }: Beat,
+): void {
   const endBeat = section.barCount * BEATS_PER_BAR - CARD_CLEARANCE_BEATS;
   const opacity = getFraction(position, 0, 0.5) - getFraction(position, endBeat - 0.5, endBeat);
   if (opacity === 0) return;
@@ -41,7 +46,7 @@ function drawTrackCard({ painter, session, translate }, { position, pulse, secti
   });
 }
 
-function drawFinalStars({ painter, session }, { position, section }) {
+function drawFinalStars({ painter, session }: Scene<PartyState>, { position, section }: Beat): void {
   const outroBeat = position - section.startBar * BEATS_PER_BAR;
   for (const player of session.players) {
     const stars = computeStars(getAccuracyPercent(session.state, session, player.index));
@@ -54,7 +59,7 @@ function drawFinalStars({ painter, session }, { position, section }) {
   }
 }
 
-export function drawTitles(scene) {
+export function drawTitles(scene: Scene<PartyState>): void {
   const beat = getBeat(scene);
   if (beat.section.kind === 'intro') drawTrackCard(scene, beat);
   if (beat.section.kind === 'outro') drawFinalStars(scene, beat);

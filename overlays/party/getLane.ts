@@ -1,7 +1,22 @@
+import type { PartyState } from '@/core/activities/party/types';
+import type { Placement } from '@/core/animation/projectPosture';
+import type { Point, Rect } from '@/core/math/geometry';
+
 import { RIVAL_BAR_HEIGHT } from '../hud/drawRivalBar';
+import type { Scene } from '../types';
+
+interface Lane {
+  rect: Rect;
+  /** Where a move is when it is due. */
+  marker: Point;
+  /** The offset of a move that is one beat away. */
+  beatStep: Point;
+  figureHeight: number;
+  coach: Placement;
+}
 
 /** One player's lane runs along the bottom; two players share one that descends between them. */
-export function getLane({ session: { stage, players, settings }, safeArea }) {
+export function getLane({ session: { stage, players, settings }, safeArea }: Scene<PartyState>): Lane {
   const bottom = safeArea.y + safeArea.height - 10 - (settings.rivalTimeline ? RIVAL_BAR_HEIGHT + 16 : 0);
   if (players.length === 1) {
     return {

@@ -2,13 +2,16 @@ import { TARGET_STYLES } from '@/assets/art/party';
 import { COLORS } from '@/constants/theme';
 import { createChoreography } from '@/core/activities/party/choreography';
 import { createMove } from '@/core/activities/party/moves';
+import type { PartyState } from '@/core/activities/party/types';
 import { getShoulderCenter } from '@/core/pose/measurements';
+import type { SessionPlayer } from '@/core/session/types';
 
 import { drawTimingRing } from '../funSports/drawTimingRing';
 import { drawLimbCursors, getCursorColor } from '../guides/drawLimbCursors';
 import { drawLimbTrail } from '../guides/drawLimbTrail';
 import { drawArt } from '../painter/drawArt';
 import { drawBurst } from '../painter/drawBurst';
+import type { ActivityOverlay, Scene } from '../types';
 import { getDancerView } from './dancerView';
 import { drawJudgement } from './drawJudgement';
 import { drawLane } from './drawLane';
@@ -26,7 +29,7 @@ const HOW_TO_NOTES = [
 const HOW_TO_ANIMATION = createChoreography(HOW_TO_NOTES, 4000);
 const HOW_TO_EFFECT_DURATION_MS = 600;
 
-function drawDancer(scene, player) {
+function drawDancer(scene: Scene<PartyState>, player: SessionPlayer): void {
   const { painter, session } = scene;
   const color = getCursorColor(session, player.index);
   const view = getDancerView(scene, player);
@@ -38,7 +41,7 @@ function drawDancer(scene, player) {
   drawLimbCursors(painter, player, 'hands', color);
 }
 
-export const PARTY_OVERLAY = {
+export const PARTY_OVERLAY: ActivityOverlay<PartyState> = {
   drawActivity(scene) {
     const { phase, players } = scene.session;
     drawLights(scene);

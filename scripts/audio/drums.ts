@@ -1,8 +1,15 @@
-function createNoise(durationSec, highPassHz, gain, overrides = {}) {
-  const filter = { highPassHz, cutoffHz: 14000 };
+import type { Voice } from './synthesizer';
+
+function createNoise(
+  durationSec: number,
+  highPassHz: number,
+  gain: number,
+  overrides: Partial<Voice> = {},
+): Voice {
+  const filter = { highPassHz, cutoffHz: 14_000 };
   return {
     waveform: 'noise',
-    frequencyHz: 16000,
+    frequencyHz: 16_000,
     startSec: 0,
     durationSec,
     gain,
@@ -12,7 +19,7 @@ function createNoise(durationSec, highPassHz, gain, overrides = {}) {
   };
 }
 
-function createTone(frequencyHz, endFrequencyHz, durationSec, gain) {
+function createTone(frequencyHz: number, endFrequencyHz: number, durationSec: number, gain: number): Voice {
   return { waveform: 'sine', frequencyHz, endFrequencyHz, startSec: 0, durationSec, gain, attackSec: 0.001 };
 }
 
@@ -35,3 +42,5 @@ export const DRUMS = {
   woodblock: [createTone(1050, 1000, 0.05, 0.25)],
   crash: [createNoise(1.6, 4000, 0.5, { decayPower: 4 })],
 };
+
+export type DrumName = keyof typeof DRUMS;

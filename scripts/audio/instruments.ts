@@ -1,8 +1,14 @@
-import { getNoteFrequencyHz } from './synthesizer';
+import { getNoteFrequencyHz, type Voice } from './synthesizer';
+
+/** A voice relative to a note. Without `durationSec` it lasts as long as the note. */
+interface Layer extends Omit<Voice, 'startSec' | 'durationSec' | 'frequencyHz'> {
+  durationSec?: number;
+  frequencyRatio?: number;
+}
 
 const SUSTAINED = { decayPower: 0.25, releaseSec: 0.03 };
 
-function detuneLayer(layer) {
+function detuneLayer(layer: Layer): Layer[] {
   return [
     { ...layer, frequencyRatio: 0.998 },
     { ...layer, frequencyRatio: 1.004, gain: 0.6 },
@@ -54,7 +60,7 @@ const INSTRUMENTS = {
     { waveform: 'sine', decayPower: 0.9, releaseSec: 0.02, modulation: { ratio: 1, depthCycles: 0.28 } },
     { waveform: 'sine', durationSec: 0.12, frequencyRatio: 4, gain: 0.15 },
   ],
-  organ: [1, 2, 3, 4].map((frequencyRatio) => ({
+  organ: [1, 2, 3, 4].map((frequencyRatio): Layer => ({
     waveform: 'sine',
     ...SUSTAINED,
     frequencyRatio,
@@ -74,10 +80,17 @@ const INSTRUMENTS = {
     { waveform: 'triangle', ...SUSTAINED },
     { waveform: 'square', ...SUSTAINED, cutoffHz: 1200, gain: 0.5 },
   ],
-};
+} satisfies Record<string, Layer[]>;
 
-export function createNoteVoices(instrument, midiNote, startSec, durationSec) {
-  return INSTRUMENTS[instrument].map(({ frequencyRatio = 1, ...layer }) => ({
+export type InstrumentName = keyof typeof INSTRUMENTS;
+
+export function createNoteVoices(
+  instrument: InstrumentName,
+  midiNote: number,
+  startSec: number,
+  durationSec: number,
+): Voice[] {
+  return INSTRUMENTS[instrument].map(({ frequencyRatio = 1, ...layer }: Layer) => ({
     startSec,
     durationSec,
     frequencyHz: frequencyRatio * getNoteFrequencyHz(midiNote),

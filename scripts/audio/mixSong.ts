@@ -1,20 +1,24 @@
-import { arrangeSong } from './arrangeSong';
+import type { Track } from '@/core/activities/party/tracks';
+
+import { arrangeSong, type Song, type StemName } from './arrangeSong';
 import { mixVoices } from './synthesizer';
 
-export const MUSIC_SAMPLE_RATE_HZ = 44100;
+export const MUSIC_SAMPLE_RATE_HZ = 44_100;
 export const MUSIC_CHANNEL_COUNT = 2;
 const TAIL_DURATION_SEC = 1;
 const PEAK_LEVEL = 0.85;
 const SILENCE_LEVEL = 0.001;
 const ECHO_FEEDBACK = 0.3;
 const REVERB_FEEDBACK = 0.72;
+/** Both delay tables are indexed by channel. */
 const ECHO_DELAYS_BEATS = [1, 2];
 const REVERB_DELAYS_MS = [
   [29.7, 37.1, 43.7, 53.3],
   [31.3, 41.1, 47.3, 56.9],
 ];
 
-const STEM_MIX = {
+/** `level` is the RMS while the stem sounds, `pan` is in [-1, 1], and `echo` and `reverb` are send gains. */
+const STEM_MIX: Record<StemName, Record<'level' | 'pan' | 'echo' | 'reverb', number>> = {
   drums: { level: 0.17, pan: 0, echo: 0, reverb: 0.012 },
   bass: { level: 0.13, pan: 0, echo: 0, reverb: 0 },
   chords: { level: 0.07, pan: -0.4, echo: 0.08, reverb: 0.06 },
@@ -24,7 +28,7 @@ const STEM_MIX = {
   bells: { level: 0.03, pan: 0.5, echo: 0.25, reverb: 0.08 },
 };
 
-function measureActiveLevel(samples) {
+function measureActiveLevel(samples: Float32Array): number {
   let [energy, activeCount] = [0, 0];
   for (let index = 0; index < samples.length; index++) {
     energy += samples[index] ** 2;
@@ -33,11 +37,11 @@ function measureActiveLevel(samples) {
   return Math.sqrt(energy / activeCount);
 }
 
-function addSamples(output, input, gain) {
+function addSamples(output: Float32Array, input: Float32Array, gain: number): void {
   for (let index = 0; index < output.length; index++) output[index] += input[index] * gain;
 }
 
-function addRepeats(output, input, delayMs, feedback) {
+function addRepeats(output: Float32Array, input: Float32Array, delayMs: number, feedback: number): void {
   const delayLine = new Float32Array(Math.round((delayMs * MUSIC_SAMPLE_RATE_HZ) / 1000));
   for (let index = 0; index < output.length; index++) {
     const slot = index % delayLine.length;
@@ -46,10 +50,11 @@ function addRepeats(output, input, delayMs, feedback) {
   }
 }
 
-export function mixSong(song, track) {
+/** Returns interleaved stereo samples. */
+export function mixSong(song: Song, track: Track): Float32Array {
   const bars = arrangeSong(song, track);
   const stems = Object.entries(STEM_MIX).map(([name, mix]) => {
-    const voices = bars.flatMap((bar) => bar[name] ?? []);
+    const voices = bars.flatMap((bar) => bar[name as StemName] ?? []);
     const samples = mixVoices(voices, track.durationMs / 1000 + TAIL_DURATION_SEC, MUSIC_SAMPLE_RATE_HZ);
     return { ...mix, samples, gain: mix.level / measureActiveLevel(samples) };
   });

@@ -1,3 +1,6 @@
+import type { TrackId } from '@/core/activities/party/tracks';
+
+import type { Song } from './arrangeSong';
 import { COCONUT_BAY } from './songs/coconutBay';
 import { GLITTER_FLOOR } from './songs/glitterFloor';
 import { LANTERN_NIGHT } from './songs/lanternNight';
@@ -5,7 +8,7 @@ import { MIDNIGHT_SWING } from './songs/midnightSwing';
 import { PIXEL_ROCKET } from './songs/pixelRocket';
 import { SNEAKER_FUNK } from './songs/sneakerFunk';
 
-export const SONGS = {
+export const SONGS: Record<TrackId, Song> = {
   coconutBay: COCONUT_BAY,
   sneakerFunk: SNEAKER_FUNK,
   lanternNight: LANTERN_NIGHT,

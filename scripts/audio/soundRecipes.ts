@@ -1,11 +1,19 @@
-import { DRUMS } from './drums';
-import { getNoteFrequencyHz } from './synthesizer';
+import type { SoundName } from '@/core/session/sounds';
 
-function createGlide(waveform, frequencyHz, endFrequencyHz, durationSec, overrides = {}) {
+import { DRUMS } from './drums';
+import { getNoteFrequencyHz, type Voice, type Waveform } from './synthesizer';
+
+function createGlide(
+  waveform: Waveform,
+  frequencyHz: number,
+  endFrequencyHz: number,
+  durationSec: number,
+  overrides: Partial<Voice> = {},
+): Voice {
   return { waveform, frequencyHz, endFrequencyHz, durationSec, startSec: 0, ...overrides };
 }
 
-function createChime(midiNotes, stepSec, tailSec) {
+function createChime(midiNotes: number[], stepSec: number, tailSec: number): Voice[] {
   return midiNotes.flatMap((note, index) => {
     const frequencyHz = getNoteFrequencyHz(note);
     const timing = {
@@ -19,14 +27,14 @@ function createChime(midiNotes, stepSec, tailSec) {
   });
 }
 
-function createImpact(frequencyHz, durationSec, noiseGain) {
+function createImpact(frequencyHz: number, durationSec: number, noiseGain: number): Voice[] {
   return [
     createGlide('sine', frequencyHz, frequencyHz * 0.55, durationSec, { decayPower: 3 }),
     createGlide('noise', 6000, 2000, durationSec / 2, { gain: noiseGain, decayPower: 5 }),
   ];
 }
 
-export const SOUND_RECIPES = {
+export const SOUND_RECIPES: Record<SoundName, Voice[]> = {
   countdown: createChime([76], 0, 0.2),
   go: createChime([83, 88], 0.04, 0.5),
   finish: createChime([79, 76, 79, 84], 0.11, 0.7),
@@ -51,7 +59,7 @@ export const SOUND_RECIPES = {
   explosion: [createGlide('noise', 2400, 120, 0.8, { cutoffHz: 2200 }), createGlide('sine', 160, 40, 0.5)],
   freeze: [
     ...createChime([100, 96, 93, 88, 96], 0.05, 0.5),
-    createGlide('noise', 14000, 9000, 0.5, { gain: 0.15 }),
+    createGlide('noise', 14_000, 9000, 0.5, { gain: 0.15 }),
   ],
   dot: [createGlide('triangle', 880, 1320, 0.05)],
   swing: [createGlide('noise', 1500, 5000, 0.2, { attackSec: 0.09, cutoffHz: 1800, decayPower: 1.2 })],
@@ -83,7 +91,7 @@ export const SOUND_RECIPES = {
     createGlide('sine', 320, 900, 0.1, { startSec: 0.05, gain: 0.35 }),
   ],
   skate: [
-    createGlide('noise', 12000, 6000, 0.26, { attackSec: 0.04 }),
+    createGlide('noise', 12_000, 6000, 0.26, { attackSec: 0.04 }),
     createGlide('sine', 3200, 2700, 0.18, { gain: 0.06 }),
   ],
   sweep: [createGlide('noise', 4000, 7000, 0.13, { attackSec: 0.05, cutoffHz: 3500, decayPower: 1 })],

@@ -1,8 +1,10 @@
 import { createMove, isMoveName } from './moves';
 import { ROUTINES } from './routines';
-import { BEATS_PER_BAR, TRACKS } from './tracks';
+import type { StageId } from './stages';
+import { BEATS_PER_BAR, TRACKS, type Section } from './tracks';
+import type { Chart, Note } from './types';
 
-function createSectionNotes(phrase, section, beatMs) {
+function createSectionNotes(phrase: string, section: Section, beatMs: number): Note[] {
   const tokens = phrase.split(/[ |]+/);
   return Array.from({ length: section.barCount * BEATS_PER_BAR }, (_, beat) => {
     const token = tokens[beat % tokens.length];
@@ -16,7 +18,7 @@ function createSectionNotes(phrase, section, beatMs) {
 }
 
 /** A chart does not depend on the seed, so that a dance can be learnt. */
-export function createChart(stageId) {
+export function createChart(stageId: StageId): Chart {
   const routine = ROUTINES[stageId];
   const track = TRACKS[routine.trackId];
   const notes = track.sections.flatMap((section) =>

@@ -27,8 +27,10 @@ export function updateAttempt(attempt: Attempt, moveError: number, timeMs: numbe
   }
   if (moveError > 1 || !attempt.isArmed) return;
   const { arrival } = attempt;
-  const isApproaching = !arrival || (arrival.moveError - moveError >= MIN_APPROACH_STEP && timeMs - arrival.timeMs <= MAX_APPROACH_STEP_MS);
-  if (isApproaching) attempt.arrival = { timeMs, moveError };
+  const isApproaching =
+    !arrival ||
+    (arrival.moveError - moveError >= MIN_APPROACH_STEP && timeMs - arrival.timeMs <= MAX_APPROACH_STEP_MS);
+  attempt.arrival = isApproaching ? { timeMs, moveError } : arrival;
   if (Math.abs(timeMs - noteTimeMs) > GOOD_WINDOW_MS) return;
   const timingErrorMs = attempt.arrival.timeMs - noteTimeMs;
   if (Math.abs(timingErrorMs) < Math.abs(attempt.timingErrorMs ?? Infinity))

@@ -1,4 +1,5 @@
 import { focusManager, useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -7,9 +8,12 @@ import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextField } from '@/components/ui/TextField';
-import { callFakeStore, fakeBillingStore } from '@/dev/billing/fakeBilling';
+import { callFakeStore, fakeBillingStore, type FakePurchaseBehavior } from '@/dev/billing/fakeBilling';
+import type { FakeStoreCommand } from '@/dev/billing/fakeStoreProtocol';
 
-const BEHAVIOR_OPTIONS = [
+import type { DevPanelProps } from '../devPanels';
+
+const BEHAVIOR_OPTIONS: { value: FakePurchaseBehavior; label: string }[] = [
   { value: 'succeed', label: 'Succeed' },
   { value: 'fail', label: 'Fail' },
   { value: 'cancel', label: 'Cancel' },
@@ -22,18 +26,19 @@ const SUBSCRIPTION_ACTIONS = [
   { action: 'cancelRenewal', label: 'Cancel renewal' },
   { action: 'expire', label: 'Expire' },
   { action: 'refund', label: 'Refund' },
-];
+] as const;
 
-async function changeSubscription(command) {
+async function changeSubscription(command: FakeStoreCommand): Promise<void> {
   if (!(await callFakeStore(command))) throw new Error('This store account has no subscription.');
   // The app learns of the change as it does on a phone: by returning to the foreground.
   focusManager.setFocused(false);
   focusManager.setFocused(true);
 }
 
-export function BillingPanel({ onClose }) {
+export function BillingPanel({ onClose }: DevPanelProps): ReactElement {
   const { behavior, storeAccountId, deferredPeriod } = useStore(fakeBillingStore);
   const change = useMutation({ mutationFn: changeSubscription, onSuccess: onClose });
+
   return (
     <>
       <SectionHeader title="Purchases" />

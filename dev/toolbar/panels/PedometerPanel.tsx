@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -5,16 +6,17 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { fakePedometerStore, setFakeCadence } from '@/dev/pedometer/fakeStepSource';
+import type { StepSourceAccess } from '@/lib/running/stepSource';
 
-const CADENCE_OPTIONS = [0, 100, 160, 180].map((_c = (value) => ({ value, label: String(value) })));
+const CADENCE_OPTIONS = [0, 100, 160, 180].map((value) => ({ value, label: String(value) }));
 
-const ACCESS_OPTIONS = [
+const ACCESS_OPTIONS: { value: StepSourceAccess; label: string }[] = [
   { value: 'granted', label: 'Granted' },
   { value: 'denied', label: 'Denied' },
   { value: 'unavailable', label: 'No sensor' },
 ];
 
-export function PedometerPanel() {
+export function PedometerPanel(): ReactElement {
   const { access, countsInBackground, cadencePerMin } = useStore(fakePedometerStore);
   return (
     <>

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -6,9 +7,9 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { DETECTOR_NAMES } from '@/core/detectors/registry';
 import { MOVEMENT_KEYS } from '@/dev/simulator/manualControl';
-import { setBehavior, simulatorStore } from '@/dev/simulator/simulatorStore';
+import { setBehavior, simulatorStore, type Behavior } from '@/dev/simulator/simulatorStore';
 
-const BEHAVIORS = [
+const BEHAVIORS: Behavior[] = [
   'skilled',
   'manual',
   'standing',
@@ -23,11 +24,11 @@ const KEY_LIST = Object.entries(MOVEMENT_KEYS)
   .map(([code, name]) => `${code.replace('Key', '')}: ${name}`)
   .join(', ');
 
-function getBehaviorName(behavior) {
+function getBehaviorName(behavior: Behavior): string {
   return typeof behavior === 'string' ? behavior : behavior.movement;
 }
 
-function BehaviorPicker({ playerIndex }) {
+function BehaviorPicker({ playerIndex }: { playerIndex: number }): ReactElement {
   const { behavior } = useStore(simulatorStore, (state) => state.players[playerIndex]);
   const names = BEHAVIORS.map(getBehaviorName);
   const label = `Player ${playerIndex + 1}`;
@@ -44,7 +45,7 @@ function BehaviorPicker({ playerIndex }) {
   );
 }
 
-export function PlayerPanel() {
+export function PlayerPanel(): ReactElement {
   const isEnabled = useStore(simulatorStore, (state) => state.isEnabled);
   return (
     <>
@@ -59,11 +60,8 @@ export function PlayerPanel() {
       <BehaviorPicker playerIndex={0} />
       <BehaviorPicker playerIndex={1} />
       <Text variant="caption">
-        {
-          'In manual mode the pointer moves the right hand, and the arrow keys lean, raise the arms and squat.'
-        }{' '}
-        {KEY_LIST}
-        {'.'}
+        In manual mode the pointer moves the right hand, and the arrow keys lean, raise the arms and squat.{' '}
+        {KEY_LIST}.
       </Text>
     </>
   );

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
 
 import { SignInErrorNotice } from '@/components/auth/SignInErrorNotice';
 import { Icon } from '@/components/ui/Icon';
@@ -11,10 +12,12 @@ import { fetchInboxMessages } from '@/dev/inbox/fetchInboxMessages';
 import { TEST_LOGINS, TEST_PASSWORD } from '@/dev/testLogins';
 import { signInWithPassword } from '@/lib/auth/passwordSignIn';
 
+import type { DevPanelProps } from '../devPanels';
+
 const INBOX_POLL_INTERVAL_MS = 2000;
 const VISIBLE_MESSAGE_COUNT = 3;
 
-export function SignInPanel({ onClose }) {
+export function SignInPanel({ onClose }: DevPanelProps): ReactElement {
   const inbox = useQuery({
     queryKey: ['devInbox'],
     queryFn: () => fetchInboxMessages(DEV_HOST),
@@ -22,10 +25,11 @@ export function SignInPanel({ onClose }) {
     gcTime: 0,
   });
   const login = useMutation({
-    mutationFn: (email) => signInWithPassword(email, TEST_PASSWORD),
+    mutationFn: (email: string) => signInWithPassword(email, TEST_PASSWORD),
     onSuccess: onClose,
   });
   const messages = inbox.data?.slice(0, VISIBLE_MESSAGE_COUNT) ?? [];
+
   return (
     <>
       <SectionHeader title="Latest codes" />

@@ -1,4 +1,6 @@
-export const COCONUT_BAY = {
+import type { Song } from '../arrangeSong';
+
+export const COCONUT_BAY: Song = {
   bassInstrument: 'roundBass',
   chordInstrument: 'organ',
   verse: {

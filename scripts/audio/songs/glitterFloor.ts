@@ -1,4 +1,6 @@
-export const GLITTER_FLOOR = {
+import type { Song } from '../arrangeSong';
+
+export const GLITTER_FLOOR: Song = {
   bassInstrument: 'synthBass',
   chordInstrument: 'electricPiano',
   verse: {

@@ -1,4 +1,6 @@
-export const LANTERN_NIGHT = {
+import type { Song } from '../arrangeSong';
+
+export const LANTERN_NIGHT: Song = {
   bassInstrument: 'roundBass',
   chordInstrument: 'zither',
   verse: {

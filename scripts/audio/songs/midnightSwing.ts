@@ -1,4 +1,6 @@
-export const MIDNIGHT_SWING = {
+import type { Song } from '../arrangeSong';
+
+export const MIDNIGHT_SWING: Song = {
   bassInstrument: 'roundBass',
   chordInstrument: 'electricPiano',
   swing: 0.65,

@@ -1,4 +1,6 @@
-export const PIXEL_ROCKET = {
+import type { Song } from '../arrangeSong';
+
+export const PIXEL_ROCKET: Song = {
   bassInstrument: 'chipBass',
   chordInstrument: 'chipPluck',
   verse: {

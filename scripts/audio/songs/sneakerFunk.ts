@@ -1,4 +1,6 @@
-export const SNEAKER_FUNK = {
+import type { Song } from '../arrangeSong';
+
+export const SNEAKER_FUNK: Song = {
   bassInstrument: 'synthBass',
   chordInstrument: 'clavinet',
   verse: {

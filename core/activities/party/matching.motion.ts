@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+
+import { createSession } from '@/core/session/createSession';
+import { createSettings } from '@/core/session/createSettings';
+import { createSessionRunner } from '@/core/session/sessionRunner';
+import { readLabelledTraces } from '@/dev/testing/recordedMotion';
+
+import { measureMoveError } from './matching';
+import { createMove } from './moves';
+import { PARTY_RULES } from './rules';
+
+/** Counts how often the recorded person reaches the move after being clearly away from it. */
+function countMatches(frames, moveName) {
+  const session = createSession(createSettings('party'), PARTY_RULES);
+  const runner = createSessionRunner(session, frames[0].timestampMs);
+  const [player] = session.players;
+  const move = createMove(moveName, false);
+  let matchCount = 0;
+  let isMatched = false;
+  runner.dispatchInput({ type: 'start', countdownMs: 0 });
+  for (const frame of frames) {
+    runner.processFrame(frame, frame.timestampMs);
+    const { anchor } = session.state.dancers[0];
+    if (!player.pose || !anchor) continue;
+    const moveError = measureMoveError(move, player, anchor);
+    if (moveError <= 1 && !isMatched) matchCount += 1;
+    isMatched = moveError <= (isMatched ? 2 : 1);
+  }
+  return matchCount;
+}
+
+test.each(readLabelledTraces(/^jumping-jack$/))(
+  'the arms in $id pass through the high targets in each repetition',
+  ({ frames, expectedCounts }) => {
+    expect(countMatches(frames, 'highs')).toBeGreaterThanOrEqual(expectedCounts[0]);
+  },
+);
+
+test.each(readLabelledTraces(/^(idle|heel-raise)$/))(
+  'standing in $id matches no raised-arm move',
+  ({ frames }) => {
+    for (const moveName of ['high', 'highs', 'sides', 'clap', 'wings', 'cheer', 'flex', 'star'])
+      expect(countMatches(frames, moveName), moveName).toBe(0);
+  },
+);
