@@ -10,8 +10,10 @@ import { expect, test } from './support/test';
 
 const EMPTY_MESSAGE = 'No sessions yet — try Rope';
 const isDataServer = (url) => [PORTS.functions, PORTS.firestore].includes(Number(url.port));
-const getSessionRow = (page) => page.getByTestId('screen-Home').getByTestId('session-row');
-const countServerSessions = async ({ uid }) => (await getRecordCollection(getAdminFirestore(), uid, 'session').get()).size;
+const getSessionRow = (page, screenName = 'Home') =>
+  page.getByTestId(`screen-${screenName}`).getByTestId('session-row');
+const countServerSessions = async ({ uid }) =>
+  (await getRecordCollection(getAdminFirestore(), uid, 'session').get()).size;
 
 function returnToForeground(page) {
   return page.evaluate(() => {
@@ -24,7 +26,9 @@ function returnToForeground(page) {
 
 async function playRope(page, disconnect) {
   await enableSimulator(page);
-  await page.goto('/');
+  await page.goto('/health');
+  await expect(page.getByTestId('period-total')).toHaveText('0 min');
+  await page.getByRole('tab', { name: 'Home' }).click();
   await page.getByTestId('tile-rope').click();
   await startSession(page);
   await setBehavior(page, { movement: 'rope', loopCount: 50 });
@@ -54,10 +58,13 @@ test(
     await expect(getSessionRow(page)).toContainText(/50 jumps.*Waiting to sync/);
     await getSessionRow(page).scrollIntoViewIfNeeded();
     await captureScreen(page, 'home-unsynced');
+    await page.getByRole('tab', { name: 'Health' }).click();
+    await expect(page.getByTestId('period-total')).toHaveText('1 min');
+    await expect(getSessionRow(page, 'Health')).toContainText(/50 jumps.*Waiting to sync/);
     expect(await countServerSessions(account)).toBe(0);
 
     await context.setOffline(false);
-    await expect(getSessionRow(page)).toContainText('Synced', { timeout: 30_000 });
+    await expect(getSessionRow(page, 'Health')).toContainText('Synced', { timeout: 30_000 });
     expect(await countServerSessions(account)).toBe(1);
 
     const secondDevice = await openDevice(account);
@@ -74,11 +81,15 @@ test(
     await expect.poll(() => countServerSessions(account)).toBe(0);
 
     await returnToForeground(page);
-    await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
+    await expect(page.getByTestId('screen-Health').getByText(EMPTY_MESSAGE)).toBeVisible();
   },
 );
 
-test('an unsynced session survives a restart and another account, which never sees it', async ({ page, context, account }) => {
+test('an unsynced session survives a restart and another account, which never sees it', async ({
+  page,
+  context,
+  account,
+}) => {
   const otherAccount = await createAccount({ nickname: 'Other' });
   await playRope(page, () => context.route(isDataServer, (route) => route.abort()));
 
