@@ -19,8 +19,8 @@ const COLUMN_COUNT = 3;
 const FRAME = { x: 0, y: 22, width: 120, height: 120 };
 const CELL = { width: (LOOP_FRACTIONS.length + 1) * FRAME.width + 24, height: FRAME.y + FRAME.height + 4 };
 
-async function renderContactSheet(outputPath2, namePattern2 = '') {
-  const names = EXERCISE_NAMES.filter((name) => new RegExp(namePattern2).test(name));
+async function renderContactSheet(outputPath: string, namePattern = ''): Promise<void> {
+  const names = EXERCISE_NAMES.filter((name) => new RegExp(namePattern).test(name));
   const size = {
     width: COLUMN_COUNT * CELL.width,
     height: Math.ceil(names.length / COLUMN_COUNT) * CELL.height,
@@ -50,7 +50,7 @@ async function renderContactSheet(outputPath2, namePattern2 = '') {
       });
     });
   });
-  writeFileSync(outputPath2, image.encodePng());
+  writeFileSync(outputPath, image.encodePng());
 }
 
 const [outputPath, namePattern] = process.argv.slice(2);

@@ -23,7 +23,8 @@ function findNormBySex(item: TestItem, sex: Sex, ageYears: number): Norm {
 /** Returns the lowest measurable result that reaches `value`, so that no threshold is half a repetition. */
 function roundUpToResolution(item: TestItem, value: number): number {
   const factor = 10 ** ITEM_PROTOCOLS[item].decimalCount;
-  return Math.ceil(roundToDecimals(value * factor, 6)) / factor;
+  // Rounding a small negative value up gives -0, which would be displayed with its sign.
+  return Math.ceil(roundToDecimals(value * factor, 6)) / factor || 0;
 }
 
 /** Selects by school grade when there is one, otherwise by age. An age without a row takes the nearest. */

@@ -1,5 +1,6 @@
 import { COLORS } from '@/constants/theme';
 import { JOGGER_RANGE_M } from '@/core/activities/runInPlace/joggers';
+import type { RunInPlaceState } from '@/core/activities/runInPlace/rules';
 import { projectPosture } from '@/core/animation/projectPosture';
 import { getFraction } from '@/core/math/scalar';
 import { getStridePosture } from '@/core/running/stridePosture';
@@ -8,6 +9,7 @@ import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
 import { getAppearance } from '../avatar/getAppearance';
 import { drawBurst } from '../painter/drawBurst';
+import type { Scene } from '../types';
 import { PATH_BOTTOM_Y, PATH_SCALE, PATH_TOP_Y, RUNNER_X } from './course';
 
 const PLAYER_PLACEMENT = { x: RUNNER_X, floorY: PATH_BOTTOM_Y - 30, bodyHeight: 290 };
@@ -17,7 +19,7 @@ const FULL_STRIDE_STEPS_PER_SEC = 2.6;
 const DUST_COLOR = '#f6ead2';
 const OVERTAKE_DURATION_MS = 700;
 
-function drawJogger(scene) {
+function drawJogger(scene: Scene<RunInPlaceState>): void {
   const { painter, session } = scene;
   const { jogger, position } = session.state;
   const gapM = jogger.positionM - position.value;
@@ -36,7 +38,7 @@ function drawJogger(scene) {
   });
 }
 
-function drawPlayer({ painter, session, appearance }) {
+function drawPlayer({ painter, session, appearance }: Scene<RunInPlaceState>): void {
   const { stride, jogger } = session.state;
   const { x, floorY, bodyHeight } = PLAYER_PLACEMENT;
   const effort = getFraction(stride.ratePerSec, 0, FULL_STRIDE_STEPS_PER_SEC);
@@ -70,7 +72,7 @@ function drawPlayer({ painter, session, appearance }) {
   });
 }
 
-export function drawRunners(scene) {
+export function drawRunners(scene: Scene<RunInPlaceState>): void {
   drawJogger(scene);
   drawPlayer(scene);
 }

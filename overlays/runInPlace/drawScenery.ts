@@ -1,10 +1,12 @@
 import { TREE_ART } from '@/assets/art/funSports/track';
 import { BENCH_ART, CLOUD_ART, FLOWERS_ART, MOUNTAIN_ART, SAILBOAT_ART } from '@/assets/art/running';
 import { COLORS } from '@/constants/theme';
+import type { Rect } from '@/core/math/geometry';
 import { hashToFraction } from '@/core/math/random';
 
 import { createVerticalGradient } from '../funSports/createVerticalGradient';
 import { drawArt } from '../painter/drawArt';
+import type { Painter } from '../painter/types';
 import { HORIZON_Y, PATH_BOTTOM_Y, PATH_SCALE, PATH_TOP_Y, repeatAcross, SHORE_Y } from './course';
 
 const SKY_COLORS = ['#1554b8', '#3f9be8', '#bfe8fb'];
@@ -35,7 +37,7 @@ const ROWS = [
   { arts: [{ art: FLOWERS_ART, size: 96 }], baseY: PATH_BOTTOM_Y + 72, spacing: 260, parallax: 1.25 },
 ];
 
-function drawBackdrop(painter, bounds) {
+function drawBackdrop(painter: Painter, bounds: Rect): void {
   painter.drawRect(bounds, { fill: createVerticalGradient(bounds.y, HORIZON_Y, SKY_COLORS) });
   painter.drawCircle(SUN.center, 74, { fill: SUN.color, opacity: 0.3 });
   painter.drawCircle(SUN.center, 48, SUN.color);
@@ -44,7 +46,7 @@ function drawBackdrop(painter, bounds) {
 }
 
 /** Draws a lakeside path as seen from `positionM` along it. */
-export function drawScenery(painter, bounds, positionM) {
+export function drawScenery(painter: Painter, bounds: Rect, positionM: number): void {
   const scrollX = positionM * PATH_SCALE;
   painter.drawLayer('run-in-place-backdrop', bounds, () => drawBackdrop(painter, bounds));
   repeatAcross(bounds, scrollX, PATH_SCALE, (x) =>

@@ -1,11 +1,16 @@
 import { COLORS } from '@/constants/theme';
-import { getInPlaceCadencePerMin, MILESTONE_INTERVAL_M } from '@/core/activities/runInPlace/rules';
+import {
+  getInPlaceCadencePerMin,
+  MILESTONE_INTERVAL_M,
+  type RunInPlaceState,
+} from '@/core/activities/runInPlace/rules';
 import { RUN_IN_PLACE_ANIMATION } from '@/core/animation/movements/runInPlace';
 import { isLiveRankingVisible } from '@/core/session/selectors';
 
 import { drawMoveCue } from '../funSports/drawMoveCue';
 import { PILL_STYLE } from '../hud/drawPill';
 import { drawBurst } from '../painter/drawBurst';
+import type { ActivityOverlay, Scene } from '../types';
 import { PATH_SCALE, PATH_TOP_Y, repeatAcross, RUNNER_X } from './course';
 import { drawRunners } from './drawRunners';
 import { drawScenery } from './drawScenery';
@@ -18,7 +23,7 @@ const CONFETTI_COLORS = [COLORS.highlight, COLORS.accent, COLORS.success, COLORS
 /** The panel is as high as the camera inset, and fills the width beside it. */
 const PANEL = { height: 132, margin: 16, insetWidth: 148, maxWidth: 420 };
 
-function drawSigns({ painter, bounds, session, translate }) {
+function drawSigns({ painter, bounds, session, translate }: Scene<RunInPlaceState>): void {
   const { width, height, centerY, postColor } = SIGN;
   repeatAcross(
     bounds,
@@ -43,7 +48,7 @@ function drawSigns({ painter, bounds, session, translate }) {
   );
 }
 
-function drawFigures({ painter, session, safeArea, translate }) {
+function drawFigures({ painter, session, safeArea, translate }: Scene<RunInPlaceState>): void {
   const { state, elapsedMs } = session;
   const { height, margin, insetWidth, maxWidth } = PANEL;
   const width = Math.min(maxWidth, safeArea.width - insetWidth - 2 * margin);
@@ -65,7 +70,7 @@ function drawFigures({ painter, session, safeArea, translate }) {
   });
 }
 
-export const RUN_IN_PLACE_OVERLAY = {
+export const RUN_IN_PLACE_OVERLAY: ActivityOverlay<RunInPlaceState> = {
   drawActivity(scene) {
     const { painter, bounds, session } = scene;
     const { state, elapsedMs, phase } = session;
@@ -86,5 +91,6 @@ export const RUN_IN_PLACE_OVERLAY = {
     if (phase === 'running' && getInPlaceCadencePerMin(state, elapsedMs) === 0)
       drawMoveCue(scene, CUE_CENTER, RUN_IN_PLACE_ANIMATION, 'running.runInPlace.cue');
   },
+
   getHowToAnimation: () => RUN_IN_PLACE_ANIMATION,
 };

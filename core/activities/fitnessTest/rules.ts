@@ -1,4 +1,5 @@
 import { isTimedItem, ITEM_PROTOCOLS } from '@/core/fitnessTest/protocols';
+import { TEST_ITEMS } from '@/core/schemas/fitnessTest';
 import {
   advanceControlGesture,
   createControlGesture,
@@ -85,6 +86,7 @@ export const FITNESS_TEST_RULES: ActivityRules<FitnessTestState> = {
 
   getResult: ({ results }) => ({
     statistics: Object.fromEntries(Object.values(results).map(({ item, value }) => [item, value])),
+    isIncomplete: TEST_ITEMS.some((item) => !results[item]),
   }),
 
   getSegment(state) {

@@ -1,4 +1,5 @@
 import { createRunInPlaceDetector } from '@/core/detectors/exercises/runInPlace';
+import type { Detector } from '@/core/detectors/types';
 import { interpolate } from '@/core/math/scalar';
 import { getSmoothingWeight } from '@/core/math/smoothing';
 import {
@@ -7,38 +8,60 @@ import {
   getCadencePerMin,
   getStepLengthM,
   RUNNING_CADENCE_PER_MIN,
+  type Odometer,
 } from '@/core/running/odometer';
 import { addCount, playSound, speakMessage } from '@/core/session/feedback';
 import { TICK_MS, TICK_SEC } from '@/core/session/timing';
+import type { ActivityContext } from '@/core/session/types';
 
-import { advanceJogger, createJogger, JOGGER_RANGE_M } from './joggers';
+import type { ActivityRules } from '../types';
+import { advanceJogger, createJogger, JOGGER_RANGE_M, type Jogger } from './joggers';
 
 /** Follows a stepwise value through two low-pass filters, so that its speed is continuous too. */
+interface Follower {
+  intermediateValue: number;
+  value: number;
+  ratePerSec: number;
+}
+
+export interface RunInPlaceState {
+  detector: Detector;
+  odometer: Odometer;
+  /** The avatar's distance along the course, in metres. */
+  position: Follower;
+  /** The avatar's step count, which sets the phase of its legs. */
+  stride: Follower;
+  jogger: Jogger;
+  overtakeCount: number;
+  milestoneCount: number;
+  /** The `elapsedMs` of the latest milestone. */
+  milestoneMs: number;
+}
 
 export const MILESTONE_INTERVAL_M = 100;
 const CADENCE_TIMEOUT_MS = 1500;
 const FOLLOW_WEIGHT = getSmoothingWeight(TICK_MS, 220);
 
-export function getInPlaceCadencePerMin({ odometer }, elapsedMs) {
+export function getInPlaceCadencePerMin({ odometer }: RunInPlaceState, elapsedMs: number): number {
   return getCadencePerMin(odometer, elapsedMs, CADENCE_TIMEOUT_MS);
 }
 
-function createFollower() {
+function createFollower(): Follower {
   return { intermediateValue: 0, value: 0, ratePerSec: 0 };
 }
 
-function advanceFollower(follower, target) {
+function advanceFollower(follower: Follower, target: number): void {
   follower.intermediateValue = interpolate(follower.intermediateValue, target, FOLLOW_WEIGHT);
   const increase = (follower.intermediateValue - follower.value) * FOLLOW_WEIGHT;
   follower.value += increase;
   follower.ratePerSec = increase / TICK_SEC;
 }
 
-function spawnJogger({ settings, random }, number, positionM) {
+function spawnJogger({ settings, random }: ActivityContext, number: number, positionM: number): Jogger {
   return createJogger(number, positionM, getStepLengthM(settings.heightCm, RUNNING_CADENCE_PER_MIN), random);
 }
 
-function advanceChase(state, context) {
+function advanceChase(state: RunInPlaceState, context: ActivityContext): void {
   const { jogger, position } = state;
   advanceJogger(jogger, position.value, position.ratePerSec);
   if (jogger.overtakenMs === null && jogger.positionM < position.value) {
@@ -50,7 +73,7 @@ function advanceChase(state, context) {
     state.jogger = spawnJogger(context, jogger.number + 1, position.value);
 }
 
-export const RUN_IN_PLACE_RULES = {
+export const RUN_IN_PLACE_RULES: ActivityRules<RunInPlaceState> = {
   createState: (context) => ({
     detector: createRunInPlaceDetector(),
     odometer: createOdometer(context.settings.heightCm),
@@ -61,6 +84,7 @@ export const RUN_IN_PLACE_RULES = {
     milestoneCount: 0,
     milestoneMs: -Infinity,
   }),
+
   applyPose(state, context, player, captureTimeMs) {
     for (const event of state.detector.processPose(player.pose, captureTimeMs)) {
       if (event.type !== 'repetition') continue;
@@ -69,6 +93,7 @@ export const RUN_IN_PLACE_RULES = {
       playSound(context, 'step');
     }
   },
+
   advanceState(state, context) {
     advanceFollower(state.position, state.odometer.distanceM);
     advanceFollower(state.stride, state.odometer.latest.stepCount);
@@ -80,6 +105,7 @@ export const RUN_IN_PLACE_RULES = {
     playSound(context, 'milestone');
     speakMessage(context, { key: 'running.runInPlace.milestone', values: { meters: nextMilestoneM } });
   },
+
   getResult: ({ odometer, overtakeCount }) => ({
     statistics: { distanceM: Math.round(odometer.distanceM), overtakeCount },
   }),

@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+
+import { TEST_ITEMS } from '@/core/schemas/fitnessTest';
+import { createSession } from '@/core/session/createSession';
+import { createSessionRunner } from '@/core/session/sessionRunner';
+import { createFitnessTestSettings } from '@/dev/testing/createFitnessTestSettings';
+import { readLabelledTraces } from '@/dev/testing/recordedMotion';
+
+import { FITNESS_TEST_RULES } from './rules';
+import { startMeasuring } from './transitions';
+
+function measureItem(item, frames) {
+  const session = createSession(createFitnessTestSettings(), FITNESS_TEST_RULES);
+  const runner = createSessionRunner(session, frames[0].timestampMs);
+  runner.dispatchInput({ type: 'start', countdownMs: 0 });
+  session.state.itemIndex = TEST_ITEMS.indexOf(item);
+  startMeasuring(session.state, session);
+  for (const frame of frames) runner.processFrame(frame, frame.timestampMs);
+  return session.state;
+}
+
+/** A distance is measured once the landing is still, and a trace can end before that. */
+function holdLastFrame(frames) {
+  const lastFrame = frames.at(-1);
+  return [
+    ...frames,
+    ...Array.from({ length: 60 }, (_, index) => ({
+      ...lastFrame,
+      timestampMs: lastFrame.timestampMs + 33 * (index + 1),
+    })),
+  ];
+}
+
+test.each(readLabelledTraces(/^sit-up$/))('$id is counted within its label', ({ frames, expectedCounts }) => {
+  expect(Math.abs(measureItem('sit-up', frames).repetitionCount - expectedCounts[0])).toBeLessThanOrEqual(1);
+});
+
+test.each(readLabelledTraces(/^long-jump$/))('$id is one attempt', ({ frames }) => {
+  expect(measureItem('long-jump', holdLastFrame(frames)).attemptsCm).toHaveLength(1);
+});
+
+test.each(readLabelledTraces(/^(rope|squat|jumping-jack)$/))('$id gives neither distance', ({ frames }) => {
+  expect(['long-jump', 'sit-and-reach'].map((item) => measureItem(item, frames).results)).toEqual([{}, {}]);
+});
