@@ -24,6 +24,8 @@ export function createServices(): Services {
     loadSocialAuthProvider: async () =>
       (await import('@/lib/auth/createSocialAuthProvider')).createSocialAuthProvider(),
     loadBilling: () => Promise.resolve(null),
+    loadMediaStore: () => Promise.resolve(null),
+    loadStepSource: async () => (await import('@/lib/running/createPedometerSource')).createPedometerSource(),
     loadPoseSource: async () => (await import('@/lib/camera/createPoseSource')).createPoseSource(),
   };
 }
