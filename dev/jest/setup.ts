@@ -15,12 +15,15 @@ jest.mock(
   () => jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-audio', () => ({
+  AudioQuality: {},
+  IOSOutputFormat: {},
   setAudioModeAsync: async () => undefined,
   createAudioPlayer: () => ({
     currentTime: 0,
     play: jest.fn(),
     pause: jest.fn(),
     seekTo: async () => undefined,
+    remove: jest.fn(),
     release: jest.fn(),
   }),
 }));

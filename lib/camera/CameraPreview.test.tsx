@@ -1,5 +1,6 @@
 import { afterAll, beforeEach, expect, it, jest } from '@jest/globals';
 import { act, render } from '@testing-library/react-native';
+import { useEffect, useImperativeHandle } from 'react';
 import { AppState, Platform } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -14,15 +15,29 @@ import { createPoseSource } from './createPoseSource';
 
 let mockNative;
 
+function MockCamera({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ controller: { setZoom: mockNative.setZoom } }));
+  useEffect(() => void (mockNative.cameraProps = props));
+  useEffect(() => void mockNative.mountCount++, []);
+  return null;
+}
+
 jest.mock('expo-camera', () => ({
   PermissionStatus: { DENIED: 'denied' },
   useCameraPermissions: () => [mockNative.permission, null, mockNative.refreshPermission],
 }));
+jest.mock('expo-screen-orientation', () => ({
+  addOrientationChangeListener(listener) {
+    mockNative.notifyRotation = listener;
+    return { remove() {} };
+  },
+}));
 jest.mock('react-native-vision-camera', () => ({
   CommonResolutions: {},
-  Camera: (props) => void (mockNative.cameraProps = props),
+  Camera: (props) => <MockCamera {...props} />,
   getDefaultCameraDevice: async () => mockNative.device,
   useCameraDevice: () => mockNative.device,
+  useVideoOutput: () => null,
   useFrameOutput: ({ onFrame }) => void (mockNative.onFrame = onFrame),
 }));
 jest.mock('react-native-worklets', () => ({
@@ -38,6 +53,8 @@ beforeEach(() => {
     permission: { granted: true, status: 'granted' },
     refreshPermission: jest.fn(),
     device: { minZoom: 0.6 },
+    setZoom: jest.fn(async () => {}),
+    mountCount: 0,
     loadModels: runtime.loadPoseModels,
   };
   jest.spyOn(console, 'warn').mockImplementation(() => {});
@@ -94,6 +111,32 @@ it('stops the camera in the background, and checks the permission on return', as
   act(() => notifyAppState('active'));
   expect(mockNative.cameraProps.isActive).toBe(true);
   expect(mockNative.refreshPermission).toHaveBeenCalledTimes(1);
+});
+
+it('zooms out once the camera has started', async () => {
+  await renderPreview();
+  expect(mockNative.setZoom).not.toHaveBeenCalled();
+  act(() => mockNative.cameraProps.onStarted());
+  expect(mockNative.setZoom).toHaveBeenCalledWith(0.6);
+});
+
+it('remounts the camera after a screen rotation on iOS only', async () => {
+  await renderPreview();
+  act(() => mockNative.notifyRotation?.());
+  expect(mockNative.mountCount).toBe(Platform.OS === 'ios' ? 2 : 1);
+});
+
+it('mounts the camera after the permission prompt has closed, and keeps it under later dialogs', async () => {
+  const { permission } = mockNative;
+  mockNative.permission = null;
+  await renderPreview();
+  const [, notifyAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  mockNative.permission = permission;
+  act(() => notifyAppState('inactive'));
+  expect(mockNative.mountCount).toBe(0);
+
+  for (const appState of ['active', 'inactive', 'active']) act(() => notifyAppState(appState));
+  expect(mockNative.mountCount).toBe(1);
 });
 
 it('delivers poses with capture times from a frame worklet that runs in a runtime of its own', async () => {

@@ -1,17 +1,21 @@
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import {
   Camera,
+  type CameraRef,
   type Constraint,
   type DeviceFilter,
   getDefaultCameraDevice,
   useCameraDevice,
 } from 'react-native-vision-camera';
 
+import { useRecordingOutput } from '@/lib/recording/native/useRecordingOutput';
+
 import type { PoseModels } from './native/estimatePoses';
 import { loadPoseModels } from './native/loadPoseModels';
 import { useCameraAccess } from './native/useCameraAccess';
 import { usePoseOutput } from './native/usePoseOutput';
+import { useRotationCount } from './native/useRotationCount';
 import type { CameraErrorReason, CameraPreviewProps } from './types';
 
 const FRAME_RATE = 30;
@@ -24,12 +28,15 @@ export function CameraPreview(props: CameraPreviewProps): ReactElement | null {
   const { facing } = props;
   const { isGranted, isDenied, isInForeground } = useCameraAccess();
   const device = useCameraDevice(facing, WIDEST_DEVICE);
+  const cameraRef = useRef<CameraRef>(null);
+  const rotationCount = useRotationCount();
   const [isAbsent, setIsAbsent] = useState(false);
   const [models, setModels] = useState<PoseModels | null>(null);
   const [hasModelError, setHasModelError] = useState(false);
   const [sessionState, setSessionState] = useState<'starting' | 'running' | 'unavailable'>('starting');
 
   const poseOutput = usePoseOutput(models, props);
+  const videoOutput = useRecordingOutput();
   const constraints = useMemo<Constraint[]>(
     // Stabilisation crops the image, and would cancel part of a jump as if it were camera shake.
     () => [
@@ -73,17 +80,22 @@ export function CameraPreview(props: CameraPreviewProps): ReactElement | null {
   if (!isGranted || !device) return null;
   return (
     <Camera
+      key={rotationCount}
+      ref={cameraRef}
       style={[StyleSheet.absoluteFill, facing === 'back' && !CAN_MIRROR_REAR_PREVIEW && styles.mirrored]}
       device={device}
       isActive={isInForeground}
-      outputs={[poseOutput]}
+      outputs={props.isRecordingEnabled ? [poseOutput, videoOutput] : [poseOutput]}
       constraints={constraints}
-      getInitialZoom={() => device.minZoom}
       mirrorMode="on"
       orientationSource="interface"
       // Android's default SurfaceView supports neither transforms nor a translucent layer above it.
       implementationMode="compatible"
-      onStarted={() => setSessionState('running')}
+      onStarted={() => {
+        setSessionState('running');
+        // `<Camera>` ignores `getInitialZoom`, and applies `zoom` before Android's camera is open to accept it.
+        cameraRef.current?.controller?.setZoom(device.minZoom).catch(console.warn);
+      }}
       onInterruptionStarted={(reason) => {
         if (reason !== 'video-device-not-available-in-background') setSessionState('unavailable');
       }}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { PoseFrame } from '@/core/pose/types';
+import { startCameraRecording } from '@/lib/recording/startCameraRecording';
 
 import { CameraPreview } from './CameraPreview';
 import type { PosePreviewProps, PoseSource } from './types';
@@ -14,6 +15,7 @@ export function createPoseSource(): PoseSource {
     PreviewComponent(props: PosePreviewProps): ReactElement {
       return <CameraPreview {...props} onFrame={publishFrame} />;
     },
+    startRecording: startCameraRecording,
     subscribeToFrames(listener) {
       listeners.add(listener);
       return () => {

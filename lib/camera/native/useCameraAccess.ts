@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 interface CameraAccess {
+  /** Stays false until the permission prompt has closed. */
   isGranted: boolean;
   isDenied: boolean;
   isInForeground: boolean;
@@ -11,20 +12,24 @@ interface CameraAccess {
 /** Asks for the camera once, and reads the permission again when the user returns from the system settings. */
 export function useCameraAccess(): CameraAccess {
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
-  const [isInForeground, setIsInForeground] = useState(AppState.currentState !== 'background');
+  const [appState, setAppState] = useState(() => AppState.currentState);
+  const [isGranted, setIsGranted] = useState(false);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      // iOS is 'inactive' under a system dialog, where the camera may keep running.
-      setIsInForeground(appState !== 'background');
-      if (appState === 'active') void refreshPermission();
+    const subscription = AppState.addEventListener('change', (nextState) => {
+      setAppState(nextState);
+      if (nextState === 'active') void refreshPermission();
     });
     return () => subscription.remove();
   }, [refreshPermission]);
 
+  // iOS is 'inactive' under a system dialog. A running camera may continue, but a new one would assume portrait.
+  const canOpenCamera = permission?.granted === true && (isGranted || appState !== 'inactive');
+  if (canOpenCamera !== isGranted) setIsGranted(canOpenCamera);
+
   return {
-    isGranted: permission?.granted === true,
+    isGranted,
     isDenied: permission?.status === PermissionStatus.DENIED,
-    isInForeground,
+    isInForeground: appState !== 'background',
   };
 }
