@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect, useId } from 'react';
+import { type ReactElement, useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
 import { COLORS, RADII, SPACING } from '@/constants/theme';
@@ -21,6 +21,7 @@ export function ConfirmationHost(): ReactElement | null {
   const hostId = useId();
   const request = useConfirmationStore((state) => state.request);
   const isTopmost = useHostStore(({ hostIds }) => hostIds[0] === hostId);
+  const [answer, setAnswer] = useState<{ request: object; isConfirmed: boolean } | null>(null);
 
   useEffect(() => {
     useHostStore.setState(({ hostIds }) => ({ hostIds: [hostId, ...hostIds] }));
@@ -29,8 +30,19 @@ export function ConfirmationHost(): ReactElement | null {
 
   if (!request || !isTopmost) return null;
 
+  const isDismissing = answer?.request === request;
+  // While iOS dismisses a modal it ignores requests to close or open another, so a sheet would stay forever.
+  const submitAnswer = (isConfirmed: boolean): void =>
+    Platform.OS === 'ios' ? setAnswer({ request, isConfirmed }) : resolveConfirmation(isConfirmed);
+
   return (
-    <ModalFrame label={request.title} justify="center" onClose={() => resolveConfirmation(false)}>
+    <ModalFrame
+      label={request.title}
+      justify="center"
+      isVisible={!isDismissing}
+      onClose={() => submitAnswer(false)}
+      onDismiss={isDismissing ? () => resolveConfirmation(answer.isConfirmed) : undefined}
+    >
       <ScrollView
         style={styles.dialog}
         contentContainerStyle={styles.content}
@@ -47,13 +59,13 @@ export function ConfirmationHost(): ReactElement | null {
         <Button
           label={request.confirmLabel}
           variant={request.isDestructive ? 'danger' : 'primary'}
-          onPress={() => resolveConfirmation(true)}
+          onPress={() => submitAnswer(true)}
           style={styles.confirm}
         />
         <Button
           label={request.cancelLabel ?? t('common.cancel')}
           variant="secondary"
-          onPress={() => resolveConfirmation(false)}
+          onPress={() => submitAnswer(false)}
         />
       </ScrollView>
     </ModalFrame>

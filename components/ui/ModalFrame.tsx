@@ -7,22 +7,34 @@ import { COLORS, SPACING } from '@/constants/theme';
 interface ModalFrameProps {
   label: string;
   justify: 'center' | 'flex-end';
+  isVisible?: boolean;
   onClose(): void;
+  /** Called on iOS once the window has left the screen after `isVisible` became false. */
+  onDismiss?(): void;
   children: ReactNode;
 }
 
 /** A modal window over a scrim. The scrim, Escape and Android's back button call `onClose`. */
-export function ModalFrame({ label, justify, onClose, children }: ModalFrameProps): ReactElement {
+export function ModalFrame({
+  label,
+  justify,
+  isVisible = true,
+  onClose,
+  onDismiss,
+  children,
+}: ModalFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (
     <Modal
       aria-label={label}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
+      onDismiss={onDismiss}
       onRequestClose={() => onClose()}
     >
       <KeyboardAvoidingView
