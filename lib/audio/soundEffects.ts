@@ -3,6 +3,7 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-aud
 import type { SoundName } from '@/core/session/sounds';
 import { getPreferences } from '@/lib/preferences';
 
+import { releasePlayer, startPlayer } from './audioPlayers';
 import { SOUND_ASSETS } from './soundAssets';
 
 const players = new Map<SoundName, AudioPlayer>();
@@ -21,7 +22,7 @@ function openPlayer(name: SoundName): AudioPlayer {
     if (!isLoaded || players.get(name) !== player) return;
     subscription.remove();
     loadedPlayers.add(player);
-    player.play();
+    startPlayer(player);
   });
   return player;
 }
@@ -32,11 +33,11 @@ export async function playSoundEffect(name: SoundName): Promise<void> {
   players.set(name, player);
   if (!loadedPlayers.has(player)) return;
   await player.seekTo(0);
-  if (players.get(name) === player) player.play();
+  if (players.get(name) === player) startPlayer(player);
 }
 
 /** Android limits the number of audio tracks, so each activity releases those that it opened. */
 export function releaseSoundEffects(): void {
-  players.forEach((player) => player.release());
+  players.forEach(releasePlayer);
   players.clear();
 }

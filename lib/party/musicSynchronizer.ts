@@ -3,6 +3,7 @@ import type { AudioPlayer } from 'expo-audio';
 import { clamp } from '@/core/math/scalar';
 import type { SessionRunner } from '@/core/session/sessionRunner';
 import { TICK_MS } from '@/core/session/timing';
+import { startPlayer } from '@/lib/audio/audioPlayers';
 
 /** Beyond this the music has stalled or the session has jumped, and the music is moved instead. */
 const MAX_FOLLOWED_DRIFT_MS = 600;
@@ -25,7 +26,7 @@ export function createMusicSynchronizer(runner: SessionRunner, player: MusicPlay
   function startPlayback(nowMs: number, positionMs: number): void {
     if (!player.isLoaded) return;
     const needsSeek = Math.abs(positionMs - session.elapsedMs) > MIN_SEEK_DISTANCE_MS;
-    player.play();
+    startPlayer(player);
     // Without tolerances, iOS may seek to any nearby position.
     if (needsSeek) player.seekTo(session.elapsedMs / 1000, 0, 0).catch(console.error);
     playback = {

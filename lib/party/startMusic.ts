@@ -1,6 +1,8 @@
 import { createAudioPlayer } from 'expo-audio';
+import { AppState } from 'react-native';
 
 import type { TrackId } from '@/core/activities/party/tracks';
+import { releasePlayer } from '@/lib/audio/audioPlayers';
 import { getServices } from '@/lib/services';
 import type { SessionController } from '@/lib/session/sessionController';
 
@@ -22,10 +24,14 @@ export function startMusic(controller: SessionController, trackId: TrackId): () 
   const unsubscribe = controller.snapshotStore.subscribe(({ phase }, previous) => {
     if (phase !== previous.phase) synchronizeMusic(getMonotonicTimeMs());
   });
+  // expo-audio resumes the players that it paused for the background, although the session stays paused.
+  const appStateSubscription = AppState.addEventListener('change', () => {
+    if (controller.session.phase !== 'running') player.pause();
+  });
   return () => {
     clearInterval(timer);
     unsubscribe();
-    player.pause();
-    player.release();
+    appStateSubscription.remove();
+    releasePlayer(player);
   };
 }
