@@ -4,7 +4,7 @@ import {
   type LinkingOptions,
   useNavigation,
 } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 
 import { type AppParamList, AUTH_ROUTES, ONBOARDING_ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes';
@@ -18,6 +18,8 @@ function getPaths(routes: Record<string, { path: string }>): Record<string, stri
 
 export const LINKING: LinkingOptions<AppParamList> = {
   prefixes: [createURL('')],
+  // The default gives up after 150 ms, which loses the link on a slow cold start.
+  getInitialURL,
   config: {
     // A linked screen opens over the tabs, so its back button leads to Home.
     initialRouteName: 'Tabs',

@@ -2,6 +2,7 @@ import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { AppleAuthenticationScope, isAvailableAsync, signInAsync } from 'expo-apple-authentication';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { type AuthCredential, GoogleAuthProvider, OAuthProvider, signInWithCredential } from 'firebase/auth';
+import { Platform } from 'react-native';
 
 import { getFirebaseAuth } from '@/lib/firebase';
 
@@ -32,8 +33,9 @@ async function requestAppleCredential(): Promise<AuthCredential | null> {
 export async function createSocialAuthProvider(): Promise<SocialAuthProvider> {
   const providerIds: SocialProviderId[] = (await isAvailableAsync()) ? ['apple'] : [];
   const webClientId = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
-  if (webClientId) {
-    GoogleSignin.configure({ webClientId, iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID });
+  const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+  if (webClientId && (iosClientId || Platform.OS !== 'ios')) {
+    GoogleSignin.configure({ webClientId, iosClientId });
     providerIds.push('google');
   }
 
