@@ -1,6 +1,12 @@
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 
-/** The app is in portrait, except while an activity asks for landscape. */
-export function lockOrientation(orientation: 'portrait' | 'landscape'): Promise<void> {
-  return lockAsync(orientation === 'portrait' ? OrientationLock.PORTRAIT_UP : OrientationLock.LANDSCAPE);
+const LOCKS = {
+  portrait: OrientationLock.PORTRAIT_UP,
+  landscape: OrientationLock.LANDSCAPE,
+  any: OrientationLock.DEFAULT,
+};
+
+/** The app is in portrait, except on screens that use the camera. */
+export function lockOrientation(orientation: keyof typeof LOCKS): Promise<void> {
+  return lockAsync(LOCKS[orientation]);
 }

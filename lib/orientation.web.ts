@@ -1,2 +1,2 @@
 /** A browser tab cannot lock its orientation, so layouts follow the window. */
-export async function lockOrientation(_orientation: 'portrait' | 'landscape'): Promise<void> {}
+export async function lockOrientation(_orientation: 'portrait' | 'landscape' | 'any'): Promise<void> {}

@@ -155,6 +155,10 @@ export const STACK_ROUTES = {
     'settings',
     async () => (await import('@/app/account/SettingsScreen')).SettingsScreen,
   ),
+  CameraCheck: defineRoute(
+    'settings/camera',
+    async () => (await import('@/app/account/CameraCheckScreen')).CameraCheckScreen,
+  ),
   EditProfile: defineRoute(
     'profile',
     async () => (await import('@/app/account/EditProfileScreen')).EditProfileScreen,

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { OptionPicker } from '@/components/ui/OptionPicker';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { UNIT_SYSTEMS } from '@/core/units/units';
@@ -10,6 +12,7 @@ import { LANGUAGE_PREFERENCES, updatePreferences } from '@/lib/preferences';
 
 export function GeneralSettings(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const preferences = usePreferences();
   return (
     <>
@@ -30,6 +33,11 @@ export function GeneralSettings(): ReactElement {
           options={LANGUAGE_PREFERENCES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
           value={preferences.language}
           onChange={(language) => updatePreferences({ language })}
+        />
+        <ListRow
+          icon="videocam"
+          title={t('camera.title')}
+          onPress={() => navigation.navigate('CameraCheck')}
         />
       </ListGroup>
     </>
