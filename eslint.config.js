@@ -1,6 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const { HERMES_CONFIG, HERMES_SYNTAX_RESTRICTIONS } = require('./eslint.hermes');
+
 /** A layer imports only the layers after it. */
 const LAYERS = ['app', 'components', 'hooks', 'lib', 'overlays', 'core'];
 const CLIENT_LAYERS = LAYERS.slice(0, -1);
@@ -22,7 +24,11 @@ function restrictImports(files, forbiddenDirectories, extraPatterns = []) {
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { patterns: [{ regex, message }, ...extraPatterns] }],
-      'no-restricted-syntax': ['error', { selector: `ImportExpression[source.value=/${regex}/]`, message }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: `ImportExpression[source.value=/${regex}/]`, message },
+        ...HERMES_SYNTAX_RESTRICTIONS,
+      ],
     },
   };
 }
@@ -57,6 +63,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  HERMES_CONFIG,
   ...LAYERS.slice(0, 4).map((layer, index) =>
     restrictImports(`${layer}/**`, ['functions', ...LAYERS.slice(0, index)]),
   ),
