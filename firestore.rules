@@ -3,11 +3,16 @@ rules_version = '2';
 // A path that is not matched here is closed to clients; only Cloud Functions reach it.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // An ID token stays valid for up to an hour after its account is deleted.
+    function isTokenRevoked(marker) {
+      return 'deletedAtMs' in marker || request.auth.token.auth_time <= marker.revokedAtSec;
+    }
+
+    // An ID token stays valid for up to an hour after its account is deleted or its credential is revoked.
     function isOwner(userId) {
+      let markerPath = /databases/$(database)/documents/accountMarkers/$(userId);
       return request.auth != null
         && request.auth.uid == userId
-        && !exists(/databases/$(database)/documents/deletedAccounts/$(userId));
+        && (!exists(markerPath) || !isTokenRevoked(get(markerPath).data));
     }
 
     function isNumberInRange(value, minimum, maximum) {

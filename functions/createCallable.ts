@@ -30,7 +30,12 @@ export function createCallable(
 ): CallableFunction<unknown, Promise<unknown>> {
   return onCall(options, async ({ data, auth, rawRequest }) => {
     try {
-      const call = { input: data, userId: auth?.uid, callerAddress: getCallerAddress(rawRequest) };
+      const call = {
+        input: data,
+        userId: auth?.uid,
+        authTimeSec: auth?.token.auth_time,
+        callerAddress: getCallerAddress(rawRequest),
+      };
       return await handleCall(getContext(), name, call);
     } catch (error) {
       if (error instanceof ApiError) throw toHttpsError(error);

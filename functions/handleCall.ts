@@ -5,7 +5,7 @@ import { type EndpointName, ENDPOINTS } from '@/core/api/endpoints';
 import { ApiError } from '@/core/api/errors';
 import { omitUndefinedFields } from '@/core/api/omitUndefinedFields';
 
-import { isDeletionPending } from './account/deletionMarkers';
+import { requireUnrevokedToken } from './account/accountMarkers';
 import type { ServerContext } from './context';
 import { HANDLERS } from './handlers';
 
@@ -15,6 +15,8 @@ export interface Call {
   input: unknown;
   /** From the verified ID token; undefined when the caller is signed out. */
   userId: string | undefined;
+  /** The token's `auth_time`: the time of its sign-in, which a refresh keeps. */
+  authTimeSec?: number;
   callerAddress: string;
 }
 
@@ -40,15 +42,12 @@ function parseInput(endpoint: EndpointDefinition, input: unknown): unknown {
 export async function handleCall(
   context: ServerContext,
   name: EndpointName,
-  { input, userId, callerAddress }: Call,
+  { input, userId, authTimeSec = 0, callerAddress }: Call,
 ): Promise<unknown> {
   const endpoint: EndpointDefinition = ENDPOINTS[name];
   if (!endpoint.isPublic) {
     if (!userId) throw new ApiError('unauthenticated', `${name} requires a Firebase ID token.`);
-    // An ID token stays valid for up to an hour after its account is deleted.
-    if (await isDeletionPending(context.firestore, userId)) {
-      throw new ApiError('account-deleted', 'The account of this ID token is deleted.');
-    }
+    await requireUnrevokedToken(context.firestore, userId, authTimeSec);
   }
   const handler = HANDLERS[name] as UntypedHandler;
   const output = await handler({ ...context, userId, callerAddress }, parseInput(endpoint, input));

@@ -5,6 +5,7 @@ export const API_ERROR_STATUSES = {
   internal: 'internal',
   unauthenticated: 'unauthenticated',
   'account-deleted': 'unauthenticated',
+  'token-revoked': 'unauthenticated',
   'invalid-input': 'invalid-argument',
   'input-too-large': 'invalid-argument',
   'rate-limited': 'resource-exhausted',

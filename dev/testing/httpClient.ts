@@ -35,6 +35,12 @@ export function callAuthApi(method: string, body: object): Promise<Record<string
   });
 }
 
+export async function refreshIdToken(refreshToken: string): Promise<string> {
+  const url = `${AUTH_URL}/securetoken.googleapis.com/v1/token?key=${options.apiKey}`;
+  const body = { grant_type: 'refresh_token', refresh_token: refreshToken };
+  return (await postJson<{ id_token: string }>(url, body)).id_token;
+}
+
 /** Returns the `oobCode` of the last password reset link for `email`; the emulator sends no mail. */
 export async function fetchPasswordResetCode(email: string): Promise<string | undefined> {
   const response = await fetch(`${AUTH_URL}/emulator/v1/projects/${options.projectId}/oobCodes`);

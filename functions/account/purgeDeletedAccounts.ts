@@ -2,8 +2,8 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../context';
+import { type AccountMarker, getAccountMarkers } from './accountMarkers';
 import { CLEANUP_STEPS } from './cleanupSteps';
-import { type DeletionMarker, getDeletionMarkers } from './deletionMarkers';
 import { ignoreMissingUser } from './ignoreMissingUser';
 
 /** Outlasts a custom token (one hour) that is exchanged at its end for an ID token (one hour). */
@@ -17,23 +17,23 @@ const PAGE_SIZE = 20;
  */
 async function purgeAccount(
   context: ServerContext,
-  marker: QueryDocumentSnapshot<DeletionMarker>,
+  marker: QueryDocumentSnapshot<AccountMarker>,
 ): Promise<void> {
   const hadAuthUser = (await ignoreMissingUser(context.auth.deleteUser(marker.id))) !== null;
   // An Auth user that outlived the request could refresh its tokens until now.
-  const requestedAtMs = hadAuthUser ? context.getNowMs() : marker.data().requestedAtMs;
-  if (hadAuthUser) await marker.ref.update({ requestedAtMs });
+  const deletedAtMs = hadAuthUser ? context.getNowMs() : (marker.data().deletedAtMs ?? 0);
+  if (hadAuthUser) await marker.ref.update({ deletedAtMs });
 
   for (const runStep of CLEANUP_STEPS) await runStep({ ...context, userId: marker.id });
 
-  const finalPurgeAtMs = requestedAtMs + MARKER_RETENTION_MS;
+  const finalPurgeAtMs = deletedAtMs + MARKER_RETENTION_MS;
   if (context.getNowMs() >= finalPurgeAtMs) await marker.ref.delete();
   else await marker.ref.update({ nextPurgeAtMs: finalPurgeAtMs });
 }
 
 /** Purges every account that is due. One that fails is postponed, so it never blocks the others. */
 export async function purgeDeletedAccounts(context: ServerContext): Promise<void> {
-  const dueMarkers = getDeletionMarkers(context.firestore)
+  const dueMarkers = getAccountMarkers(context.firestore)
     .where('nextPurgeAtMs', '<=', context.getNowMs())
     .limit(PAGE_SIZE);
   const errors: unknown[] = [];

@@ -1,4 +1,4 @@
-import { isDeletionPending } from '../account/deletionMarkers';
+import { isDeletionPending } from '../account/accountMarkers';
 import type { Handler } from '../context';
 
 /** The purge leaves no trace of an account, so an id without an Auth user counts as deleted. */

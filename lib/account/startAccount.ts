@@ -62,8 +62,9 @@ export async function startAccount(database: AccountDatabase): Promise<() => voi
         isSyncing: false,
         syncFailure: isApiError(error, 'needs-connection') ? 'offline' : 'error',
       });
+      const isTokenRefused = isApiError(error, 'account-deleted') || isApiError(error, 'token-revoked');
       // Signing out starts the check that removes deleted accounts from this device.
-      if (isApiError(error, 'account-deleted') && !isStopped) await signOutUser();
+      if (isTokenRefused && !isStopped) await signOutUser();
       throw error;
     }
   });
