@@ -39,7 +39,9 @@ export function ResultPhase({ controller, title, primaryAction, ...props }: Resu
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (!isConfirmed) return;
+    void controller.discardRecord();
+    navigation.dispatch(data.action);
   });
 
   const summary = (

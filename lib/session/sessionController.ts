@@ -12,7 +12,12 @@ import type { Session, SessionInput, SessionSettings } from '@/core/session/type
 import { getLocalDate } from '@/core/time/localDate';
 import type { PoseSource } from '@/lib/camera/types';
 import { getDatabase } from '@/lib/db/currentDatabase';
-import { saveSession, saveSessionCheckpoint, type SessionOutcome } from '@/lib/db/sessionStore';
+import {
+  clearSessionCheckpoint,
+  saveSession,
+  saveSessionCheckpoint,
+  type SessionOutcome,
+} from '@/lib/db/sessionStore';
 import { getServices } from '@/lib/services';
 
 import { createStatusSpeaker, playAudioCues } from './sessionAudio';
@@ -41,6 +46,8 @@ export interface SessionController<State = unknown> {
   dispatchInput(input: SessionInput): void;
   /** Called automatically at the finish; call it again after a `failed` ending. */
   saveRecord(): Promise<void>;
+  /** Keeps the next start from recovering a session with a `failed` ending. */
+  discardRecord(): Promise<void>;
 }
 
 let connectedController: SessionController | null = null;
@@ -69,7 +76,8 @@ export function createSessionController<State>(
   let nextCheckpointMs = 0;
 
   function getRecord(): SessionRecord {
-    startDate ??= new Date();
+    // A run whose countdown ends with the app suspended is first updated long after its start.
+    startDate ??= new Date(Date.now() - (session.elapsedMs - session.joinTimeMs));
     return createRecord(session, {
       id,
       startedAt: startDate.toISOString(),
@@ -151,6 +159,7 @@ export function createSessionController<State>(
     update,
     dispatchInput,
     saveRecord,
+    discardRecord: () => clearSessionCheckpoint(database).catch(console.error),
   };
   return controller;
 }
