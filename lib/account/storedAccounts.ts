@@ -4,6 +4,7 @@ import type { AccountDatabase, SqlExecutor } from '@/lib/db/accountDatabase';
 import { countUnsyncedChanges } from '@/lib/db/countUnsyncedChanges';
 import { deleteDatabaseFile, openDatabaseFile } from '@/lib/db/databaseFiles';
 import { DATABASE_STORAGE } from '@/lib/db/databaseStorage';
+import { disableRecording } from '@/lib/session/setupOptions';
 import { readLocalVideos } from '@/lib/videos/videoStore';
 
 const STORAGE_KEY = 'hopcade.storedAccounts';
@@ -37,6 +38,8 @@ async function evictSyncedAccount(userIds: string[]): Promise<void> {
 }
 
 export async function openStoredAccount(userId: string): Promise<AccountDatabase> {
+  // Setup's options belong to the device, but consent to recording belongs to one person.
+  if ((await readStoredUserIds()).at(-1) !== userId) await disableRecording();
   const otherUserIds = await readOtherUserIds(userId);
   if (otherUserIds.length >= DATABASE_STORAGE.maxDatabaseCount) await evictSyncedAccount(otherUserIds);
   await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify([...(await readOtherUserIds(userId)), userId]));

@@ -33,6 +33,11 @@ export function updateSetupChoices(activityId: ActivityId, changes: SetupChoices
   }));
 }
 
+export async function disableRecording(): Promise<void> {
+  await setupOptionsStore.persist.rehydrate();
+  setupOptionsStore.setState({ isRecordingEnabled: false });
+}
+
 export function toggleCameraFacing(): void {
   setupOptionsStore.setState(({ facing }) => ({ facing: facing === 'front' ? 'back' : 'front' }));
 }
