@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { createProfile } from '@/core/schemas/profile';
 import { useProfileForm } from '@/hooks/useProfileForm';
 import { signOutUser } from '@/lib/auth/signOutUser';
-import { saveProfile } from '@/lib/db/profileStore';
+import { completeOnboarding } from '@/lib/account/completeOnboarding';
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const form = useProfileForm({});
-  const submitForm = (): void =>
-    form.submitForm((details) => saveProfile(createProfile(details, new Date())));
+  const submitForm = (): void => form.submitForm(completeOnboarding);
 
   return (
     <Screen
