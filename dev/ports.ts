@@ -14,5 +14,5 @@ export const PORTS = {
   emulatorHub: emulators.hub.port,
   smtp: 2525,
   inbox: 8025,
-  media: 8026,
+  media: 8027,
 } as const;
