@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { TEST_ITEMS } from '@/core/schemas/fitnessTest';
+import type { PoseFrame } from '@/core/pose/types';
+import { TEST_ITEMS, type TestItem } from '@/core/schemas/fitnessTest';
 import { createSession } from '@/core/session/createSession';
 import { createSessionRunner } from '@/core/session/sessionRunner';
 import { createFitnessTestSettings } from '@/dev/testing/createFitnessTestSettings';
@@ -8,8 +9,9 @@ import { readLabelledTraces } from '@/dev/testing/recordedMotion';
 
 import { FITNESS_TEST_RULES } from './rules';
 import { startMeasuring } from './transitions';
+import type { FitnessTestState } from './types';
 
-function measureItem(item, frames) {
+function measureItem(item: TestItem, frames: PoseFrame[]): FitnessTestState {
   const session = createSession(createFitnessTestSettings(), FITNESS_TEST_RULES);
   const runner = createSessionRunner(session, frames[0].timestampMs);
   runner.dispatchInput({ type: 'start', countdownMs: 0 });
@@ -20,8 +22,8 @@ function measureItem(item, frames) {
 }
 
 /** A distance is measured once the landing is still, and a trace can end before that. */
-function holdLastFrame(frames) {
-  const lastFrame = frames.at(-1);
+function holdLastFrame(frames: PoseFrame[]): PoseFrame[] {
+  const lastFrame = frames[frames.length - 1];
   return [
     ...frames,
     ...Array.from({ length: 60 }, (_, index) => ({
