@@ -10,8 +10,8 @@ import type { Painter, Style, Transform } from './types';
 
 // Values of Skia's enums, whose module cannot be imported without the native runtime.
 const CLIP_OP_INTERSECT = 1;
-const FILTER_MODE_LINEAR = 1;
-const MIPMAP_MODE_NONE = 0;
+export const FILTER_MODE_LINEAR = 1;
+export const MIPMAP_MODE_NONE = 0;
 
 function getOvalRect({ x, y }: Point, radiusX: number, radiusY: number): Rect {
   return { x: x - radiusX, y: y - radiusY, width: 2 * radiusX, height: 2 * radiusY };

@@ -3,7 +3,7 @@ import type { SkCanvas, Video } from '@shopify/react-native-skia';
 import type { Rect } from '@/core/math/geometry';
 import type { Replay } from '@/core/recording/replayLog';
 import { getCameraImageRect } from '@/core/session/stage';
-import { createSkiaPainter } from '@/overlays/painter/skiaPainter';
+import { createSkiaPainter, FILTER_MODE_LINEAR, MIPMAP_MODE_NONE } from '@/overlays/painter/skiaPainter';
 import type { SkiaResources } from '@/overlays/painter/skiaResources';
 import { drawVideoFrame, type VideoScene } from '@/overlays/video/drawVideoFrame';
 
@@ -12,9 +12,6 @@ import { getClipTransform } from './getClipTransform';
 import type { CreateFrameReader, Manifest } from './types';
 
 const LAYER_SCALE = 2;
-// Values of Skia's enums, whose module cannot be imported without the native runtime.
-const FILTER_MODE_LINEAR = 1;
-const MIPMAP_MODE_NONE = 0;
 
 interface ComposerSources extends Pick<VideoScene, 'overlay' | 'translate'> {
   manifest: Manifest;
