@@ -10,7 +10,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import { useRecord } from '@/hooks/useRecords';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDeletion } from '@/lib/confirmDeletion';
 import { deleteRecord } from '@/lib/db/recordStore';
 import { formatRelativeDate, formatTime } from '@/lib/format';
 import { showToast } from '@/lib/toast';
@@ -31,13 +31,8 @@ export function SessionDetailScreen({ route }: ScreenProps<{ sessionId: string }
     onError: () => showToast(t('common.saveFailed'), 'error'),
   });
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('history.delete.title'),
-      message: t('history.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion(t('history.delete.title'), t('history.delete.message'));
     if (isConfirmed) deletion.mutate();
   }
 
@@ -54,7 +49,7 @@ export function SessionDetailScreen({ route }: ScreenProps<{ sessionId: string }
           <IconButton
             icon="trash-outline"
             label={t('history.delete.action')}
-            onPress={() => void confirmDeletion()}
+            onPress={() => void requestDeletion()}
           />
         )
       }

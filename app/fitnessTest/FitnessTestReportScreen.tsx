@@ -11,7 +11,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useFitnessTests } from '@/hooks/fitnessTest/useFitnessTests';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDeletion } from '@/lib/confirmDeletion';
 import { deleteRecord } from '@/lib/db/recordStore';
 import { formatRelativeDate, formatTime } from '@/lib/format';
 import { showToast } from '@/lib/toast';
@@ -25,12 +25,10 @@ export function FitnessTestReportScreen({ route }: ScreenProps<{ testId: string 
   const entry = query.data?.find(({ test }) => test.id === testId);
   const deletion = useMutation({
     async mutationFn() {
-      const isConfirmed = await requestConfirmation({
-        title: t('fitnessTest.report.deleteTitle'),
-        message: t('fitnessTest.report.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      });
+      const isConfirmed = await confirmDeletion(
+        t('fitnessTest.report.deleteTitle'),
+        t('fitnessTest.report.deleteMessage'),
+      );
       if (!isConfirmed) return;
       await deleteRecord('fitnessTest', testId);
       navigation.goBack();

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { COLORS } from '@/constants/theme';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDeletion } from '@/lib/confirmDeletion';
 import { deleteRecord } from '@/lib/db/recordStore';
 import type { DisplayedRoutine } from '@/lib/fitness/displayedRoutine';
 import { showToast } from '@/lib/toast';
@@ -26,13 +26,11 @@ export function RoutineActions({ routine: { id, record } }: { routine: Displayed
     onError: () => showToast(t('common.saveFailed'), 'error'),
   });
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('fitness.routine.deleteTitle'),
-      message: t('fitness.routine.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('fitness.routine.deleteTitle'),
+      t('fitness.routine.deleteMessage'),
+    );
     if (isConfirmed) deletion.mutate();
   }
 
@@ -58,7 +56,7 @@ export function RoutineActions({ routine: { id, record } }: { routine: Displayed
           icon="trash-outline"
           color={COLORS.danger}
           label={t('common.delete')}
-          onPress={() => void confirmDeletion()}
+          onPress={() => void requestDeletion()}
         />
       )}
     </Row>

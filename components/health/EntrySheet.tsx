@@ -8,8 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { requestConfirmation } from '@/lib/confirmation';
-import { confirmDiscard } from '@/lib/confirmDiscard';
+import { confirmDeletion } from '@/lib/confirmDeletion';
 
 interface EntrySheetProps<Values extends FieldValues, Output> {
   title: string;
@@ -42,17 +41,8 @@ export function EntrySheet<Values extends FieldValues, Output>({
   });
   const submitForm = (): void => void form.handleSubmit((values) => runWrite(() => onSave(values)))();
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   async function requestDeletion(deleteEntry: () => Promise<void>): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('health.deleteTitle'),
-      message: t('health.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(t('health.deleteTitle'), t('health.deleteMessage'));
     if (isConfirmed) runWrite(deleteEntry);
   }
 
@@ -60,7 +50,8 @@ export function EntrySheet<Values extends FieldValues, Output>({
     <Sheet
       isVisible
       title={title}
-      onClose={() => void requestClose()}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       footer={
         <>
           {isError && <Notice tone="error" message={t('common.saveFailed')} />}

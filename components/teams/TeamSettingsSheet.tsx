@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { createTeamSettingsSchema, type TeamDetails } from '@/core/teams/team';
 import { useServerMutation } from '@/hooks/useServerMutation';
-import { confirmDiscard } from '@/lib/confirmDiscard';
 
 import { TeamSettingsFields } from './TeamSettingsFields';
 
@@ -28,15 +27,12 @@ export function TeamSettingsSheet({ team, onClose }: { team: TeamDetails; onClos
   });
   const submitForm = (): void => void handleSubmit((settings) => mutate({ teamId: team.id, settings }))();
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       isVisible
       title={t('teams.settings.title')}
-      onClose={() => void requestClose()}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       footer={<Button label={t('common.save')} isLoading={isPending} onPress={submitForm} />}
     >
       <TeamSettingsFields control={control} errorMessage={errorMessage} onSubmit={submitForm} />

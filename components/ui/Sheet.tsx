@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, LAYOUT, RADII, SPACING } from '@/constants/theme';
+import { confirmDiscard } from '@/lib/confirmDiscard';
 
 import { ConfirmationHost } from './ConfirmationHost';
 import { IconButton } from './IconButton';
@@ -15,24 +16,37 @@ interface SheetProps {
   /** The children are unmounted while this is false. */
   isVisible: boolean;
   title: string;
+  /** While true, closing the sheet needs a confirmation. */
+  hasUnsavedChanges?: boolean;
   onClose(): void;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ isVisible, title, onClose, footer, children }: SheetProps): ReactElement | null {
+export function Sheet({
+  isVisible,
+  title,
+  hasUnsavedChanges,
+  onClose,
+  footer,
+  children,
+}: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   if (!isVisible) return null;
 
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }
+
   return (
-    <ModalFrame label={title} justify="flex-end" onClose={onClose}>
+    <ModalFrame label={title} justify="flex-end" onClose={() => void requestClose()}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <Row style={styles.header}>
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
           </Text>
-          <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+          <IconButton icon="close" label={t('common.close')} onPress={() => void requestClose()} />
         </Row>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}

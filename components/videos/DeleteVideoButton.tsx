@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { requestConfirmation } from '@/lib/confirmation';
+import { confirmDeletion } from '@/lib/confirmDeletion';
 import { getDatabase } from '@/lib/db/currentDatabase';
 import { showToast } from '@/lib/toast';
 import { deleteVideo } from '@/lib/videos/deleteVideo';
@@ -20,13 +20,11 @@ export function DeleteVideoButton({ video, onDeleted }: { video: Video; onDelete
     onError: () => showToast(t('videos.delete.failed'), 'error'),
   });
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('videos.delete.title'),
-      message: t(video.state === 'uploaded' ? 'videos.delete.uploadedMessage' : 'videos.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('videos.delete.title'),
+      t(video.state === 'uploaded' ? 'videos.delete.uploadedMessage' : 'videos.delete.message'),
+    );
     if (isConfirmed) deletion.mutate();
   }
 
@@ -34,7 +32,7 @@ export function DeleteVideoButton({ video, onDeleted }: { video: Video; onDelete
     <IconButton
       icon="trash-outline"
       label={t('videos.delete.action')}
-      onPress={() => void confirmDeletion()}
+      onPress={() => void requestDeletion()}
     />
   );
 }
