@@ -6,13 +6,12 @@ import { getRecordCollection } from '@/functions/sync/syncDocuments';
 import { getAdminFirestore } from './support/accounts';
 import { enableSimulator, playToResult, readResult, setBehavior, startSession } from './support/activity';
 import { captureScreen } from './support/captureScreen';
-import { getField, pressButton } from './support/controls';
+import { getField, pressButton, selectOption } from './support/controls';
 import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 import { uploadRecords } from './support/uploadRecords';
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
-const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 async function submitEntry(page, fields) {
   for (const [name, text] of Object.entries(fields)) await getField(page, name).fill(text);
@@ -27,54 +26,77 @@ async function switchUnits(page, name) {
   await openTab(page, 'Health');
 }
 
-test('a meal added offline appears in today’s diet log, and syncs', { tag: '@acceptance-11' }, async ({ page, context, account }) => {
-  const health = page.getByTestId('screen-Health');
-  const diet = page.getByTestId('screen-Diet');
-  await page.goto('/health');
-  for (const text of ['No sessions in this period', 'No meals logged', 'No sessions yet — try Rope']) {
-    await expect(health.getByText(text)).toBeVisible();
-  }
-  await captureScreen(page, 'health-empty');
+test(
+  'a meal added offline appears in today’s diet log, and syncs',
+  { tag: '@acceptance-11' },
+  async ({ page, context, account }) => {
+    const health = page.getByTestId('screen-Health');
+    const diet = page.getByTestId('screen-Diet');
+    await page.goto('/health');
+    for (const text of ['No sessions in this period', 'No meals logged', 'No sessions yet — try Rope']) {
+      await expect(health.getByText(text)).toBeVisible();
+    }
+    await captureScreen(page, 'health-empty');
 
-  await context.setOffline(true);
-  await pressButton(page, 'Add meal');
-  await submitEntry(page, { Meal: 'Noodles', Calories: '5001' });
-  await expect(page.getByText('Enter a number from 0 to 5000.')).toBeVisible();
-  await pressButton(page.getByRole('dialog'), 'Close');
-  await pressButton(page, 'Keep editing');
-  await submitEntry(page, { Calories: '500' });
-  await expect(health.getByTestId('meal-row')).toContainText(/Noodles.*500 kcal.*Waiting to sync/);
-  await expect(health.getByTestId('diet-eaten')).toHaveText('500 kcal');
-  await context.setOffline(false);
+    await context.setOffline(true);
+    await pressButton(page, 'Add meal');
+    await submitEntry(page, { Meal: 'Noodles', Calories: '5001' });
+    await expect(page.getByText('Enter a number from 0 to 5000.')).toBeVisible();
+    await pressButton(page.getByRole('dialog'), 'Close');
+    await pressButton(page, 'Keep editing');
+    await submitEntry(page, { Calories: '500' });
+    await expect(health.getByTestId('meal-row')).toContainText(/Noodles.*500 kcal.*Waiting to sync/);
+    await expect(health.getByTestId('diet-eaten')).toHaveText('500 kcal');
+    await context.setOffline(false);
 
-  await pressButton(page, 'Diet log');
-  await pressButton(diet, 'Previous day');
-  await expect(diet.getByText('No meals logged')).toBeVisible();
-  await pressButton(diet, 'Add meal');
-  await pressButton(page, 'Noodles · 500');
-  await captureScreen(page, 'meal-sheet');
-  await pressButton(page, 'Save');
-  await diet.getByTestId('meal-row').click();
-  await submitEntry(page, { Calories: '1,200' });
-  await expect(diet.getByTestId('diet-eaten')).toHaveText('1,200 kcal');
-  await captureScreen(page, 'diet');
-  await diet.getByTestId('meal-row').click();
-  await pressButton(page, 'Delete');
-  await pressButton(page.getByRole('dialog', { name: 'Delete this entry?' }), 'Delete');
-  await expect(diet.getByText('No meals logged')).toBeVisible();
-  await pressButton(diet, 'Today');
-  await expect(diet.getByTestId('meal-row')).toContainText(/Noodles.*500 kcal/);
-  const serverMeals = getRecordCollection(getAdminFirestore(), account.uid, 'meal');
-  await expect.poll(async () => (await serverMeals.get()).docs.map((meal) => meal.get('kcal'))).toEqual([500]);
-});
+    await pressButton(page, 'Diet log');
+    await pressButton(diet, 'Previous day');
+    await expect(diet.getByText('No meals logged')).toBeVisible();
+    await pressButton(diet, 'Add meal');
+    await pressButton(page, 'Noodles · 500');
+    await captureScreen(page, 'meal-sheet');
+    await pressButton(page, 'Save');
+    await diet.getByTestId('meal-row').click();
+    await submitEntry(page, { Calories: '1,200' });
+    await expect(diet.getByTestId('diet-eaten')).toHaveText('1,200 kcal');
+    await captureScreen(page, 'diet');
+    await diet.getByTestId('meal-row').click();
+    await pressButton(page, 'Delete');
+    await pressButton(page.getByRole('dialog', { name: 'Delete this entry?' }), 'Delete');
+    await expect(diet.getByText('No meals logged')).toBeVisible();
+    await pressButton(diet, 'Today');
+    await expect(diet.getByTestId('meal-row')).toContainText(/Noodles.*500 kcal/);
+    const serverMeals = getRecordCollection(getAdminFirestore(), account.uid, 'meal');
+    await expect
+      .poll(async () => (await serverMeals.get()).docs.map((meal) => meal.get('kcal')))
+      .toEqual([500]);
+  },
+);
 
 test.describe('at 00:55 on 18 December in Kolkata', () => {
   test.use({ timezoneId: 'Asia/Kolkata' });
   test.beforeEach(({ page }) => page.clock.setSystemTime('2026-12-17T19:25:00Z'));
 
-  test('a weight is parsed as typed, enters the trend and keeps its value across units', async ({ page, account }) => {
-    const weights = Object.entries({ '2026-11-06': 68.5, '2026-11-13': 68.2, '2026-11-20': 67.1, '2026-12-11': 66.3 });
-    await uploadRecords(account, 'weight', weights.map(([date, weightKg]) => ({ id: randomUUID(), date, weightKg, createdAt: `${date}T08:00:00.000Z` })));
+  test('a weight is parsed as typed, enters the trend and keeps its value across units', async ({
+    page,
+    account,
+  }) => {
+    const weights = Object.entries({
+      '2026-11-06': 68.5,
+      '2026-11-13': 68.2,
+      '2026-11-20': 67.1,
+      '2026-12-11': 66.3,
+    });
+    await uploadRecords(
+      account,
+      'weight',
+      weights.map(([date, weightKg]) => ({
+        id: randomUUID(),
+        date,
+        weightKg,
+        createdAt: `${date}T08:00:00.000Z`,
+      })),
+    );
     const currentWeight = page.getByTestId('screen-Health').getByTestId('current-weight');
     await page.goto('/weight');
     await expect(page.getByTestId('weight-row')).toHaveCount(4);
@@ -115,12 +137,26 @@ test.describe('at 00:55 on 18 December in Kolkata', () => {
     await expect(page.getByTestId('weight-row').first()).toContainText('Today−2 lb178 lb');
   });
 
-  test('a session levels up at Result, extends the streak and is charted under the local date', async ({ page, account }) => {
+  test('a session levels up at Result, extends the streak and is charted under the local date', async ({
+    page,
+    account,
+  }) => {
     // 36 sessions of 5 minutes and one achievement are 190 XP; the last two days reach the 20 minute goal.
     const dates = ['11-03', '11-20', '12-02', '12-04', '12-07', '12-10', '12-14', '12-16', '12-17'];
     const createSession = (date, index) =>
-      createSampleSession({ activity: 'fruit-slice', mode: 'free', target: 0, durationSec: 300, count: date === '12-17' ? 40 : 0, startedAt: `2026-${date}T0${index}:00:00.000Z` });
-    await uploadRecords(account, 'session', dates.flatMap((date) => [1, 2, 3, 4].map((index) => createSession(date, index))));
+      createSampleSession({
+        activity: 'fruit-slice',
+        mode: 'free',
+        target: 0,
+        durationSec: 300,
+        count: date === '12-17' ? 40 : 0,
+        startedAt: `2026-${date}T0${index}:00:00.000Z`,
+      });
+    await uploadRecords(
+      account,
+      'session',
+      dates.flatMap((date) => [1, 2, 3, 4].map((index) => createSession(date, index))),
+    );
     const health = page.getByTestId('screen-Health');
     await enableSimulator(page);
     await page.goto('/health');

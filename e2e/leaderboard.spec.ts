@@ -3,12 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { createAccount, signIn } from './support/accounts';
 import { enableSimulator } from './support/activity';
 import { captureScreen } from './support/captureScreen';
-import { pressButton } from './support/controls';
+import { pressButton, selectOption } from './support/controls';
 import { expectAccessible } from './support/expectAccessible';
 import { addSyncedSessions } from './support/sessions';
 import { expect, test } from './support/test';
-
-const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 test('the leaderboard pins the own rank, recovers from outages, starts a PK and honours hiding', async ({
   page,

@@ -2,7 +2,7 @@ import { readEntitlement } from '@/functions/membership/readEntitlement';
 
 import { createAccount, getAdminFirestore } from './support/accounts';
 import { captureScreen } from './support/captureScreen';
-import { getField, pressButton } from './support/controls';
+import { getField, openDevPanel, pressButton } from './support/controls';
 import { expectAccessible } from './support/expectAccessible';
 import { buyMembership } from './support/membership';
 import { expect, test } from './support/test';
@@ -10,21 +10,15 @@ import { expect, test } from './support/test';
 const getScreen = (page) => page.getByTestId('screen-Membership');
 const readServerEntitlement = ({ uid }) => readEntitlement({ firestore: getAdminFirestore(), userId: uid });
 
-async function openBillingPanel(page) {
-  await pressButton(page, 'Developer tools');
-  await page.getByRole('radio', { name: 'Billing' }).click();
-  return page.getByRole('dialog');
-}
-
 async function attemptPurchase(page, behavior) {
-  const panel = await openBillingPanel(page);
+  const panel = await openDevPanel(page, 'Billing');
   await panel.getByRole('radio', { name: behavior }).click();
   await pressButton(panel, 'Close');
   await pressButton(page, /^Subscribe/);
 }
 
 async function changeSubscription(page, action) {
-  const panel = await openBillingPanel(page);
+  const panel = await openDevPanel(page, 'Billing');
   await pressButton(panel, action);
   await expect(panel).toBeHidden();
 }

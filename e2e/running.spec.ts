@@ -2,14 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { advanceTime, enableSimulator, playToResult, readResult, startSession } from './support/activity';
 import { captureScreen } from './support/captureScreen';
-import { pressButton } from './support/controls';
+import { openDevPanel, pressButton } from './support/controls';
 import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 
 async function configurePedometer(page: Page, role: 'radio' | 'switch', name: string): Promise<void> {
-  await pressButton(page, 'Developer tools');
-  const toolbar = page.getByRole('dialog');
-  await toolbar.getByRole('radio', { name: 'Pedometer' }).click();
+  const toolbar = await openDevPanel(page, 'Pedometer');
   await toolbar.getByRole(role, { name }).click();
   await page.keyboard.press('Escape');
   await expect(toolbar).toBeHidden();

@@ -4,11 +4,9 @@ import { getUserReference } from '@/functions/userDocuments';
 
 import { createAccount, getAdminFirestore, signIn } from './support/accounts';
 import { captureScreen } from './support/captureScreen';
-import { getField, pressButton } from './support/controls';
+import { getField, pressButton, selectOption } from './support/controls';
 import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
-
-const chooseOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 /** Searches the bytes of every file in the origin's private file system, where SQLite keeps its databases. */
 function isTextStored(page, text) {
@@ -49,12 +47,12 @@ test('a child is onboarded in pounds, changes settings and exports the result', 
   await expectAccessible(page);
 
   await getField(page, 'Nickname').fill('  小明 ');
-  await chooseOption(page, 'Male');
+  await selectOption(page, 'Male');
   await getField(page, 'Birth year').fill(String(new Date().getFullYear() - 16));
   await pressButton(page, /School grade/);
-  await chooseOption(page, 'Grade 10');
+  await selectOption(page, 'Grade 10');
   await getField(page, 'Height').fill('１７７，８');
-  await chooseOption(page, 'Imperial');
+  await selectOption(page, 'Imperial');
   await expect(getField(page, 'Height (feet)')).toHaveValue('5');
   await expect(getField(page, 'Height (inches)')).toHaveValue('10');
   await getField(page, 'Weight').fill('180');
@@ -72,13 +70,13 @@ test('a child is onboarded in pounds, changes settings and exports the result', 
   await expect(settings.getByText('25 min')).toBeVisible();
   await captureScreen(page, 'settings');
   await pressButton(settings, /Units/);
-  await chooseOption(page, 'Metric');
+  await selectOption(page, 'Metric');
   await pressButton(settings, /Edit profile/);
   await expect(getField(page, 'Weight')).toHaveValue('81.6');
   await getField(page, 'Birth year').fill('1990');
   await pressButton(page, 'Save');
   await pressButton(settings, /Edit profile/);
-  await chooseOption(page, 'Imperial');
+  await selectOption(page, 'Imperial');
   await expect(getField(page, 'Weight')).toHaveValue('180');
   await pressButton(page.getByTestId('screen-EditProfile'), 'Back');
 
@@ -103,7 +101,7 @@ test('a child is onboarded in pounds, changes settings and exports the result', 
   await pressButton(page.getByRole('dialog'), 'Close');
 
   await pressButton(settings, /Language/);
-  await chooseOption(page, '简体中文');
+  await selectOption(page, '简体中文');
   await expect(page.getByRole('heading', { name: '设置' })).toBeVisible();
   await page.reload();
   await expect(page.getByRole('switch', { name: '语音提示' })).not.toBeChecked();

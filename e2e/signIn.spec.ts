@@ -5,11 +5,10 @@ import { callAuthApi, fetchPasswordResetCode } from '@/dev/testing/httpClient';
 
 import { createAccount, createRandomEmail } from './support/accounts';
 import { captureScreen } from './support/captureScreen';
+import { getField, openDevPanel, pressButton } from './support/controls';
 import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const expectScreen = (page, name) => expect(page.getByTestId(`screen-${name}`)).toBeVisible();
 const fetchCode = async (target) => (await fetchInboxMessages()).find(({ to }) => to === target).code;
 
@@ -58,8 +57,7 @@ test('a phone number typed without its country code creates an account', async (
   await expect(page.getByText(`+1 202 555 ${lineNumber}`)).toBeVisible();
 
   const code = await fetchCode(`+1202555${lineNumber}`);
-  await pressButton(page, 'Developer tools');
-  await page.getByRole('radio', { name: 'Sign-in' }).click();
+  await openDevPanel(page, 'Sign-in');
   await expect(page.getByRole('dialog')).toContainText(code);
   await captureScreen(page, 'dev-sign-in');
   await page.getByRole('dialog').getByRole('button', { name: code }).click();

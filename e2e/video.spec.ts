@@ -15,7 +15,7 @@ import {
   startSession,
 } from './support/activity';
 import { captureScreen } from './support/captureScreen';
-import { pressButton } from './support/controls';
+import { openDevPanel, pressButton } from './support/controls';
 import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 import { decodeVideoFile, downloadFile, installShareSheet } from './support/videos';
@@ -48,8 +48,7 @@ async function recordSession(page) {
 }
 
 async function setUploadBehavior(page, behavior) {
-  await pressButton(page, 'Developer tools');
-  await page.getByRole('radio', { name: 'Media' }).click();
+  await openDevPanel(page, 'Media');
   await page.getByRole('radio', { name: behavior }).click();
   await pressButton(page.getByRole('dialog'), 'Close');
 }
