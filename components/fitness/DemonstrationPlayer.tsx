@@ -19,7 +19,7 @@ interface DemonstrationPlayerProps {
 
 export function DemonstrationPlayer({ demonstration, label }: DemonstrationPlayerProps): ReactElement {
   const { avatar } = useProfile();
-  // The screen stays mounted under a workout, which needs every frame's time.
+  // The screen stays mounted under a workout, which needs the whole frame budget.
   const isFocused = useIsFocused();
   return (
     <View accessible role="img" aria-label={label} style={styles.stage}>

@@ -16,7 +16,7 @@ export const joinArenaRematch: Handler<'joinArenaRematch'> = async (context, { c
     const rematch = room.rematchCode && (await readRoom(transactionContext, room.rematchCode));
     if (rematch && getRoomState(rematch, context.getNowMs()) !== 'expired') return rematch.code;
 
-    // Strangers from the public list would take the places of the returning players.
+    // Users from the public list could fill the room before the previous players rejoin.
     const visibility = room.visibility === 'public' ? 'private' : room.visibility;
     const options = { ...roomOptionsSchema.parse(room), visibility, rulesVersion };
     const newCode = await insertRoom(transactionContext, options);

@@ -6,7 +6,7 @@ import { leaveTeam } from './leaveTeam';
 import { readTeamIds } from './readTeamIds';
 import { getCheckIns, getTasks, getTeams } from './teamDocuments';
 
-/** Hands the user's teams on. Tasks keep their totals, without the user's id. */
+/** Transfers ownership of the user's teams. Tasks keep their totals, without the user's id. */
 export async function removeTeamData(context: UserContext): Promise<void> {
   const { firestore, userId } = context;
   for (const teamId of await readTeamIds(firestore, userId)) await leaveTeam(context, { teamId });

@@ -5,7 +5,7 @@ import type { Room } from '@/core/arena/room';
 import { useServerMutation } from '@/hooks/useServerMutation';
 import { requestConfirmation } from '@/lib/confirmation';
 
-/** Gives up the player's place when they close the lobby. The host confirms first. */
+/** Removes the player from the room when they close the lobby. The host confirms first. */
 export function useLobbyExit(room: Room, isHost: boolean): void {
   const { t } = useTranslation();
   const navigation = useNavigation();

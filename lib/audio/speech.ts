@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { getPreferences } from '@/lib/preferences';
 
-/** Replaces whatever is being spoken, because a late prompt is a wrong prompt. */
+/** Interrupts the current utterance, because a queued prompt would be outdated. */
 export async function speakText(text: string): Promise<void> {
   if (!getPreferences().isVoiceEnabled) return;
   await stop();

@@ -17,7 +17,7 @@ function hasStoreUpdate(server: Entitlement | null, store: Entitlement, nowMs: n
   );
 }
 
-/** Stores the server's entitlement, then submits the receipts if the device's store knows more. */
+/** Stores the server's entitlement, then submits the receipts if the device's store reports a different one. */
 export async function syncMembership(database: AccountDatabase): Promise<void> {
   const previous = await database.read(readMembership);
   const { entitlement } = await callEndpoint('getEntitlement', { ownerId: database.userId });

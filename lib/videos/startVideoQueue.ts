@@ -51,7 +51,7 @@ async function uploadVideo(
   }
 }
 
-/** Works off the uploads and remote removals that `database` lists, one at a time, until it is stopped. */
+/** Processes the uploads and remote removals that `database` lists, one at a time, until it is stopped. */
 export async function startVideoQueue(
   database: AccountDatabase,
   loadMediaStore: () => Promise<MediaStore | null>,

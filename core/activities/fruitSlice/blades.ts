@@ -34,7 +34,7 @@ export function getBlades({ hands, feet }: BodyState): (LimbState | null)[] {
 
 /**
  * Tests the blade's path between two poses against the projectile's position at capture, `latencyMs` of flight
- * ago, and its position on screen now. Doubt favours the player: fruit needs either, and a bomb needs both.
+ * ago, and its position on screen now. Fruit is hit when either test passes, and a bomb only when both do.
  */
 export function isProjectileHit(
   projectile: Projectile,

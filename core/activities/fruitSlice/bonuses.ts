@@ -20,7 +20,7 @@ export function startBonus(
 ): void {
   const { elapsedMs, settings } = context;
   for (const field of settings.playerMode === 'cooperative' ? state.fields : [state.fields[playerIndex]]) {
-    // Partners each get the same bonus item, and a second fountain would only bury the first.
+    // Partners each get the same bonus item, so a second frenzy must not overlap the first.
     if (isBonusActive(field, kind, elapsedMs)) continue;
     field.bonusEndMs[kind] = elapsedMs + BONUS_DURATIONS_MS[kind];
     for (const projectile of field.projectiles) {

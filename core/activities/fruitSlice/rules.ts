@@ -11,7 +11,7 @@ import type { FruitSliceState } from './types';
 import { createWave, type Wave } from './waves';
 
 const WAVE_SEED_OFFSET = 101;
-/** Later hints are only shown, so that the voice does not talk through a whole game. */
+/** Later hints are only shown, which limits speech to the start of a game. */
 const SPOKEN_WAVE_COUNT = 6;
 const HINT_DURATION_MS = 1300;
 

@@ -47,7 +47,7 @@ const SAVE_POINTS: Record<ShotKind, number> = { placed: 20, lob: 25, curved: 30,
 const SAVES_PER_MULTIPLIER = 3;
 /** Poses captured this close to the ball's arrival can block it. */
 const BLOCK_WINDOW_MS = 120;
-/** The ball waits on the line this long for poses that the camera has not delivered yet. */
+/** The goal decision is delayed this long for poses that the camera has not delivered yet. */
 const GOAL_DELAY_MS = 170;
 const REST_DURATION_MS = 850;
 /** In body heights. */

@@ -17,7 +17,7 @@ const RELEASE_DELAY_MS = 3500;
 const RELEASE_INTERVAL_MS = 3000;
 const AMBUSH_TILE_COUNT = 4;
 const FRIGHTENED_SPEED_FACTOR = 0.7;
-/** Every chaser wanders for the last part of each cycle, which lets the player catch their breath. */
+/** Every chaser wanders for the last part of each cycle, which gives the player a rest interval. */
 const CYCLE_DURATION_MS = 16_000;
 const CHASE_DURATION_MS = 12_000;
 

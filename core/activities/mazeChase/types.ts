@@ -8,7 +8,7 @@ export type ChaserStrategy = 'hunter' | 'wanderer' | 'ambusher' | 'guard';
 
 export interface Chaser extends Mover {
   strategy: ChaserStrategy;
-  /** Until this time the chaser sleeps in the den and is harmless. */
+  /** Until this time the chaser stays in the den and causes no collision. */
   releaseMs: number;
   frightEndMs: number;
 }

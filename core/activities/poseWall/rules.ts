@@ -30,7 +30,7 @@ const WALLS_PER_MULTIPLIER = 3;
 const MAX_PERFECT_ERROR = 0.62;
 /** Poses captured from this long before the wall's arrival count. */
 const FIT_WINDOW_MS = 300;
-/** The wall waits this long for poses that the camera has not delivered yet. */
+/** The crash decision is delayed this long for poses that the camera has not delivered yet. */
 const CRASH_DELAY_MS = 200;
 const REST_DURATION_MS = 900;
 

@@ -51,7 +51,7 @@ export function pickAim(random: Random): number {
   return random.pickItem([-1, 1]) * random.getNumber(MIN_AIM, 1);
 }
 
-/** Charges the opponent for an approaching shot and starts the run and the stroke that answer it. */
+/** Subtracts the shot's pressure from the opponent's endurance, and starts its run and return stroke. */
 export function prepareOpponent(
   state: RallyState,
   sport: RallySport,

@@ -2,7 +2,7 @@ import { getAppearanceDistance } from './appearance';
 import { getRoiSizeRatio } from './roi';
 import type { Anchor, Body } from './types';
 
-/** How long a player's place is remembered while the track is on a body that does not match it. */
+/** How long a player's anchor is retained while the track is on a body that does not match it. */
 const ANCHOR_TIMEOUT_MS = 4000;
 const ANCHOR_TIME_CONSTANT_MS = 2000;
 
@@ -11,7 +11,7 @@ const UNIT_OFFSET = 0.2;
 const UNIT_SIZE_DIFFERENCE = 0.6;
 const UNIT_APPEARANCE_DISTANCE = 0.12;
 
-/** Position is weaker evidence than looks: a player can step aside, but cannot change clothes. */
+/** Position is weaker evidence than colour: a player can step aside, but cannot change clothes. */
 const MAX_OFFSET_MISMATCH = 1;
 
 /** Returns 0 for a body that has the anchor's position, size and colours, and 1 or more for a clear difference. */

@@ -15,7 +15,7 @@ const MAX_TILT_RAD = 2.2;
 
 /**
  * The landmark model also finds bodies in shelves and shadows, but seldom several times in a row.
- * One confirmation is enough only with other evidence: a clear face, or the looks of a lost player.
+ * One confirmation is enough only with other evidence: a clear face, or the colours of a lost player.
  */
 const REQUIRED_CONFIRMATION_COUNT = 4;
 const MIN_CLEAR_FACE_CONFIDENCE = 0.7;
@@ -23,7 +23,7 @@ const MIN_CLEAR_FACE_CONFIDENCE = 0.7;
 /** In mean ROI sizes, about 30 cm. Anything closer to a tracked body is a part of it. */
 const MIN_BODY_SEPARATION = 0.14;
 
-/** Somebody takes over from a motionless body by standing this long in a clearly better position. */
+/** A body replaces a motionless one after this long at a clearly higher prominence. */
 const TAKEOVER_DURATION_MS = 1000;
 const TAKEOVER_PROMINENCE_RATIO = 1.4;
 
