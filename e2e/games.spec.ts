@@ -35,7 +35,7 @@ for (const [collection, gameIds] of Object.entries({
         await captureScreen(page, `result-${gameId}`);
         await page.getByRole('button', { name: 'Close' }).click();
         await page.setViewportSize(SCREEN_SIZES.portrait);
-        if (!['fruit-slice', 'maze-chase'].includes(gameId))
+        if (gameIds !== CAMERA_GAME_IDS || gameId === 'party')
           await page.getByRole('button', { name: 'Back' }).click();
       });
     }
