@@ -227,6 +227,6 @@ test('a recording made under other rules is exported without the game', async ()
   await screen.findByText('On this device', {}, WAIT_OPTIONS);
   expect(frames.at(-1)).toMatchObject({
     wall: [128, 128, 128, 255],
-    timer: expect.stringMatching(/^[0,]+$/),
+    timer: Array(100).fill('128,128,128,255').join(),
   });
 });

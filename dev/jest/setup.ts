@@ -37,7 +37,7 @@ jest.mock('expo-video', () => {
   return { useVideoPlayer: jest.fn(() => player), VideoView: 'VideoView' };
 });
 jest.mock('react-native-view-recorder', () => {
-  const recorder = { sessionId: 'recorder', record: jest.fn(), snapshot: jest.fn() };
+  const recorder = { sessionId: 'recorder', record: jest.fn(), snapshot: async () => '' };
   return { useViewRecorder: () => recorder, RecordingView: 'RecordingView' };
 });
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

@@ -41,7 +41,10 @@ test('a mix does not clip, and gets louder on each beat', () => {
   const samples = mixSong(SONGS.glitterFloor, {
     beatMs,
     durationMs: 8 * beatMs,
-    sections: [{ kind: 'verse', startBar: 0, barCount: 2 }],
+    sections: [
+      { kind: 'verse', startBar: 0, barCount: 1 },
+      { kind: 'chorus', startBar: 1, barCount: 1 },
+    ],
   });
   const getIndex = (timeMs) => MUSIC_CHANNEL_COUNT * Math.round((timeMs * MUSIC_SAMPLE_RATE_HZ) / 1000);
   const measureEnergy = (startMs) =>

@@ -1,16 +1,17 @@
 import { expect, test } from 'vitest';
 
+import type { PoseFrame } from '@/core/pose/types';
 import { createSession } from '@/core/session/createSession';
 import { createSettings } from '@/core/session/createSettings';
 import { createSessionRunner } from '@/core/session/sessionRunner';
 import { readLabelledTraces } from '@/dev/testing/recordedMotion';
 
 import { measureMoveError } from './matching';
-import { createMove } from './moves';
+import { createMove, type MoveName } from './moves';
 import { PARTY_RULES } from './rules';
 
 /** Counts how often the recorded person reaches the move after being clearly away from it. */
-function countMatches(frames, moveName) {
+function countMatches(frames: PoseFrame[], moveName: MoveName): number {
   const session = createSession(createSettings('party'), PARTY_RULES);
   const runner = createSessionRunner(session, frames[0].timestampMs);
   const [player] = session.players;
@@ -21,8 +22,9 @@ function countMatches(frames, moveName) {
   for (const frame of frames) {
     runner.processFrame(frame, frame.timestampMs);
     const { anchor } = session.state.dancers[0];
-    if (!player.pose || !anchor) continue;
-    const moveError = measureMoveError(move, player, anchor);
+    const { pose, body } = player;
+    if (!pose || !body || !anchor) continue;
+    const moveError = measureMoveError(move, { ...player, pose, body }, anchor);
     if (moveError <= 1 && !isMatched) matchCount += 1;
     isMatched = moveError <= (isMatched ? 2 : 1);
   }
@@ -36,7 +38,7 @@ test.each(readLabelledTraces(/^jumping-jack$/))(
   },
 );
 
-test.each(readLabelledTraces(/^(idle|heel-raise)$/))(
+test.each(readLabelledTraces(/./).filter(({ id }) => id.startsWith('idle')))(
   'standing in $id matches no raised-arm move',
   ({ frames }) => {
     for (const moveName of ['high', 'highs', 'sides', 'clap', 'wings', 'cheer', 'flex', 'star'])
