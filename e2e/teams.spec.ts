@@ -101,7 +101,10 @@ test('an owner sets a task, renames the team, removes a member and hands the tea
     await pressButton(memberPage, 'Check in');
     await expect(memberPage.getByTestId('task-card')).toContainText('Done');
     await memberPage.getByTestId('task-card').click();
-    await expect(memberPage.getByTestId('contribution-row')).toHaveText([/Robin130/, /You80/]);
+    await expect(memberPage.getByTestId('contribution-row')).toHaveText([
+      '1You130',
+      `2${account.profile.nickname}80`,
+    ]);
     await captureScreen(memberPage, 'team-task');
   });
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 
 import { MAX_CURRENT_TASK_COUNT } from '@/core/teams/teamTask';
+import { createSampleSession } from '@/dev/database/sampleRecords';
 import { deleteSessions, uploadSessions } from '@/dev/testing/competitionSteps';
 import { createTestServer } from '@/dev/testing/createTestServer';
 import { publishTestContent } from '@/dev/testing/publishTestContent';
@@ -83,6 +84,21 @@ test('a session counts in every team of its player', async () => {
   await uploadSessions(server, first.member, { count: 50 });
 
   for (const { readTasks } of [first, second]) expect(await readTasks()).toMatchObject([{ progress: 50 }]);
+});
+
+test('a session uploaded twice at once, and again after a lost response, counts once', async () => {
+  const { owner, teamId, readTasks } = await createTeam();
+  await createTestTask(owner, teamId);
+  const sentAt = new Date(server.clock.nowMs).toISOString();
+  const data = createSampleSession({ count: 50, startedAt: sentAt });
+  const changes = [{ type: 'session', id: data.id, revision: 1, data }];
+  const input = { ownerId: owner.userId, deviceId: randomUUID(), sentAt, changes };
+
+  await Promise.all([owner.call('uploadChanges', input), owner.call('uploadChanges', input)]);
+  await owner.call('uploadChanges', input);
+  await owner.call('uploadChanges', { ...input, deviceId: randomUUID() });
+
+  expect(await readTasks()).toMatchObject([{ progress: 50, contributions: { [owner.userId]: 50 } }]);
 });
 
 test('concurrent uploads of teammates all count', async () => {

@@ -7,6 +7,7 @@ import { MAX_TEAMS_PER_USER } from '@/core/teams/team';
 import { uploadSessions } from '@/dev/testing/competitionSteps';
 import { createTestServer } from '@/dev/testing/createTestServer';
 import { findUserTraces } from '@/dev/testing/findUserTraces';
+import { getOutcome } from '@/dev/testing/getOutcome';
 import { purgeAccounts } from '@/dev/testing/purgeAccounts';
 import { createTestTask, createTestTeam } from '@/dev/testing/teamSteps';
 
@@ -19,11 +20,6 @@ const { firestore } = server.context;
 const CONTENTION_OPTIONS = { timeout: 90_000 };
 
 const createUsers = (count) => Promise.all(Array.from({ length: count }, () => server.createUser()));
-const getOutcome = (request) =>
-  request.then(
-    () => 'accepted',
-    (error) => error.code,
-  );
 const readMemberIds = async (user, teamId) =>
   (await user.call('getTeam', { teamId })).members.map((member) => member.userId);
 const searchNames = async (user, text) =>
