@@ -1,16 +1,19 @@
 import { getFraction } from '@/core/math/scalar';
 
 import { createSkeletonDetector } from '../skeleton/createSkeletonDetector';
+import { createMotionHistory, type MotionHistory } from '../skeleton/motionHistory';
 import { smoothValue } from '../skeleton/skeleton';
 import type { Detector } from '../types';
 import { areHandsJoined, createGolfEvent, getGripPosition } from './golfGrip';
-import { createMotionHistory } from '../skeleton/motionHistory';
 
 // Lengths are in body heights from the shoulder centre.
 const MIN_GRIP_DEPTH = 0.15;
 const MIN_BACKSTROKE = 0.015;
 const FULL_BACKSTROKE = 0.2;
 const MIN_FORWARD_STROKE = 0.035;
+/** Keypoint noise does not keep one direction over several poses, so a stroke that does may be shorter. */
+const MIN_STEADY_FORWARD_STROKE = 0.024;
+const STEADY_POSE_COUNT = 8;
 const FORWARD_STROKE_MS = 1000;
 /** Leaning to aim moves the shoulders about as far as the hands; a putt keeps them still. */
 const MAX_LEAN_RATIO = 0.6;
@@ -19,6 +22,13 @@ const GRIP_SMOOTHING_MS = 50;
 const ADDRESS_SMOOTHING_MS = 2000;
 const SETTLING_MS = 300;
 const FOLLOW_THROUGH_MS = 1500;
+
+function isSteady(history: MotionHistory, direction: number): boolean {
+  for (let frameOffset = 0; frameOffset < STEADY_POSE_COUNT; frameOffset++) {
+    if (direction * history.getMotion(getGripPosition, frameOffset).velocity.x <= 0) return false;
+  }
+  return true;
+}
 
 /** Fires when the joined, hanging hands swing back and then through their address position. */
 export function createGolfPuttDetector(): Detector {
@@ -55,7 +65,8 @@ export function createGolfPuttDetector(): Detector {
         return [];
       }
       if (forwardStroke < MIN_BACKSTROKE && Math.abs(offset) > backstroke / 2) turn.timestampMs = timestampMs;
-      if (!hasPassedAddress || forwardStroke < MIN_FORWARD_STROKE) return [];
+      if (!hasPassedAddress || forwardStroke < MIN_STEADY_FORWARD_STROKE) return [];
+      if (forwardStroke < MIN_FORWARD_STROKE && !isSteady(history, Math.sign(offset))) return [];
 
       const lean = history.getMaximum(
         (sample) => Math.abs(sample.shoulderCenter.x - shoulderCenter.x),

@@ -67,13 +67,19 @@ function classifyStroke(context: LimbContext, velocity: Point, outwardSign: numb
   return isDeliberate && hasPassedShoulder ? 'forehand' : null;
 }
 
+/** A hand that sweeps inwards has met the ball by the body's centre line, even if it is still gaining speed. */
+function isAtContact({ skeleton, history, selectLimb }: LimbContext, outwardSign: number): boolean {
+  const { velocity, speed } = history.getMotion(selectLimb);
+  const isSweepingInwards = -outwardSign * velocity.x >= Math.max(MIN_SPEED, 2 * Math.abs(velocity.y));
+  if (isSweepingInwards && outwardSign * selectLimb(skeleton).x <= 0) return true;
+  return speed <= history.getMotion(selectLimb, 1).speed * PEAK_SPEED_GAIN;
+}
+
 function findSwing(context: LimbContext, outwardSign: number): Swing | null {
   const { skeleton, side, history, selectLimb } = context;
   if (skeleton[side].wrist.score < MIN_VISIBLE_SCORE) return null;
   const motion = history.getPeakMotion(selectLimb, PEAK_SPEED_WINDOW_MS);
-  if (motion.speed < MIN_SPEED) return null;
-  if (history.getMotion(selectLimb).speed > history.getMotion(selectLimb, 1).speed * PEAK_SPEED_GAIN)
-    return null;
+  if (motion.speed < MIN_SPEED || !isAtContact(context, outwardSign)) return null;
   const stroke = classifyStroke(context, motion.velocity, outwardSign);
   return (
     stroke && { ...motion, timestampMs: skeleton.timestampMs, side, stroke, position: selectLimb(skeleton) }
@@ -90,7 +96,7 @@ function isNewSwing(swing: Swing, previous: Swing): boolean {
   return intervalMs >= RECOVERY_MS || swing.speed >= previous.speed * MAX_RECOVERY_SPEED_RATIO;
 }
 
-/** Fires at the peak speed of a forehand, backhand or overhead swing of either hand. */
+/** Fires at the contact of a forehand, backhand or overhead swing of either hand. */
 export function createRacketSwingDetector(): Detector {
   return createSkeletonDetector(() => {
     const history = createMotionHistory();
