@@ -1,4 +1,4 @@
-import { computeMedian, roundToDecimals } from '@/core/math/scalar';
+import { computeMedian, roundToDecimals, computeSum } from '@/core/math/scalar';
 import { JOINTS } from '@/core/pose/keypoints';
 
 import { createFaultReporter } from '../holds/faultReporter';
@@ -28,7 +28,6 @@ const INTERRUPTION_TOLERANCE_MS = 400;
 
 interface Hold {
   startTimestampMs: number;
-  startReach: number;
   smoothedReach: number;
   reaches: number[];
 }
@@ -63,9 +62,10 @@ function getReach(skeleton: Skeleton, { wrist, ankle }: Joints): number {
 /** Extends `hold` by one pose, or starts another when the hands have moved. */
 function advanceHold(hold: Hold | null, reach: number, { timestampMs, elapsedMs }: Skeleton): Hold {
   const smoothedReach = smoothValue(hold?.smoothedReach ?? reach, reach, elapsedMs, REACH_SMOOTHING_MS);
-  return hold && Math.abs(smoothedReach - hold.startReach) <= MAX_HOLD_DRIFT
+  // A hold starts while the hands are still arriving, so its mean is the reference and not its first value.
+  return hold && Math.abs(smoothedReach - computeSum(hold.reaches) / hold.reaches.length) <= MAX_HOLD_DRIFT
     ? { ...hold, smoothedReach, reaches: [...hold.reaches, reach] }
-    : { startTimestampMs: timestampMs, startReach: smoothedReach, smoothedReach, reaches: [reach] };
+    : { startTimestampMs: timestampMs, smoothedReach, reaches: [reach] };
 }
 
 /** Measures one distance per reach in side view; it is negative short of the soles. */
