@@ -10,6 +10,7 @@ import { readTrace } from '@/scripts/replay/readTrace';
 
 export interface LabelledTrace {
   id: string;
+  movement: string;
   frames: PoseFrame[];
   /** From left to right in the image. */
   expectedCounts: number[];
@@ -36,6 +37,7 @@ export function readLabelledTraces(movementPattern: RegExp): LabelledTrace[] {
     if (!movementPattern.test(movement)) return [];
     return {
       id,
+      movement,
       frames: readTrace(path).frames,
       expectedCounts: expected.counts,
       eventTimesMs: expected.eventTimesMs,

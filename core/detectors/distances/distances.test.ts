@@ -1,0 +1,144 @@
+import { describe, expect, it } from 'vitest';
+
+import { sampleAnimation } from '@/core/animation/animation';
+import { setFeet, turnAnimation } from '@/core/animation/keyframeHelpers';
+import { JUMP_ANIMATION } from '@/core/animation/movements/jump';
+import { LONG_JUMP_ANIMATION } from '@/core/animation/movements/longJump';
+import { SIT_AND_REACH_ANIMATION } from '@/core/animation/movements/sitAndReach';
+import type { Vector3 } from '@/core/animation/vector3';
+import { COCO_KEYPOINT_COUNT, KEYPOINT } from '@/core/pose/keypoints';
+import { createWalkingPosture } from '@/dev/testing/createWalkingPosture';
+import {
+  changePoses,
+  changePostures,
+  changeSpeed,
+  createAnimationFrames,
+  runAnimation,
+  runDetector,
+  type DetectorRun,
+} from '@/dev/testing/detectorRuns';
+import { createFrames, createPose } from '@/dev/testing/syntheticMotion';
+
+/** As fractions of stature. */
+const FOOT_LENGTH = 0.152;
+const HAND_LENGTH = 0.108;
+const ANKLE_TO_SOLE = 0.039;
+
+function expectDistance({ repetitions }: DetectorRun, expectedCm: number, toleranceCm: number) {
+  expect(repetitions).toHaveLength(1);
+  expect(Math.abs(repetitions[0].distanceCm! - expectedCm)).toBeLessThanOrEqual(toleranceCm);
+}
+
+describe('long jump', () => {
+  // The animation moves the ankles by one body height. Its feet tilt with the shins, so the tests omit them.
+  const createJumpFrames = (animation = LONG_JUMP_ANIMATION, options = {}) =>
+    changePoses(createAnimationFrames(animation, options), (pose) => pose.slice(0, COCO_KEYPOINT_COUNT));
+  const frames = createJumpFrames();
+
+  it.each([110, 170, 190])('measures from toe to heel for a stature of %i cm', (heightCm) => {
+    expectDistance(runDetector('long-jump', frames, heightCm), (1 - FOOT_LENGTH) * heightCm, 2);
+  });
+
+  it('uses the toes and heels when the pose has them', () => {
+    const footOffsets = [-0.05, -0.05, 0.15, 0.15];
+    const framesWithFeet = changePoses(
+      createJumpFrames(LONG_JUMP_ANIMATION, { placement: { bodyHeight: 1 } }),
+      (pose) => {
+        const ankle = pose[KEYPOINT.leftAnkle];
+        return [...pose, ...footOffsets.map((offset) => ({ ...ankle, x: ankle.x + offset }))];
+      },
+    );
+    expectDistance(runDetector('long-jump', framesWithFeet), 0.8 * 170, 2);
+  });
+
+  it('measures in the other direction, with noise, at 10 poses per second', () => {
+    const noisyFrames = createJumpFrames(turnAnimation(LONG_JUMP_ANIMATION, -90), {
+      poseRateHz: 10,
+      noise: 0.003,
+    });
+    expectDistance(runDetector('long-jump', noisyFrames), (1 - FOOT_LENGTH) * 170, 3);
+  });
+
+  it('measures a shorter jump', () => {
+    const shortenTravel = ([x, y, z]: Vector3): Vector3 => [x, y, 0.6 * z];
+    const animation = changePostures(LONG_JUMP_ANIMATION, ({ hip, leftFoot, rightFoot }) => ({
+      hip: shortenTravel(hip),
+      leftFoot: shortenTravel(leftFoot),
+      rightFoot: shortenTravel(rightFoot),
+    }));
+    expectDistance(runDetector('long-jump', createJumpFrames(animation)), (0.6 - FOOT_LENGTH) * 170, 2);
+  });
+
+  it.each([
+    ['turnSideways', turnAnimation(LONG_JUMP_ANIMATION, 20)],
+    ['jumpForward', turnAnimation(JUMP_ANIMATION, 90)],
+    [
+      'feetTogether',
+      changePostures(LONG_JUMP_ANIMATION, ({ hip: [, y, z] }) =>
+        y > 0.55 ? { leftFoot: [-0.06, 0.27, z - 0.25], rightFoot: [0.06, 0.27, z + 0.25] } : {},
+      ),
+    ],
+  ])('rejects an invalid jump with %s', (reason, animation) => {
+    expect(runAnimation('long-jump', animation)).toEqual({ repetitions: [], rejectionReasons: [reason] });
+  });
+
+  it('rejects a jump whose landing is not seen', () => {
+    const visibleFrames = frames.filter(({ timestampMs }) => timestampMs < 2300 || timestampMs > 3300);
+    expect(runDetector('long-jump', visibleFrames)).toEqual({
+      repetitions: [],
+      rejectionReasons: ['stayInView'],
+    });
+  });
+
+  it('emits nothing for a walk', () => {
+    const walkFrames = createFrames(4500, (timeMs) => {
+      const walkMs = Math.min(3000, Math.max(0, timeMs - 700));
+      return [createPose(createWalkingPosture(walkMs, 90), { x: 0.2 + walkMs / 2400 })];
+    });
+    expect(runDetector('long-jump', walkFrames)).toEqual({ repetitions: [], rejectionReasons: [] });
+  });
+});
+
+describe('sit and reach', () => {
+  const createReach = (reachPitchDeg: number) =>
+    changePostures(SIT_AND_REACH_ANIMATION, ({ pitchDeg }) =>
+      pitchDeg > 0 ? { pitchDeg: reachPitchDeg } : {},
+    );
+
+  it.each([
+    [10, -1],
+    [38, 1],
+    [60, 1],
+  ])('measures the fingertips past the soles at a trunk pitch of %i°', (pitchDeg, expectedSign) => {
+    const animation = createReach(pitchDeg);
+    const pose = createPose(sampleAnimation(animation, 3000), { bodyHeight: 170 });
+    const expectedCm =
+      pose[KEYPOINT.leftWrist].x - pose[KEYPOINT.leftAnkle].x + (HAND_LENGTH - ANKLE_TO_SOLE) * 170;
+    expect(Math.sign(expectedCm)).toBe(expectedSign);
+    expectDistance(runAnimation('sit-and-reach', animation), expectedCm, 1.5);
+    expectDistance(
+      runAnimation('sit-and-reach', turnAnimation(animation, -90), { noise: 0.003 }),
+      expectedCm,
+      2,
+    );
+  });
+
+  it('measures a long hold once', () => {
+    expect(runAnimation('sit-and-reach', changeSpeed(SIT_AND_REACH_ANIMATION, 0.3)).repetitions).toHaveLength(
+      1,
+    );
+  });
+
+  it('measures no reach that is held for under 2 s', () => {
+    expect(
+      runAnimation('sit-and-reach', changeSpeed(SIT_AND_REACH_ANIMATION, 2), { loopCount: 3 }).repetitions,
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['straightenKnees', changePostures(SIT_AND_REACH_ANIMATION, () => setFeet(0.06, 0.05, 0.2))],
+    ['turnSideways', turnAnimation(SIT_AND_REACH_ANIMATION, 45)],
+  ])('rejects an invalid reach with %s', (reason, animation) => {
+    expect(runAnimation('sit-and-reach', animation)).toEqual({ repetitions: [], rejectionReasons: [reason] });
+  });
+});

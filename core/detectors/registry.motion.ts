@@ -1,0 +1,118 @@
+import { describe, expect, it } from 'vitest';
+
+import { computeSum } from '@/core/math/scalar';
+import type { PoseFrame } from '@/core/pose/types';
+import { runDetector } from '@/dev/testing/detectorRuns';
+import { addNoise, limitPoseRate, readLabelledTraces } from '@/dev/testing/recordedMotion';
+
+import { DETECTOR_NAMES, type DetectorName } from './registry';
+
+const MAX_DELAY_MS = 100;
+const EXERCISE_NAMES: DetectorName[] = [
+  'jumping-jack',
+  'squat',
+  'sit-up',
+  'push-up',
+  'high-knees',
+  'run-in-place',
+  'lunge',
+  'toe-touch',
+  'knee-to-elbow',
+];
+const GESTURE_NAMES: DetectorName[] = [
+  'kick',
+  'golf-swing',
+  'golf-putt',
+  'basketball-shot',
+  'swim-freestyle',
+];
+
+/** By detector, the other exercise that contains its whole movement. */
+const CONTAINING_EXERCISES: Partial<Record<DetectorName, DetectorName>> = {
+  'high-knees': 'knee-to-elbow',
+  'run-in-place': 'high-knees',
+};
+
+const traces = readLabelledTraces(/./);
+const getTraces = (...movements: string[]) => traces.filter(({ movement }) => movements.includes(movement));
+const countRepetitions = (name: DetectorName, frames: PoseFrame[]) =>
+  runDetector(name, frames).repetitions.length;
+
+describe.each<DetectorName>([...EXERCISE_NAMES, ...GESTURE_NAMES, 'long-jump'])('%s', (name) => {
+  it.each(getTraces(name))(
+    'counts $id as recorded, at 15 and 10 poses per second, and with noise',
+    ({ frames, expectedCounts }) => {
+      const variants = [
+        frames,
+        limitPoseRate(frames, 15, 1),
+        limitPoseRate(frames, 10, 1),
+        addNoise(frames, 0.003, 1),
+      ];
+      expect(variants.map((variant) => countRepetitions(name, variant))).toEqual(
+        Array(4).fill(expectedCounts[0]),
+      );
+    },
+  );
+});
+
+it.each(EXERCISE_NAMES)('%s counts no other exercise, walking or waving', (name) => {
+  const otherTraces = [
+    ...getTraces(...EXERCISE_NAMES.filter((other) => other !== name && other !== CONTAINING_EXERCISES[name])),
+    ...traces.filter(({ id }) => /^(walk|wave|idle|heel-raise)/.test(id)),
+  ];
+  expect(otherTraces.filter(({ frames }) => countRepetitions(name, frames) > 0).map(({ id }) => id)).toEqual(
+    [],
+  );
+});
+
+// An idle person shifts their feet, which is a side step.
+it.each(traces.filter(({ id }) => /^(idle|negative-01)/.test(id)))(
+  'no detector but side-step fires in $id',
+  ({ frames }) => {
+    expect(
+      DETECTOR_NAMES.filter((name) => name !== 'side-step' && countRepetitions(name, frames) > 0),
+    ).toEqual([]);
+  },
+);
+
+describe.each<[DetectorName, string]>([
+  ...GESTURE_NAMES.map((name): [DetectorName, string] => [name, name]),
+  ['punch', 'punch'],
+  ['racket-swing', 'sword-swing'],
+  ['racket-swing', 'bat-swing'],
+])('%s on recorded %s', (name, movement) => {
+  it.each(getTraces(movement))(
+    'fires at most 100 ms after each decisive moment of $id',
+    ({ frames, eventTimesMs }) => {
+      const delaysMs = runDetector(name, frames).repetitions.map(
+        ({ timestampMs }) =>
+          eventTimesMs
+            .map((timeMs) => timestampMs - timeMs)
+            .sort((first, second) => Math.abs(first) - Math.abs(second))[0],
+      );
+      expect(delaysMs).not.toEqual([]);
+      expect(Math.max(...delaysMs)).toBeLessThanOrEqual(MAX_DELAY_MS);
+    },
+  );
+
+  it('finds at least 80% of the movements and no extra one', () => {
+    const count = computeSum(getTraces(movement).map(({ frames }) => countRepetitions(name, frames)));
+    const expectedCount = computeSum(getTraces(movement).map(({ expectedCounts }) => expectedCounts[0]));
+    expect(count).toBeGreaterThanOrEqual(0.8 * expectedCount);
+    expect(count).toBeLessThanOrEqual(expectedCount);
+  });
+});
+
+it.each(traces.filter(({ id }) => id.startsWith('kick-10')))(
+  'reports the kicking foot of $id, not the supporting one',
+  ({ frames }) => {
+    for (const variant of [
+      frames,
+      ...[1, 2, 3, 4].flatMap((seed) =>
+        [10, 15].map((poseRateHz) => limitPoseRate(frames, poseRateHz, seed)),
+      ),
+    ]) {
+      expect(runDetector('kick', variant).repetitions).toMatchObject([{ side: 'right' }]);
+    }
+  },
+);
