@@ -85,7 +85,8 @@ export async function writeEdit<Type extends RecordType>(
       type,
       id,
       data: resolveConflict<RecordType>(type, stored?.data, record && schema.parse(record)),
-      revision: (stored?.revision ?? 0) + 1,
+      // A database restored from a backup keeps its device id, so a counter alone would repeat revisions.
+      revision: Math.max((stored?.revision ?? 0) + 1, Math.floor(Date.now() / 1000)),
       syncState: isServerWritten ? 'synced' : 'pending',
       rejectionCode: null,
     },

@@ -15,7 +15,7 @@ export const records = sqliteTable(
     id: text().notNull(),
     /** Null in a tombstone. */
     sortKey: text(),
-    /** Counts this device's edits of the record. */
+    /** Increases with each of this device's edits of the record. */
     revision: integer().notNull(),
     syncState: text().$type<SyncState>().notNull(),
     rejectionCode: text(),
