@@ -33,7 +33,7 @@ test('the banner leads to a medal, and a premium event opens after a purchase', 
   await pressButton(page, 'Back');
   await expect(banner.getByRole('progressbar')).toHaveAttribute(
     'aria-valuenow',
-    `${Math.round(jumpCount / 10)}`,
+    `${Math.round((jumpCount / 1000) * 100)}`,
   );
   await captureScreen(page, 'event-banner');
   await banner.click();

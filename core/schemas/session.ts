@@ -63,6 +63,8 @@ export const sessionRecordSchema = playerResultSchema.extend({
     .refine((statistics) => Object.keys(statistics).length <= MAX_STATISTIC_COUNT),
   /** The account's daily goal when the session was saved, by which streaks judge `localDate`. */
   dailyGoalMin: profileSchema.shape.dailyGoalMin.optional(),
+  /** Set by the server, so only a downloaded version has it. */
+  receivedAt: z.iso.datetime().optional(),
   videoId: referenceSchema.optional(),
   arenaRoomId: referenceSchema.optional(),
   pkTargetId: referenceSchema.optional(),

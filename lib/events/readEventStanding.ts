@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, sum } from 'drizzle-orm';
+import { and, eq, gte, lt, ne, sql, sum } from 'drizzle-orm';
 
 import { MAX_SYNC_DELAY_MS } from '@/core/competition/getAdmittedCount';
 import type { ScheduledEvent } from '@/core/events/scheduledEvent';
@@ -10,7 +10,7 @@ import { records, sessionSummaries } from '@/lib/db/schema';
 export interface EventStanding {
   /** The server's total plus `pendingCount`. */
   count: number;
-  /** From the sessions on this device that the server has not judged yet. */
+  /** From the sessions on this device that the downloaded total does not cover yet. */
   pendingCount: number;
   wonTier: MedalTier | undefined;
 }
@@ -33,7 +33,9 @@ async function readPendingCount(
         lt(startedAt, new Date(event.endMs).toISOString()),
         eq(records.type, 'session'),
         eq(records.id, id),
-        eq(records.syncState, 'pending'),
+        ne(records.syncState, 'rejected'),
+        // The server's total arrives with the session's download, not with the reply to its upload.
+        sql`json_extract(${records.data}, '$.receivedAt') is null`,
       ),
     );
   return Number(total ?? 0);
