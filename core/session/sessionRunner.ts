@@ -10,6 +10,7 @@ import type { Session, SessionInput } from './types';
 
 /** Outside play, a longer gap (the app was suspended) is skipped instead of simulated. */
 const MAX_IDLE_GAP_MS = 5000;
+const MAX_TIMESTAMP_LEAD_MS = 1000;
 
 export interface SessionObserver {
   onInput?(input: SessionInput): void;
@@ -28,6 +29,11 @@ export interface SessionRunner<State = unknown> {
   getTickTimeMs(): number;
   /** The observer is called after each input and each tick. Returns a function that removes it. */
   addObserver(observer: SessionObserver): () => void;
+}
+
+/** One NaN would stay in every smoothed value, and a future timestamp would outdate all later frames. */
+function isUsableFrame({ timestampMs, aspectRatio }: PoseFrame, nowMs: number): boolean {
+  return Number.isFinite(timestampMs + aspectRatio) && timestampMs <= nowMs + MAX_TIMESTAMP_LEAD_MS;
 }
 
 export function createSessionRunner<State>(session: Session<State>, startMs: number): SessionRunner<State> {
@@ -56,6 +62,7 @@ export function createSessionRunner<State>(session: Session<State>, startMs: num
     dispatchInput,
     processFrame(frame, nowMs) {
       advanceTo(nowMs);
+      if (!isUsableFrame(frame, nowMs)) return;
       dispatchInput({
         type: 'poses',
         captureClockMs: frame.timestampMs - originMs,

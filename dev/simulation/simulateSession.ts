@@ -25,6 +25,8 @@ export interface SimulationOptions<State> {
   posesPerSec?: number;
   /** The simulation stops here if the session has not finished. */
   maxDurationSec?: number;
+  /** Replaces each frame before the session receives it. Null drops the frame. */
+  transformFrame?(frame: PoseFrame): PoseFrame | null;
   onFrame?(session: Session<State>, frame: PoseFrame): void;
 }
 
@@ -52,7 +54,8 @@ export function simulateSession<State>(options: SimulationOptions<State>): {
       return capturePose(body.getPosture(session, index, placement), placement, stage, noise);
     });
     const frame = { timestampMs, aspectRatio: getCameraAspectRatio(stage), poses };
-    runner.processFrame(frame, timestampMs + CAMERA_LATENCY_MS);
+    const deliveredFrame = options.transformFrame ? options.transformFrame(frame) : frame;
+    if (deliveredFrame) runner.processFrame(deliveredFrame, timestampMs + CAMERA_LATENCY_MS);
     options.onFrame?.(session, frame);
   }
   return { session, record: createRecord(session, SAMPLE_IDENTITY) };
