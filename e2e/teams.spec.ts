@@ -134,10 +134,10 @@ test('an owner sets a task, renames the team, removes a member and hands the tea
   });
 
   await test.step('a lost connection recovers by itself', async () => {
-    await page.context().setOffline(true);
-    await pressButton(page, 'Check in');
+    await page.route('**/getTeam', (route) => route.abort());
+    await page.reload();
     await expect(getTeamScreen(page).getByText('Needs connection', { exact: true })).toBeVisible();
-    await page.context().setOffline(false);
+    await page.unroute('**/getTeam');
     await expect(getMemberRow(page, 'Robin')).toBeVisible();
   });
 
