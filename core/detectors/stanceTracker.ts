@@ -7,6 +7,7 @@ import {
   getHipCenter,
   getShoulderCenter,
   getTorsoLength,
+  TORSO_TO_HEIGHT_RATIO,
 } from '@/core/pose/measurements';
 import { MIN_KEYPOINT_SCORE } from '@/core/pose/plausibility';
 import type { Pose } from '@/core/pose/types';
@@ -29,7 +30,6 @@ interface Sample extends Stance {
   timestampMs: number;
 }
 
-const TORSO_TO_HEIGHT_RATIO = 0.3;
 const MAX_UPRIGHT_TILT_DEG = 12;
 /** The shoulders rest when they stay within this range, in body heights, for longer than any jump's apex. */
 const REST_RANGE = 0.025;

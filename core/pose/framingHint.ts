@@ -1,7 +1,13 @@
-import { getDirectionDeg, getMidpoint, interpolatePoint, type Point } from '@/core/math/geometry';
+import { getDirectionDeg, interpolatePoint, type Point } from '@/core/math/geometry';
 
 import { KEYPOINT } from './keypoints';
-import { estimateBodyHeight, getHipCenter, getShoulderCenter, getTorsoLength } from './measurements';
+import {
+  estimateBodyHeight,
+  getAnkleCenter,
+  getHipCenter,
+  getShoulderCenter,
+  getTorsoLength,
+} from './measurements';
 import { hasPlausibleLegs, hasPlausibleTrunk, isCompletePose, MIN_KEYPOINT_SCORE } from './plausibility';
 import type { Framing, Pose } from './types';
 
@@ -25,10 +31,6 @@ const FOREHEAD_FRACTION = 1.3;
 
 function isInsideImage({ x, y }: Point, aspectRatio: number): boolean {
   return Math.min(x, y, aspectRatio - x, 1 - y) >= EDGE_MARGIN;
-}
-
-function getAnkleCenter(pose: Pose): Point {
-  return getMidpoint(pose[KEYPOINT.leftAnkle], pose[KEYPOINT.rightAnkle]);
 }
 
 /** In side view one leg hides the other, so one confident ankle is enough. */

@@ -5,6 +5,7 @@ import type { Pose, Side } from './types';
 
 /** The share of a person's stature between the shoulders and the ankles. */
 const SHOULDER_TO_ANKLE_RATIO = 0.78;
+export const TORSO_TO_HEIGHT_RATIO = 0.3;
 
 export function getShoulderCenter(pose: Pose): Point {
   return getMidpoint(pose[KEYPOINT.leftShoulder], pose[KEYPOINT.rightShoulder]);
@@ -12,6 +13,10 @@ export function getShoulderCenter(pose: Pose): Point {
 
 export function getHipCenter(pose: Pose): Point {
   return getMidpoint(pose[KEYPOINT.leftHip], pose[KEYPOINT.rightHip]);
+}
+
+export function getAnkleCenter(pose: Pose): Point {
+  return getMidpoint(pose[KEYPOINT.leftAnkle], pose[KEYPOINT.rightAnkle]);
 }
 
 export function getTorsoLength(pose: Pose): number {

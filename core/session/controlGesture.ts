@@ -1,5 +1,6 @@
 import { createPosture } from '@/core/animation/posture';
 import { getAngleDifferenceDeg, getDirectionDeg, getJointAngleDeg } from '@/core/math/geometry';
+import { clamp } from '@/core/math/scalar';
 import { JOINTS, SIDES } from '@/core/pose/keypoints';
 import { getHipCenter, getShoulderCenter } from '@/core/pose/measurements';
 import type { Pose, Side } from '@/core/pose/types';
@@ -65,7 +66,7 @@ export function advanceControlGesture(gesture: ControlGesture, direction: Side |
   if (gesture.heldDurationMs === 0) gesture.direction = direction;
   const isHeld = direction !== null && direction === gesture.direction;
   const heldDurationMs = gesture.heldDurationMs + (isHeld ? TICK_MS : -DECAY_RATE * TICK_MS);
-  gesture.heldDurationMs = Math.min(HOLD_DURATION_MS, Math.max(0, heldDurationMs));
+  gesture.heldDurationMs = clamp(heldDurationMs, 0, HOLD_DURATION_MS);
 }
 
 export function getControlProgress(gesture: ControlGesture, direction: Side): number {

@@ -2,7 +2,7 @@ import { playSound, speakMessage } from './feedback';
 import type { ActivityContext } from './types';
 
 const SPOKEN_REMAINING_SEC = [60, 30, 10];
-const FINAL_COUNTDOWN_SEC = 3;
+export const FINAL_COUNTDOWN_SEC = 3;
 
 /** Gives the cue of one whole second of the countdown before a start. */
 export function announceCountdownSecond(context: ActivityContext, remainingSec: number): void {

@@ -1,7 +1,7 @@
 import { createLungeDetector } from '@/core/detectors/exercises/lunge';
-import { smoothValue } from '@/core/detectors/skeleton/skeleton';
 import type { Detector } from '@/core/detectors/types';
 import { clamp, computeSum, getFraction, interpolate } from '@/core/math/scalar';
+import { smoothValue } from '@/core/math/smoothing';
 import { addBonus, addHit, addMiss, announceHint, playSound, speakMessage } from '@/core/session/feedback';
 import { TICK_MS, TICK_SEC } from '@/core/session/timing';
 import type { ActivityContext } from '@/core/session/types';

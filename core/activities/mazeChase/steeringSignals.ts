@@ -1,8 +1,8 @@
 import { createSideStepDetector } from '@/core/detectors/inputs/sideStep';
 import type { BodyState } from '@/core/detectors/types';
 import { getDistance } from '@/core/math/geometry';
-import { clamp, interpolate } from '@/core/math/scalar';
-import { getSmoothingWeight } from '@/core/math/smoothing';
+import { clamp } from '@/core/math/scalar';
+import { smoothValue } from '@/core/math/smoothing';
 import { JOINTS, SIDES } from '@/core/pose/keypoints';
 import { MIN_KEYPOINT_SCORE } from '@/core/pose/plausibility';
 import type { Pose } from '@/core/pose/types';
@@ -26,7 +26,7 @@ function createHighPassFilter(timeConstantMs: number): (value: number, timeMs: n
   let average = 0;
   let previousTimeMs = -Infinity;
   return (value, timeMs) => {
-    average = interpolate(average, value, getSmoothingWeight(timeMs - previousTimeMs, timeConstantMs));
+    average = smoothValue(average, value, timeMs - previousTimeMs, timeConstantMs);
     previousTimeMs = timeMs;
     return value - average;
   };

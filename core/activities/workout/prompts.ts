@@ -1,6 +1,7 @@
 import { EXERCISES, isRest } from '@/core/fitness/exercises';
 import { TRANSITION_STEP } from '@/core/fitness/workoutSteps';
 import { playSound, showHint, speakMessage } from '@/core/session/feedback';
+import { FINAL_COUNTDOWN_SEC } from '@/core/session/timeCues';
 import { TICKS_PER_SEC } from '@/core/session/timing';
 import type { ActivityContext, Message } from '@/core/session/types';
 
@@ -9,7 +10,6 @@ import type { NamedStep, WorkoutState } from './types';
 
 const PROMPT_DURATION_MS = 3000;
 const CORRECTION_DURATION_MS = 2000;
-const FINAL_COUNTDOWN_SEC = 3;
 const MIN_HALFWAY_DURATION_SEC = 30;
 /** In a shorter step, a second prompt would cut off the first. */
 const MIN_PREVIEW_STEP_DURATION_SEC = 15;

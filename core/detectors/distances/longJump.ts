@@ -1,6 +1,6 @@
 import { computeMedian } from '@/core/math/scalar';
 import { JOINTS, SIDES } from '@/core/pose/keypoints';
-import { estimateBodyHeight } from '@/core/pose/measurements';
+import { estimateBodyHeight, getAnkleCenter } from '@/core/pose/measurements';
 
 import {
   getHipHeight,
@@ -10,7 +10,7 @@ import {
 } from '../skeleton/signals';
 import { createSkeletonTracker, type Skeleton } from '../skeleton/skeleton';
 import type { Detector, DetectorEvent, DetectorOptions, RejectionReason } from '../types';
-import { findStance, getAnkleCenter, getFootEdgeX, type Stance } from './stance';
+import { findStance, getFootEdgeX, type Stance } from './stance';
 
 // Lengths are in body heights.
 const MIN_FLIGHT_LIFT = 0.04;
@@ -50,7 +50,7 @@ function measureJump(takeOff: Stance, landing: Stance): number | RejectionReason
   if (computeMedian(landing.map(getHipHeight)) < MIN_LANDING_HIP_HEIGHT) return 'landOnFeet';
 
   const bodyHeight = (takeOffHeight + landingHeight) / 2;
-  const ankleTravel = (getAnkleCenter(landing[0]).x - getAnkleCenter(takeOff[0]).x) / bodyHeight;
+  const ankleTravel = (getAnkleCenter(landing[0].pose).x - getAnkleCenter(takeOff[0].pose).x) / bodyHeight;
   if (Math.abs(ankleTravel) < MIN_ANKLE_TRAVEL) return 'jumpForward';
   const direction = Math.sign(ankleTravel);
   return (

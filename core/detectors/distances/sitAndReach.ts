@@ -1,4 +1,5 @@
 import { computeMedian, roundToDecimals, computeSum } from '@/core/math/scalar';
+import { smoothValue } from '@/core/math/smoothing';
 import { JOINTS } from '@/core/pose/keypoints';
 
 import { createFaultReporter } from '../holds/faultReporter';
@@ -10,7 +11,7 @@ import {
   MAX_SIDE_VIEW_SHOULDER_WIDTH,
   mergeSides,
 } from '../skeleton/signals';
-import { type Joints, MIN_VISIBLE_SCORE, type Skeleton, smoothValue } from '../skeleton/skeleton';
+import { type Joints, MIN_VISIBLE_SCORE, type Skeleton } from '../skeleton/skeleton';
 import type { Detector, DetectorOptions, RejectionReason } from '../types';
 
 // Lengths are in body heights.

@@ -1,6 +1,7 @@
-import { getDistance, getMidpoint, type Point } from '@/core/math/geometry';
+import { getDistance, getMidpoint } from '@/core/math/geometry';
 import { computeMedian } from '@/core/math/scalar';
 import { JOINTS } from '@/core/pose/keypoints';
+import { getAnkleCenter } from '@/core/pose/measurements';
 
 import type { Skeleton } from '../skeleton/skeleton';
 
@@ -13,17 +14,12 @@ const MIN_FOOT_SCORE = 0.5;
 /** In body heights. */
 const MAX_STANCE_DRIFT = 0.035;
 
-/** In the units of the pose. */
-export function getAnkleCenter({ pose }: Skeleton): Point {
-  return getMidpoint(pose[JOINTS.left.ankle], pose[JOINTS.right.ankle]);
-}
-
 /** Returns the stance at the end of `skeletons`, or `null` if it has lasted less than `minDurationMs`. */
 export function findStance(skeletons: readonly Skeleton[], minDurationMs: number): Stance | null {
   const latest = skeletons[skeletons.length - 1];
-  const position = getAnkleCenter(latest);
+  const position = getAnkleCenter(latest.pose);
   const movingIndex = skeletons.findLastIndex(
-    (skeleton) => getDistance(getAnkleCenter(skeleton), position) > MAX_STANCE_DRIFT * latest.bodyHeight,
+    (skeleton) => getDistance(getAnkleCenter(skeleton.pose), position) > MAX_STANCE_DRIFT * latest.bodyHeight,
   );
   const stance = skeletons.slice(movingIndex + 1);
   return latest.timestampMs - stance[0].timestampMs >= minDurationMs ? stance : null;
@@ -40,7 +36,7 @@ export function getFootEdgeX(stance: Stance, edge: 'toe' | 'heel', direction: nu
       const right = skeleton.pose.at(JOINTS.right[edge]);
       return left && right && Math.min(left.score, right.score) >= MIN_FOOT_SCORE
         ? getMidpoint(left, right).x
-        : getAnkleCenter(skeleton).x + direction * FOOT_OFFSETS[edge] * skeleton.bodyHeight;
+        : getAnkleCenter(skeleton.pose).x + direction * FOOT_OFFSETS[edge] * skeleton.bodyHeight;
     }),
   );
 }

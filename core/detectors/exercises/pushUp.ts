@@ -1,8 +1,9 @@
 import { getJointAngleDeg } from '@/core/math/geometry';
+import { smoothValue } from '@/core/math/smoothing';
 
 import { createSkeletonDetector } from '../skeleton/createSkeletonDetector';
 import { getElevationDeg, getWristHeight, mergeSides } from '../skeleton/signals';
-import { type Joints, MIN_VISIBLE_SCORE, smoothValue } from '../skeleton/skeleton';
+import { type Joints, MIN_VISIBLE_SCORE } from '../skeleton/skeleton';
 import type { Detector } from '../types';
 import { createRepetitionCounter, toProgress } from './repetitionCounter';
 

@@ -1,11 +1,12 @@
 import { clamp, getFraction } from '@/core/math/scalar';
+import { smoothValue } from '@/core/math/smoothing';
 import { getHipCenter, getTorsoLength } from '@/core/pose/measurements';
 import type { Side } from '@/core/pose/types';
 
 import { createSkeletonDetector } from '../skeleton/createSkeletonDetector';
 import { createMotionHistory, type MotionHistory, type PointSelector } from '../skeleton/motionHistory';
 import { getJointLift, getLimbPosition, isStanding } from '../skeleton/signals';
-import { type Skeleton, smoothValue } from '../skeleton/skeleton';
+import type { Skeleton } from '../skeleton/skeleton';
 import type { Detector, RepetitionEvent } from '../types';
 
 interface Step {

@@ -1,8 +1,8 @@
 import { getFraction } from '@/core/math/scalar';
+import { smoothValue } from '@/core/math/smoothing';
 
 import { createSkeletonDetector } from '../skeleton/createSkeletonDetector';
 import { createMotionHistory, type MotionHistory } from '../skeleton/motionHistory';
-import { smoothValue } from '../skeleton/skeleton';
 import type { Detector } from '../types';
 import { areHandsJoined, createGolfEvent, getGripPosition } from './golfGrip';
 

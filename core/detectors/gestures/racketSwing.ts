@@ -1,11 +1,12 @@
 import type { Point } from '@/core/math/geometry';
 import { getFraction } from '@/core/math/scalar';
+import { smoothValue } from '@/core/math/smoothing';
 import { SIDES } from '@/core/pose/keypoints';
 import type { Side } from '@/core/pose/types';
 
 import { createSkeletonDetector } from '../skeleton/createSkeletonDetector';
 import { getLimbPosition } from '../skeleton/signals';
-import { MIN_VISIBLE_SCORE, smoothValue } from '../skeleton/skeleton';
+import { MIN_VISIBLE_SCORE } from '../skeleton/skeleton';
 import type { Detector, RacketStroke } from '../types';
 import { getRise, type LimbContext } from './createLimbGestureDetector';
 import { createMotionHistory, type Motion, type PointSelector } from '../skeleton/motionHistory';

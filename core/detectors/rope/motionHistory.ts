@@ -1,6 +1,6 @@
 import { getDirectionDeg } from '@/core/math/geometry';
 import { interpolate } from '@/core/math/scalar';
-import { getSmoothingWeight } from '@/core/math/smoothing';
+import { smoothValue } from '@/core/math/smoothing';
 import { JOINTS, KEYPOINT } from '@/core/pose/keypoints';
 import {
   estimateBodyHeight,
@@ -66,7 +66,7 @@ export function appendSample(history: MotionSample[], pose: Pose, timestampMs: n
   const previous = history.at(-1);
   const intervalMs = timestampMs - (previous?.timestampMs ?? timestampMs);
   const computeAverage = (signal: Signal, value: number, timeConstantMs: number): number =>
-    interpolate(previous?.[signal] ?? value, value, getSmoothingWeight(intervalMs, timeConstantMs));
+    smoothValue(previous?.[signal] ?? value, value, intervalMs, timeConstantMs);
   const shoulderCenter = getShoulderCenter(pose);
   const hipCenter = getHipCenter(pose);
   const [leftAnkle, rightAnkle] = getAnkles(pose);

@@ -1,8 +1,12 @@
 import { getMidpoint, type Point } from '@/core/math/geometry';
-import { interpolate } from '@/core/math/scalar';
-import { getSmoothingWeight } from '@/core/math/smoothing';
+import { smoothValue } from '@/core/math/smoothing';
 import { JOINTS, SIDES } from '@/core/pose/keypoints';
-import { estimateBodyHeight, getHipCenter, getTorsoLength } from '@/core/pose/measurements';
+import {
+  estimateBodyHeight,
+  getHipCenter,
+  getTorsoLength,
+  TORSO_TO_HEIGHT_RATIO,
+} from '@/core/pose/measurements';
 import { isCompletePose } from '@/core/pose/plausibility';
 import type { Keypoint, Pose, Side } from '@/core/pose/types';
 
@@ -27,20 +31,9 @@ export const MIN_VISIBLE_SCORE = 0.3;
 /** A longer interval between two poses interrupts any movement in progress. */
 export const MAX_POSE_GAP_MS = 1000;
 
-const TORSO_TO_HEIGHT_RATIO = 0.3;
 // Foreshortening only ever shortens a body, so the height estimate grows quickly and shrinks slowly.
 const HEIGHT_GROWTH_TIME_MS = 200;
 const HEIGHT_DECAY_TIME_MS = 2500;
-
-/** Advances a first-order low-pass filter, whose response does not depend on the pose rate. */
-export function smoothValue(
-  value: number,
-  target: number,
-  elapsedMs: number,
-  timeConstantMs: number,
-): number {
-  return interpolate(value, target, getSmoothingWeight(elapsedMs, timeConstantMs));
-}
 
 function isJointVisible(pose: Pose, joint: JointName): boolean {
   return SIDES.some((side) => pose[JOINTS[side][joint]].score >= MIN_VISIBLE_SCORE);
