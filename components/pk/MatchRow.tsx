@@ -6,8 +6,8 @@ import { PlayerRow } from '@/components/compete/PlayerRow';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { PkMatch } from '@/core/competition/pk';
-import { DEFAULT_AVATAR } from '@/core/schemas/profile';
 import { formatRankedActivity } from '@/lib/competition/formatRankedActivity';
+import { getDeletedPlayer } from '@/lib/competition/getDeletedPlayer';
 import { formatNumber, formatRelativeDate } from '@/lib/format';
 
 const OUTCOME_TONES = { win: 'success', draw: 'neutral', loss: 'warning' } as const;
@@ -18,7 +18,7 @@ export function MatchRow({ match }: { match: PkMatch }): ReactElement {
 
   return (
     <PlayerRow
-      player={rival ?? { userId: '', nickname: t('pk.deletedPlayer'), avatar: DEFAULT_AVATAR, level: 1 }}
+      player={rival ?? getDeletedPlayer()}
       subtitle={`${formatRankedActivity(activity)} · ${formatRelativeDate(playedAtMs)}`}
       testID="match-row"
       trailing={

@@ -1,18 +1,13 @@
-import { createHash } from 'node:crypto';
-
 import { ApiError } from '@/core/api/errors';
 
 import { readPublicPlayers } from '../competition/readPublicPlayers';
+import { reserveUserRequest, UNKNOWN_CODE_WINDOW } from '../competition/reserveUserRequest';
 import type { Handler } from '../context';
-import { reserveRequest } from '../rateLimits';
 import { getFriendLists, getRelation, readFriendList } from './friendLists';
-
-const UNKNOWN_CODE_WINDOW = { maxCount: 10, durationSec: 300 };
 
 export const getFriendCodeOwner: Handler<'getFriendCodeOwner'> = async (context, { code }) => {
   const { firestore, userId } = context;
-  const key = createHash('sha256').update(`friendCode/${userId}`).digest('hex');
-  const releaseRequest = await reserveRequest(context, [{ key, windows: [UNKNOWN_CODE_WINDOW] }]);
+  const releaseRequest = await reserveUserRequest(context, 'friendCode', UNKNOWN_CODE_WINDOW);
 
   const ownerList = (await getFriendLists(firestore).where('code', '==', code).limit(1).get()).docs.at(0);
   const player = ownerList && (await readPublicPlayers(firestore, [ownerList.id])).get(ownerList.id);
