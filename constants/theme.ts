@@ -43,6 +43,8 @@ export const TINTS = {
   pink: '#f472b6',
 } as const;
 
+export const CONFETTI_COLORS = Object.values(TINTS);
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADII = { small: 12, control: 16, card: 20, sheet: 28, pill: 999 } as const;
 export const LAYOUT = { gutter: 16, touchTarget: 44, buttonHeight: 54, maxContentWidth: 560 } as const;

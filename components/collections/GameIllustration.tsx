@@ -8,9 +8,9 @@ import { projectPosture } from '@/core/animation/projectPosture';
 import type { Side } from '@/core/pose/types';
 import { useAppearance } from '@/hooks/activity/useAppearance';
 import { drawAvatar } from '@/overlays/avatar/drawAvatar';
-import { drawShapes } from '@/overlays/avatar/drawShapes';
 import type { AvatarExpression } from '@/overlays/avatar/types';
 import { drawHeldArt } from '@/overlays/funSports/drawHeldArt';
+import { drawShapes } from '@/overlays/painter/drawArt';
 import type { Transform } from '@/overlays/painter/types';
 import type { VectorArt } from '@/types/vectorArt';
 

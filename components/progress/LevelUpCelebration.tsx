@@ -4,13 +4,12 @@ import { AccessibilityInfo, Animated, Easing, StyleSheet, View } from 'react-nat
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { COLORS, SPACING, TINTS } from '@/constants/theme';
+import { COLORS, CONFETTI_COLORS, SPACING } from '@/constants/theme';
 
 import { LevelEmblem } from './LevelEmblem';
 
 const ANIMATION_DURATION_MS = 2400;
 const GOLDEN_ANGLE_DEG = 137.5;
-const CONFETTI_COLORS = Object.values(TINTS);
 const CONFETTI = Array.from({ length: 40 }, (_, index) => ({
   angleDeg: index * GOLDEN_ANGLE_DEG,
   distance: 60 + index * 6,

@@ -13,7 +13,7 @@ import { projectPosture } from '@/core/animation/projectPosture';
 import { getStridePosture } from '@/core/running/stridePosture';
 import { useAppearance } from '@/hooks/activity/useAppearance';
 import { drawAvatar } from '@/overlays/avatar/drawAvatar';
-import { drawShapes } from '@/overlays/avatar/drawShapes';
+import { drawShapes } from '@/overlays/painter/drawArt';
 import type { Transform } from '@/overlays/painter/types';
 import type { VectorArt } from '@/types/vectorArt';
 

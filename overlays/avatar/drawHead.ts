@@ -8,8 +8,8 @@ import { KEYPOINT } from '@/core/pose/keypoints';
 import { getHipCenter, getShoulderCenter } from '@/core/pose/measurements';
 import type { Pose } from '@/core/pose/types';
 
+import { drawShapes } from '../painter/drawArt';
 import type { Transform } from '../painter/types';
-import { drawShapes } from './drawShapes';
 import type { AvatarExpression, Rig } from './types';
 
 /** In body heights. */

@@ -19,6 +19,7 @@ import { getFramingColor } from '../guides/drawSetupGuide';
 import { drawSkeleton } from '../guides/drawSkeleton';
 import { drawCountCard } from '../hud/drawCountCard';
 import { drawCountdown } from '../hud/drawCountdown';
+import { URGENT_REMAINING_SEC } from '../hud/drawHud';
 import { drawRope } from '../rope/drawRope';
 import type { ActivityOverlay, Scene } from '../types';
 import { getCounterCard } from '../workout/layout';
@@ -28,7 +29,6 @@ import { drawItemResult } from './drawItemResult';
 
 type TestScene = Scene<FitnessTestState>;
 
-const URGENT_REMAINING_SEC = 10;
 /** The width of both held-pose choices before scaling. */
 const CHOICES_WIDTH = 500;
 const CHOICE_LABEL_SIZE = 72;

@@ -8,6 +8,7 @@ import { getFraction, interpolate } from '@/core/math/scalar';
 import { KEYPOINT } from '@/core/pose/keypoints';
 import type { SessionPlayer } from '@/core/session/types';
 
+import { getPlayerBounds } from '../getPlayerBounds';
 import { drawDizzyStars } from '../guides/drawDizzyStars';
 import { drawArt } from '../painter/drawArt';
 import type { Painter } from '../painter/types';
@@ -19,15 +20,6 @@ const BORDER_WIDTH = 70;
 const BORDER_FADE_MS = 500;
 const BADGE_RADIUS = 36;
 const JAR_SIZE = 120;
-
-/** Returns the player's share of the whole screen. */
-function getScreenArea({ bounds, session }: Scene<FruitSliceState>, { index }: SessionPlayer): Rect {
-  if (session.players.length === 1) return bounds;
-  const centerX = session.stage.width / 2;
-  return index === 0
-    ? { ...bounds, width: centerX - bounds.x }
-    : { ...bounds, x: centerX, width: bounds.x + bounds.width - centerX };
-}
 
 function drawBorder(painter: Painter, rect: Rect, color: string, opacity: number): void {
   const colors = [color, applyOpacity(color, 0)];
@@ -50,7 +42,7 @@ export function drawFieldStatus(scene: Scene<FruitSliceState>, player: SessionPl
   const { painter, session } = scene;
   const { area, displayPose, body } = player;
   const field = session.state.fields[player.index];
-  const screenArea = getScreenArea(scene, player);
+  const screenArea = getPlayerBounds(scene, player.index);
 
   BONUS_KINDS.forEach((kind, rowIndex) => {
     const remainingMs = field.bonusEndMs[kind] - session.elapsedMs;

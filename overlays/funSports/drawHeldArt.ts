@@ -3,11 +3,10 @@ import { JOINTS } from '@/core/pose/keypoints';
 import type { Pose, Side } from '@/core/pose/types';
 import type { VectorArt } from '@/types/vectorArt';
 
-import { drawShapes } from '../avatar/drawShapes';
 import type { RigPainter } from '../avatar/types';
+import { ART_SIZE, drawShapes } from '../painter/drawArt';
 
 // In units of the art, whose grip is below its centre.
-const ART_SIZE = 100;
 const GRIP_OFFSET = 38;
 
 /** Draws `art` in one hand, as an extension of the forearm. */

@@ -13,8 +13,8 @@ const TOP_ROW_TEXT_SIZE = 38;
 /** Keeps the top row clear of the Pause button and the recording badge. */
 const TOP_ROW_MARGIN = 84;
 const PULSE_DURATION_MS = 160;
-const MIN_SHOWN_COMBO = 3;
-const URGENT_REMAINING_SEC = 10;
+export const MIN_SHOWN_COMBO = 3;
+export const URGENT_REMAINING_SEC = 10;
 
 export function getTimerText({ session }: Scene): string {
   return formatClock(getTimerSec(session));

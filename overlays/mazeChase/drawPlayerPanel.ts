@@ -6,6 +6,7 @@ import type { MazeChaseState, Runner } from '@/core/activities/mazeChase/types';
 import type { Point } from '@/core/math/geometry';
 import { clamp } from '@/core/math/scalar';
 
+import { MIN_SHOWN_COMBO } from '../hud/drawHud';
 import { drawArt } from '../painter/drawArt';
 import type { Painter } from '../painter/types';
 import type { Scene } from '../types';
@@ -13,7 +14,6 @@ import type { Scene } from '../types';
 const HEART_SIZE = 42;
 const PANEL_WIDTH = LANDSCAPE_AREA.x;
 const TOP_ROW_HEIGHT = 82;
-const MIN_SHOWN_COMBO = 3;
 
 /** Returns the centre of the space between a landscape maze and the player's edge of the screen. */
 export function getPanelX({ session, safeArea }: Scene<MazeChaseState>, playerIndex: number): number {

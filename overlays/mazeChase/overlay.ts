@@ -1,4 +1,4 @@
-import { COLORS, TINTS } from '@/constants/theme';
+import { COLORS, CONFETTI_COLORS } from '@/constants/theme';
 import { getBoard } from '@/core/activities/mazeChase/board';
 import type { Direction } from '@/core/activities/mazeChase/maze';
 import { SCENE_DURATION_MS } from '@/core/activities/mazeChase/rules';
@@ -57,7 +57,7 @@ function drawCharacters(scene: Scene<MazeChaseState>): void {
     progress: (elapsedMs - state.phaseStartMs) / SCENE_DURATION_MS,
     seed: state.level,
     radius: 5.5,
-    colors: Object.values(TINTS),
+    colors: CONFETTI_COLORS,
     particleCount: 56,
     particleRadius: 0.22,
     fallDistance: 2.5,

@@ -2,7 +2,17 @@ import type { VectorArt } from '@/types/vectorArt';
 
 import type { Painter, Transform } from './types';
 
-const ART_SIZE = 100;
+export const ART_SIZE = 100;
+
+export function drawShapes(
+  painter: Pick<Painter, 'drawPath' | 'withTransform'>,
+  art: VectorArt,
+  transform: Transform,
+): void {
+  painter.withTransform(transform, () => {
+    for (const shape of art) painter.drawPath(shape.path, shape);
+  });
+}
 
 /** Draws `art` centred on `transform`'s position, `size` stage units wide. */
 export function drawArt(
@@ -11,7 +21,5 @@ export function drawArt(
   size: number,
   transform: Omit<Transform, 'scale'>,
 ): void {
-  painter.withTransform({ ...transform, scale: size / ART_SIZE }, () => {
-    for (const shape of art) painter.drawPath(shape.path, shape);
-  });
+  drawShapes(painter, art, { ...transform, scale: size / ART_SIZE });
 }

@@ -7,6 +7,7 @@ import type { PartyState } from '@/core/activities/party/types';
 import { getRectCenter, type Point } from '@/core/math/geometry';
 import type { SessionPlayer } from '@/core/session/types';
 
+import { MIN_SHOWN_COMBO } from '../hud/drawHud';
 import { PILL_STYLE } from '../hud/drawPill';
 import { drawArt } from '../painter/drawArt';
 import type { Scene } from '../types';
@@ -14,7 +15,6 @@ import { getBeat } from './getBeat';
 
 const METER_WIDTH = 320;
 const METER_HEIGHT = 28;
-const MIN_SHOWN_COMBO = 3;
 
 function drawStarMeter(scene: Scene<PartyState>, playerIndex: number, { x, y }: Point): void {
   const { painter, session } = scene;

@@ -4,7 +4,8 @@ import type { Rect } from '@/core/math/geometry';
 
 import { drawHeldArt } from '../funSports/drawHeldArt';
 import { drawMoveCue } from '../funSports/drawMoveCue';
-import type { ActivityOverlay, Scene } from '../types';
+import { getPlayerBounds } from '../getPlayerBounds';
+import type { ActivityOverlay } from '../types';
 import { drawAthlete } from './drawAthlete';
 import { drawBall, drawBallShadow, getViewedBallPosition } from './drawBall';
 import { drawStepMarker, drawSwingTiming } from './drawGuides';
@@ -13,15 +14,6 @@ import type { RallyView, Venue } from './types';
 
 const DIVIDER_WIDTH = 6;
 const MOVE_CUE_CENTER = { x: 160, y: 150 };
-
-/** Two players split the screen at the stage's centre. */
-function getViewBounds({ bounds, session }: Scene<RallyState>, playerIndex: number): Rect {
-  if (session.players.length === 1) return bounds;
-  const centerX = session.stage.width / 2;
-  return playerIndex === 0
-    ? { ...bounds, width: centerX - bounds.x }
-    : { ...bounds, x: centerX, width: bounds.x + bounds.width - centerX };
-}
 
 function drawView(view: RallyView, bounds: Rect): void {
   const { scene, venue, camera, playerIndex } = view;
@@ -49,7 +41,7 @@ export function createRallyOverlay(venue: Venue): ActivityOverlay<RallyState> {
       const { painter, session, bounds } = scene;
       const { players, state, stage } = session;
       for (const { index, area } of players) {
-        const viewBounds = getViewBounds(scene, index);
+        const viewBounds = getPlayerBounds(scene, index);
         painter.withClip(viewBounds, () =>
           drawView({ scene, venue, camera: venue.getCamera(area), playerIndex: index }, viewBounds),
         );

@@ -1,4 +1,4 @@
-import { COLORS, PLAYER_COLORS, TINTS } from '@/constants/theme';
+import { COLORS, CONFETTI_COLORS, PLAYER_COLORS } from '@/constants/theme';
 import type { RallyState } from '@/core/activities/rally/types';
 import { easeOut, getFraction } from '@/core/math/scalar';
 
@@ -31,7 +31,7 @@ export function drawScoreboard({ painter, session, translate }: Scene<RallyState
       center,
       progress,
       radius: 420,
-      colors: Object.values(TINTS),
+      colors: CONFETTI_COLORS,
       seed: 1,
       particleCount: 40,
       particleRadius: 14,

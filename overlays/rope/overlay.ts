@@ -1,8 +1,9 @@
-import { COLORS, PLAYER_COLORS } from '@/constants/theme';
+import { COLORS } from '@/constants/theme';
 import { MILESTONE_INTERVAL, type RopeJump, type RopeState } from '@/core/activities/rope/rules';
 import { ROPE_ANIMATION } from '@/core/animation/movements/rope';
 import { easeOut } from '@/core/math/scalar';
 
+import { getCursorColor } from '../guides/drawLimbCursors';
 import { drawSkeleton } from '../guides/drawSkeleton';
 import { drawBurst } from '../painter/drawBurst';
 import type { ActivityOverlay, Scene } from '../types';
@@ -10,7 +11,7 @@ import { drawRope } from './drawRope';
 
 const RIPPLE_DURATION_MS = 700;
 const CONFETTI_DURATION_MS = 1600;
-const CONFETTI_COLORS = [COLORS.highlight, COLORS.accent, COLORS.secondPlayer, COLORS.success, COLORS.text];
+const MILESTONE_COLORS = [COLORS.highlight, COLORS.accent, COLORS.secondPlayer, COLORS.success, COLORS.text];
 
 function drawJump({ painter, session }: Scene<RopeState>, jump: RopeJump): void {
   const ageMs = session.elapsedMs - jump.timeMs;
@@ -24,7 +25,7 @@ function drawJump({ painter, session }: Scene<RopeState>, jump: RopeJump): void 
       progress,
       seed,
       radius: 300,
-      colors: CONFETTI_COLORS,
+      colors: MILESTONE_COLORS,
       particleCount: 44,
       particleRadius: 12,
       fallDistance: 260,
@@ -33,7 +34,7 @@ function drawJump({ painter, session }: Scene<RopeState>, jump: RopeJump): void 
 
   const progress = ageMs / RIPPLE_DURATION_MS;
   if (progress >= 1) return;
-  const color = session.players.length === 1 ? COLORS.secondPlayer : PLAYER_COLORS[jump.playerIndex];
+  const color = getCursorColor(session, jump.playerIndex);
   const center = { x: jump.footPosition.x, y: jump.footPosition.y + area.height * 0.035 };
   const radius = area.height * (0.07 + 0.15 * easeOut(progress));
   painter.drawEllipse(center, radius, radius * 0.2, {

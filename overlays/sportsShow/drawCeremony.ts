@@ -1,5 +1,5 @@
 import { MEDAL_ARTS, MEDAL_TONES } from '@/assets/art/sportsShow/equipment';
-import { COLORS, TINTS } from '@/constants/theme';
+import { COLORS, CONFETTI_COLORS } from '@/constants/theme';
 import { sortStandings } from '@/core/activities/sportsShow/standings';
 import type { Ceremony, Standing } from '@/core/activities/sportsShow/types';
 import { STANDING_POSTURE } from '@/core/animation/posture';
@@ -30,7 +30,6 @@ const FLOOR_Y = 520;
 const BODY_HEIGHT = 175;
 const RISE_DURATION_MS = 700;
 const CONFETTI_COUNT = 28;
-const CONFETTI_COLORS = Object.values(TINTS);
 
 function drawConfetti({ painter, bounds }: Scene, ageMs: number): void {
   for (let index = 0; index < CONFETTI_COUNT; index++) {

@@ -9,6 +9,7 @@ import { computeCalories } from '@/core/session/calories';
 import { formatClock } from '@/core/session/formatClock';
 
 import { drawSkeleton } from '../guides/drawSkeleton';
+import { MIN_SHOWN_COMBO } from '../hud/drawHud';
 import { drawBurst } from '../painter/drawBurst';
 import type { ActivityOverlay, Scene } from '../types';
 import { drawCounterCard } from './drawCounterCard';
@@ -18,7 +19,6 @@ import { getCounterCard } from './layout';
 const FLASH_DURATION_MS = 450;
 const CONFETTI_DURATION_MS = 1400;
 const CONFETTI_COLORS = [COLORS.highlight, COLORS.success, COLORS.secondPlayer, COLORS.accent];
-const MIN_SHOWN_COMBO = 3;
 const PROGRESS_BAR_HEIGHT = 8;
 
 function getRemainingSec(state: WorkoutState): number {
