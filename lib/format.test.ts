@@ -1,7 +1,9 @@
 import { init } from 'i18next';
 import { expect, it } from 'vitest';
 
-import { formatDuration, formatNumber, formatRelativeDate } from './format';
+import { formatClock } from '@/core/session/formatClock';
+
+import { formatNumber, formatRelativeDate } from './format';
 import { ENGLISH } from './i18n/english';
 
 await init({ lng: 'en', resources: { en: { translation: ENGLISH } } });
@@ -11,7 +13,7 @@ it('groups thousands and limits decimals', () => {
 });
 
 it('shows hours only from one hour', () => {
-  expect([0, 61, 3599, 3600].map(formatDuration)).toEqual(['0:00', '1:01', '59:59', '1:00:00']);
+  expect([0, 61, 3599, 3600].map(formatClock)).toEqual(['0:00', '1:01', '59:59', '1:00:00']);
 });
 
 it.each([

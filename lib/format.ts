@@ -2,8 +2,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import i18next, { t } from 'i18next';
 
-export { formatClock as formatDuration } from '@/core/session/formatClock';
-
 /** A `Date`, epoch milliseconds, an ISO timestamp, or a local `yyyy-MM-dd` date. */
 export type DateInput = Date | number | string;
 
@@ -30,6 +28,10 @@ export function formatDate(date: DateInput, style: keyof typeof DATE_STYLES = 's
 
 export function formatTime(date: DateInput): string {
   return parseDate(date).toLocaleTimeString(i18next.language, { hour: 'numeric', minute: '2-digit' });
+}
+
+export function formatDateTime(date: DateInput): string {
+  return `${formatDate(date)} ${formatTime(date)}`;
 }
 
 /** Names the days next to `now`; other dates include the year only when it differs. */

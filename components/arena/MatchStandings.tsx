@@ -7,8 +7,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Room } from '@/core/arena/room';
 import { findParticipant } from '@/core/arena/selectors';
+import { formatClock } from '@/core/session/formatClock';
 import { getDeletedPlayer } from '@/lib/competition/getDeletedPlayer';
-import { formatDuration, formatNumber } from '@/lib/format';
+import { formatNumber } from '@/lib/format';
 
 import { FinalRank } from './FinalRank';
 
@@ -35,7 +36,7 @@ export function MatchStandings({ room, userId, isOffline, deviceTotal }: MatchSt
       ) : (
         <Text variant="hero" align="center">
           {remainingSec > 1 && !isOffline
-            ? t('arena.result.timeLeft', { time: formatDuration(remainingSec) })
+            ? t('arena.result.timeLeft', { time: formatClock(remainingSec) })
             : t('arena.result.counting')}
         </Text>
       )}

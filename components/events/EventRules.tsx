@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING } from '@/constants/theme';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import type { ScheduledEvent } from '@/core/events/scheduledEvent';
-import { formatDate, formatTime } from '@/lib/format';
+import { formatDateTime } from '@/lib/format';
 
 const RULE_ICONS: Record<string, IconName> = {
   dates: 'calendar',
@@ -18,10 +18,6 @@ const RULE_ICONS: Record<string, IconName> = {
   offline: 'cloud-offline',
   premium: 'diamond',
 };
-
-function formatDateTime(timeMs: number): string {
-  return `${formatDate(timeMs)} ${formatTime(timeMs)}`;
-}
 
 export function EventRules({ event }: { event: ScheduledEvent }): ReactElement {
   const { t } = useTranslation();

@@ -13,13 +13,14 @@ import { StatCard } from '@/components/ui/StatCard';
 import { Text } from '@/components/ui/Text';
 import { hasPremiumMove } from '@/core/fitness/routineProperties';
 import { resolveMoves } from '@/core/fitness/workoutSteps';
+import { formatClock } from '@/core/session/formatClock';
 import { useWorkoutEstimate } from '@/hooks/fitness/useWorkoutEstimate';
 import { useContent } from '@/hooks/useContent';
 import { useMembership } from '@/hooks/useMembership';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
 import type { DisplayedRoutine } from '@/lib/fitness/displayedRoutine';
 import { formatMoveDuration } from '@/lib/fitness/formatWorkout';
-import { formatDuration, formatNumber } from '@/lib/format';
+import { formatNumber } from '@/lib/format';
 
 import { LockedScreen } from './LockedScreen';
 import { MoveRow } from './MoveRow';
@@ -55,11 +56,7 @@ export function RoutineDetails({ routine }: { routine: DisplayedRoutine }): Reac
       {isLocked && <Notice tone="warning" message={t('fitness.routine.locked')} />}
       {record?.rejectionCode === 'membership-required' && <Notice message={t('fitness.routine.rejected')} />}
       <Row>
-        <StatCard
-          label={t('fitness.routine.time')}
-          value={formatDuration(durationSec)}
-          testID="routine-time"
-        />
+        <StatCard label={t('fitness.routine.time')} value={formatClock(durationSec)} testID="routine-time" />
         <StatCard label={t('fitness.routine.calories')} value={formatNumber(calories)} />
         <StatCard label={t('fitness.routine.rounds')} value={formatNumber(routine.rounds)} />
       </Row>

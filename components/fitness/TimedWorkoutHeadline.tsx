@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { SessionRecord } from '@/core/schemas/session';
+import { formatClock } from '@/core/session/formatClock';
 import { speakText } from '@/lib/audio/speech';
-import { formatDuration } from '@/lib/format';
 
 /** Result's large number for a workout that has no counted repetitions. */
 export function TimedWorkoutHeadline({ record }: { record: SessionRecord }): ReactElement {
@@ -14,7 +14,7 @@ export function TimedWorkoutHeadline({ record }: { record: SessionRecord }): Rea
   return (
     <View>
       <Text variant="display" align="center" numberOfLines={1} adjustsFontSizeToFit>
-        {formatDuration(record.durationSec)}
+        {formatClock(record.durationSec)}
       </Text>
       <Text variant="labelSmall" color="textSecondary" align="center">
         {t('fitness.result.spoken')}

@@ -13,11 +13,11 @@ import { Stepper } from '@/components/ui/Stepper';
 import { SPACING } from '@/constants/theme';
 import type { RoutineFormValues } from '@/core/input/routineForm';
 import { ROUND_COUNT_RANGE, type Routine } from '@/core/schemas/routine';
+import { formatClock } from '@/core/session/formatClock';
 import { useRoutineEntries } from '@/hooks/fitness/useRoutineEntries';
 import { useRoutineForm } from '@/hooks/fitness/useRoutineForm';
 import { useWorkoutEstimate } from '@/hooks/fitness/useWorkoutEstimate';
 import { formatCalories } from '@/lib/fitness/formatWorkout';
-import { formatDuration } from '@/lib/format';
 
 import { EntryEditor } from './EntryEditor';
 
@@ -39,7 +39,7 @@ export function RoutineBuilder({ initialValues, savedRoutine }: RoutineBuilderPr
     <Screen
       title={t(savedRoutine ? 'fitness.builder.editTitle' : 'fitness.builder.newTitle')}
       subtitle={t('fitness.builder.total', {
-        time: formatDuration(durationSec),
+        time: formatClock(durationSec),
         calories: formatCalories(calories),
       })}
       headerRight={<Button size="small" label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}

@@ -13,7 +13,7 @@ import type { TeamDetails } from '@/core/teams/team';
 import type { TeamTask } from '@/core/teams/teamTask';
 import { useOpenActivity } from '@/hooks/useOpenActivity';
 import { useServerMutation } from '@/hooks/useServerMutation';
-import { formatDate, formatNumber, formatTime } from '@/lib/format';
+import { formatDateTime, formatNumber } from '@/lib/format';
 import { confirmTeamAction } from '@/lib/teams/confirmTeamAction';
 import { getActivityTitle, getTaskTitle } from '@/lib/teams/describeTask';
 
@@ -25,8 +25,6 @@ interface TaskSheetProps {
   isOwner: boolean;
   onClose(): void;
 }
-
-const formatDateTime = (timeMs: number): string => `${formatDate(timeMs)} ${formatTime(timeMs)}`;
 
 export function TaskSheet({ team, task, isOwner, onClose }: TaskSheetProps): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
-import { formatDuration } from '@/lib/format';
+import { formatClock } from '@/core/session/formatClock';
 import { THUMBNAIL_FILE_NAME } from '@/lib/videos/fileNames';
 import { getVideoKey } from '@/lib/videos/resolveVideoFile';
 import type { Video } from '@/lib/videos/types';
@@ -33,7 +33,7 @@ export function VideoThumbnail({ video }: { video: Video }): ReactElement {
       {video.durationSec > 0 && (
         <Row gap="xs" style={styles.duration}>
           {isPlayable && <Icon name="play" size={11} />}
-          <Text variant="labelSmall">{formatDuration(video.durationSec)}</Text>
+          <Text variant="labelSmall">{formatClock(video.durationSec)}</Text>
         </Row>
       )}
     </View>

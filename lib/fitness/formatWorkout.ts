@@ -4,12 +4,13 @@ import { t } from 'i18next';
 import { getPlanProgress } from '@/core/fitness/planSchedule';
 import type { WorkoutEstimate } from '@/core/fitness/workoutSteps';
 import type { Plan } from '@/core/schemas/plan';
-import { formatDuration, formatNumber } from '@/lib/format';
+import { formatClock } from '@/core/session/formatClock';
+import { formatNumber } from '@/lib/format';
 
 export function formatMoveDuration(durationSec: number): string {
   return durationSec < 2 * secondsInMinute
     ? t('common.seconds', { value: durationSec })
-    : formatDuration(durationSec);
+    : formatClock(durationSec);
 }
 
 export function formatCalories(calories: number): string {

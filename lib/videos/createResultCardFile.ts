@@ -2,8 +2,9 @@ import { t } from 'i18next';
 
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import type { SessionRecord } from '@/core/schemas/session';
+import { formatClock } from '@/core/session/formatClock';
 import { getRankingValue } from '@/core/session/ranking';
-import { formatDuration, formatNumber } from '@/lib/format';
+import { formatNumber } from '@/lib/format';
 import { formatMode } from '@/lib/session/formatSession';
 import type { Appearance } from '@/overlays/types';
 import { drawResultCard, RESULT_CARD_SIZE, type ResultCard } from '@/overlays/video/drawResultCard';
@@ -19,7 +20,7 @@ export async function createResultCardFile(
 ): Promise<MediaFile> {
   const { textKey } = ACTIVITY_DEFINITIONS[record.activity];
   const figures = {
-    time: formatDuration(record.durationSec),
+    time: formatClock(record.durationSec),
     calories: formatNumber(record.calories, 1),
     ...(record.maxCombo > 0 && { combo: formatNumber(record.maxCombo) }),
   };
