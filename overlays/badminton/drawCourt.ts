@@ -3,9 +3,9 @@ import { BADMINTON } from '@/core/activities/badminton/sport';
 import type { Rect } from '@/core/math/geometry';
 import { type PerspectiveCamera, projectPoint, projectRectangle } from '@/core/physics/perspective';
 
-import { drawNetMesh } from '../funSports/drawNetMesh';
-import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
 import type { Painter, Style } from '../painter/types';
+import { drawNetMesh } from '../scenery/drawNetMesh';
+import { drawStandsAndFloor } from '../scenery/drawStandsAndFloor';
 
 const { halfWidthM, halfLengthM, netHeightM } = BADMINTON.court;
 const FLOOR_COLORS = ['#7a4526', '#c98a4b'];

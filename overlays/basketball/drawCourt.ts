@@ -11,8 +11,8 @@ import {
   type ProjectedPoint,
 } from '@/core/physics/perspective';
 
-import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
 import type { Painter } from '../painter/types';
+import { drawStandsAndFloor } from '../scenery/drawStandsAndFloor';
 
 export const COURT_CAMERA: PerspectiveCamera = {
   position: [-4.6, 4.4, -14],

@@ -3,9 +3,9 @@ import { GOAL_CAMERA, GOAL_HALF_WIDTH_M, GOAL_HEIGHT_M } from '@/core/activities
 import type { Rect } from '@/core/math/geometry';
 import { projectPoint, projectRectangle } from '@/core/physics/perspective';
 
-import { drawNetMesh } from '../funSports/drawNetMesh';
-import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
 import type { Painter } from '../painter/types';
+import { drawNetMesh } from '../scenery/drawNetMesh';
+import { drawStandsAndFloor } from '../scenery/drawStandsAndFloor';
 
 const GRASS_COLORS = ['#1a7a3c', '#2fa852'];
 const STRIPE_COLOR = 'rgba(4,48,20,0.16)';

@@ -14,10 +14,10 @@ import type { Pose } from '@/core/pose/types';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
-import { drawHeldArt } from '../funSports/drawHeldArt';
-import { drawTimingRing } from '../funSports/drawTimingRing';
-import { drawTrail } from '../funSports/drawTrail';
-import { getScoreTexts } from '../funSports/getScoreTexts';
+import { drawHeldArt } from '../avatar/drawHeldArt';
+import { drawTimingRing } from '../guides/drawTimingRing';
+import { drawTrail } from '../guides/drawTrail';
+import { getScoreTexts } from '../hud/getScoreTexts';
 import { drawArt } from '../painter/drawArt';
 import type { Painter } from '../painter/types';
 import type { ActivityOverlay, Scene } from '../types';

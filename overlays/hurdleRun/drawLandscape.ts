@@ -4,7 +4,7 @@ import type { Rect } from '@/core/math/geometry';
 import { createRandom } from '@/core/math/random';
 import { projectRectangle } from '@/core/physics/perspective';
 
-import { createVerticalGradient } from '../funSports/createVerticalGradient';
+import { createVerticalGradient } from '../painter/createVerticalGradient';
 import type { Painter, Style } from '../painter/types';
 import { getLaneXM, TRACK_CAMERA } from './trackCamera';
 

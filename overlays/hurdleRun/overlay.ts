@@ -13,7 +13,7 @@ import { projectPlacement } from '@/core/physics/perspective';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
-import { drawMoveCue } from '../funSports/drawMoveCue';
+import { drawMoveCue } from '../guides/drawMoveCue';
 import { PILL_STYLE } from '../hud/drawPill';
 import { drawBurst } from '../painter/drawBurst';
 import type { ActivityOverlay, Scene } from '../types';

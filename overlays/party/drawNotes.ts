@@ -6,7 +6,7 @@ import { getTrackTimeMs } from '@/core/activities/party/timing';
 import type { PartyState } from '@/core/activities/party/types';
 import { easeOut, getFraction } from '@/core/math/scalar';
 
-import { drawTimingRing } from '../funSports/drawTimingRing';
+import { drawTimingRing } from '../guides/drawTimingRing';
 import { drawArt } from '../painter/drawArt';
 import type { Scene } from '../types';
 import { drawBodyLabel, type DancerView } from './dancerView';

@@ -6,9 +6,9 @@ import type { PartyState } from '@/core/activities/party/types';
 import { getShoulderCenter } from '@/core/pose/measurements';
 import type { SessionPlayer } from '@/core/session/types';
 
-import { drawTimingRing } from '../funSports/drawTimingRing';
 import { drawLimbCursors, getCursorColor } from '../guides/drawLimbCursors';
 import { drawLimbTrail } from '../guides/drawLimbTrail';
+import { drawTimingRing } from '../guides/drawTimingRing';
 import { drawArt } from '../painter/drawArt';
 import { drawBurst } from '../painter/drawBurst';
 import type { ActivityOverlay, Scene } from '../types';

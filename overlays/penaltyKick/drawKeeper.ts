@@ -14,8 +14,8 @@ import { SIDES } from '@/core/pose/keypoints';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
+import { drawHeldArt } from '../avatar/drawHeldArt';
 import { getAppearance } from '../avatar/getAppearance';
-import { drawHeldArt } from '../funSports/drawHeldArt';
 import type { Scene } from '../types';
 import { PENALTY_CAMERA } from './drawStadium';
 

@@ -9,9 +9,9 @@ import {
   type ProjectedPoint,
 } from '@/core/physics/perspective';
 
-import { drawNetMesh } from '../funSports/drawNetMesh';
-import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
 import type { Painter } from '../painter/types';
+import { drawNetMesh } from '../scenery/drawNetMesh';
+import { drawStandsAndFloor } from '../scenery/drawStandsAndFloor';
 
 export const PENALTY_CAMERA: PerspectiveCamera = {
   position: [0, 3, -11],

@@ -11,8 +11,8 @@ import { advanceBall } from '@/core/physics/ballFlight';
 import { projectPlacement, projectPoint } from '@/core/physics/perspective';
 
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
-import { drawTimingRing } from '../funSports/drawTimingRing';
-import { drawTrail } from '../funSports/drawTrail';
+import { drawTimingRing } from '../guides/drawTimingRing';
+import { drawTrail } from '../guides/drawTrail';
 import { drawArt } from '../painter/drawArt';
 import { drawBurst } from '../painter/drawBurst';
 import { createShowOverlay } from '../sportsShow/createShowOverlay';

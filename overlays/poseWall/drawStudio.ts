@@ -3,9 +3,9 @@ import type { Rect } from '@/core/math/geometry';
 import { createRandom } from '@/core/math/random';
 import { projectPoint, projectRectangle } from '@/core/physics/perspective';
 
-import { createVerticalGradient } from '../funSports/createVerticalGradient';
-import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
+import { createVerticalGradient } from '../painter/createVerticalGradient';
 import type { Painter } from '../painter/types';
+import { drawStandsAndFloor } from '../scenery/drawStandsAndFloor';
 import { type Studio, WALL_HEIGHT, WALL_START_DEPTH } from './studio';
 
 export const TUNNEL_COLOR = '#150c30';

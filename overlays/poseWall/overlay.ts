@@ -3,7 +3,7 @@ import type { PoseWallState } from '@/core/activities/poseWall/rules';
 import { SOLO_SHAPES } from '@/core/activities/poseWall/shapes';
 import type { Animation } from '@/core/animation/animation';
 
-import { getScoreTexts } from '../funSports/getScoreTexts';
+import { getScoreTexts } from '../hud/getScoreTexts';
 import type { ActivityOverlay } from '../types';
 import { drawContestant } from './drawContestant';
 import { drawStudio } from './drawStudio';

@@ -2,9 +2,9 @@ import { COLORS } from '@/constants/theme';
 import type { RallyState } from '@/core/activities/rally/types';
 import type { Rect } from '@/core/math/geometry';
 
-import { drawHeldArt } from '../funSports/drawHeldArt';
-import { drawMoveCue } from '../funSports/drawMoveCue';
+import { drawHeldArt } from '../avatar/drawHeldArt';
 import { getPlayerBounds } from '../getPlayerBounds';
+import { drawMoveCue } from '../guides/drawMoveCue';
 import type { ActivityOverlay } from '../types';
 import { drawAthlete } from './drawAthlete';
 import { drawBall, drawBallShadow, getViewedBallPosition } from './drawBall';

@@ -11,8 +11,8 @@ import { projectPlacement } from '@/core/physics/perspective';
 import { applyReaction, type Reaction } from '../avatar/applyReaction';
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
+import { drawHeldArt } from '../avatar/drawHeldArt';
 import { getAppearance } from '../avatar/getAppearance';
-import { drawHeldArt } from '../funSports/drawHeldArt';
 import type { RallyView } from './types';
 
 const STRIDE_RADIANS_PER_M = 7;

@@ -7,7 +7,7 @@ import { getDirectionDeg, getDistance } from '@/core/math/geometry';
 import { easeOut } from '@/core/math/scalar';
 import { type ProjectedPoint, projectPoint } from '@/core/physics/perspective';
 
-import { drawTrail } from '../funSports/drawTrail';
+import { drawTrail } from '../guides/drawTrail';
 import { drawArt } from '../painter/drawArt';
 import { drawBurst } from '../painter/drawBurst';
 import type { RallyView } from './types';

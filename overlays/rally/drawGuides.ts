@@ -4,7 +4,7 @@ import { isWithinReach } from '@/core/activities/rally/athletes';
 import { getIncomingContact } from '@/core/activities/rally/shot';
 import { projectPoint } from '@/core/physics/perspective';
 
-import { drawTimingRing } from '../funSports/drawTimingRing';
+import { drawTimingRing } from '../guides/drawTimingRing';
 import { drawArt } from '../painter/drawArt';
 import type { RallyView } from './types';
 

@@ -4,7 +4,7 @@ import { COLORS } from '@/constants/theme';
 import type { Rect } from '@/core/math/geometry';
 import { hashToFraction } from '@/core/math/random';
 
-import { createVerticalGradient } from '../funSports/createVerticalGradient';
+import { createVerticalGradient } from '../painter/createVerticalGradient';
 import { drawArt } from '../painter/drawArt';
 import type { Painter } from '../painter/types';
 import { HORIZON_Y, PATH_BOTTOM_Y, PATH_SCALE, PATH_TOP_Y, repeatAcross, SHORE_Y } from './course';

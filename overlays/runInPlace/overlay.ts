@@ -7,7 +7,7 @@ import {
 import { RUN_IN_PLACE_ANIMATION } from '@/core/animation/movements/runInPlace';
 import { isLiveRankingVisible } from '@/core/session/selectors';
 
-import { drawMoveCue } from '../funSports/drawMoveCue';
+import { drawMoveCue } from '../guides/drawMoveCue';
 import { PILL_STYLE } from '../hud/drawPill';
 import { drawBurst } from '../painter/drawBurst';
 import type { ActivityOverlay, Scene } from '../types';

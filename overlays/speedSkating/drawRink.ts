@@ -5,7 +5,7 @@ import { hashToFraction } from '@/core/math/random';
 import { clamp, computeSum } from '@/core/math/scalar';
 import type { PerspectiveCamera } from '@/core/physics/perspective';
 
-import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
+import { drawStandsAndFloor } from '../scenery/drawStandsAndFloor';
 import { createChaseView, MARK_SPACING_M, type ChaseView } from '../sportsShow/chaseView';
 import { drawPanorama } from '../sportsShow/drawPanorama';
 import type { Scene } from '../types';

@@ -13,7 +13,7 @@ import type { Pose } from '@/core/pose/types';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
-import { drawTimingRing } from '../funSports/drawTimingRing';
+import { drawTimingRing } from '../guides/drawTimingRing';
 import { drawArrow } from '../mazeChase/drawArrow';
 import { drawBurst } from '../painter/drawBurst';
 import type { Painter } from '../painter/types';

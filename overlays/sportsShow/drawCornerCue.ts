@@ -1,6 +1,6 @@
 import type { Animation } from '@/core/animation/animation';
 
-import { drawMoveCue } from '../funSports/drawMoveCue';
+import { drawMoveCue } from '../guides/drawMoveCue';
 import { RIVAL_BAR_HEIGHT } from '../hud/drawRivalBar';
 import type { Scene } from '../types';
 

@@ -3,7 +3,7 @@ import { COLORS } from '@/constants/theme';
 import type { Rect } from '@/core/math/geometry';
 import { hashToFraction } from '@/core/math/random';
 
-import { createVerticalGradient } from '../funSports/createVerticalGradient';
+import { createVerticalGradient } from '../painter/createVerticalGradient';
 import type { Painter } from '../painter/types';
 
 const CLOUD_COUNT = 6;

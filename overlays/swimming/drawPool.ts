@@ -4,7 +4,7 @@ import type { SwimmingGame } from '@/core/activities/swimming/rules';
 import type { Rect } from '@/core/math/geometry';
 import { createRandom } from '@/core/math/random';
 
-import { createVerticalGradient } from '../funSports/createVerticalGradient';
+import { createVerticalGradient } from '../painter/createVerticalGradient';
 import type { Painter } from '../painter/types';
 import { drawStands } from '../scenery/drawStands';
 import { getAthleteColor } from '../sportsShow/athletes';

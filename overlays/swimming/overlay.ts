@@ -7,8 +7,8 @@ import { turnAnimation } from '@/core/animation/keyframeHelpers';
 import { SQUAT_ANIMATION } from '@/core/animation/movements/squat';
 import { SWIM_FREESTYLE_ANIMATION } from '@/core/animation/movements/swimFreestyle';
 
-import { drawMoveCue } from '../funSports/drawMoveCue';
-import { drawTimingRing } from '../funSports/drawTimingRing';
+import { drawMoveCue } from '../guides/drawMoveCue';
+import { drawTimingRing } from '../guides/drawTimingRing';
 import { drawBurst } from '../painter/drawBurst';
 import { getAthleteName } from '../sportsShow/athletes';
 import { createShowOverlay } from '../sportsShow/createShowOverlay';

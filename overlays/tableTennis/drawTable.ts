@@ -4,10 +4,10 @@ import type { Vector3 } from '@/core/animation/vector3';
 import type { Rect } from '@/core/math/geometry';
 import { type PerspectiveCamera, projectPoint, projectRectangle } from '@/core/physics/perspective';
 
-import { createVerticalGradient } from '../funSports/createVerticalGradient';
-import { drawNetMesh } from '../funSports/drawNetMesh';
-import { drawStandsAndFloor } from '../funSports/drawStandsAndFloor';
+import { createVerticalGradient } from '../painter/createVerticalGradient';
 import type { Painter } from '../painter/types';
+import { drawNetMesh } from '../scenery/drawNetMesh';
+import { drawStandsAndFloor } from '../scenery/drawStandsAndFloor';
 
 const { halfWidthM, halfLengthM, netHeightM } = TABLE_TENNIS.court;
 const FLOOR_COLORS = ['#2a1a45', '#4c2a66'];

@@ -1,9 +1,9 @@
 import { COLORS } from '@/constants/theme';
 import type { Rect } from '@/core/math/geometry';
 
+import { createVerticalGradient } from '../painter/createVerticalGradient';
 import type { Painter } from '../painter/types';
-import { BOARD_SIZE, drawStands } from '../scenery/drawStands';
-import { createVerticalGradient } from './createVerticalGradient';
+import { BOARD_SIZE, drawStands } from './drawStands';
 
 const STANDS_HEIGHT = 190;
 const ROOF_COLORS = ['#1b2150', '#090b22'];

@@ -1,7 +1,7 @@
 import { getTargetProgress, getTotal } from '@/core/session/selectors';
 
-import { getTimerText } from '../hud/drawHud';
 import type { Scene } from '../types';
+import { getTimerText } from './drawHud';
 
 /** The timer, score and progress, for scenes whose centre must stay clear of the large total. */
 export function getScoreTexts(scene: Scene): string[] {

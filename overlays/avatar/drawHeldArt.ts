@@ -3,8 +3,8 @@ import { JOINTS } from '@/core/pose/keypoints';
 import type { Pose, Side } from '@/core/pose/types';
 import type { VectorArt } from '@/types/vectorArt';
 
-import type { RigPainter } from '../avatar/types';
 import { ART_SIZE, drawShapes } from '../painter/drawArt';
+import type { RigPainter } from './types';
 
 // In units of the art, whose grip is below its centre.
 const GRIP_OFFSET = 38;

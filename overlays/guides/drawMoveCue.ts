@@ -3,9 +3,9 @@ import { type Animation, sampleAnimation } from '@/core/animation/animation';
 import { projectPosture } from '@/core/animation/projectPosture';
 import type { Point } from '@/core/math/geometry';
 
-import { drawFigure } from '../guides/drawFigure';
 import { PILL_STYLE } from '../hud/drawPill';
 import type { Scene } from '../types';
+import { drawFigure } from './drawFigure';
 
 const CARD_SIZE = { width: 290, height: 104 };
 const FIGURE_HEIGHT = 72;
