@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { AccountGate } from '@/components/account/AccountGate';
 import { LoadingState } from '@/components/ui/LoadingState';
-import type { AccountStatus } from '@/hooks/useAccountStatus';
+import type { AccountStatus } from '@/hooks/account/useAccountStatus';
 import { useAuthUser } from '@/hooks/useAuthUser';
 
 import { useDeferredLink } from './linking';

@@ -8,7 +8,7 @@ import { OfflineState } from '@/components/ui/OfflineState';
 import { QueryState } from '@/components/ui/QueryState';
 import { isRecordSession } from '@/core/competition/leaderboard';
 import type { SessionRecord } from '@/core/schemas/session';
-import { useAccountState } from '@/hooks/useAccountState';
+import { useAccountState } from '@/hooks/account/useAccountState';
 import { useRecord } from '@/hooks/useRecords';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { formatRankedActivity } from '@/lib/competition/formatRankedActivity';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useAccountState } from '@/hooks/useAccountState';
-import { useUnsyncedCount } from '@/hooks/useUnsyncedCount';
+import { useAccountState } from '@/hooks/account/useAccountState';
+import { useUnsyncedCount } from '@/hooks/account/useUnsyncedCount';
 import { retryUploads } from '@/lib/db/recordStore';
 
 export function SyncStatusRow(): ReactElement {
