@@ -8,7 +8,7 @@ import { callEndpoint } from '@/lib/api/callEndpoint';
 import { SERVER_QUERY_KEY } from '@/lib/api/serverQueries';
 import { queryClient } from '@/lib/queryClient';
 
-import { useAuthUser } from './useAuthUser';
+import { useAuthUser } from './auth/useAuthUser';
 
 const QUERY_TIMEOUT_MS = 10_000;
 const RECOVERY_INTERVAL_MS = 4000;

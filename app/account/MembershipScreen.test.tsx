@@ -10,7 +10,7 @@ import { setServices } from '@/lib/services';
 
 import { MembershipScreen } from './MembershipScreen';
 
-jest.mock('@/hooks/useAuthUser', () => ({ useAuthUser: () => ({ uid: 'account-1234' }) }));
+jest.mock('@/hooks/auth/useAuthUser', () => ({ useAuthUser: () => ({ uid: 'account-1234' }) }));
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 
@@ -18,7 +18,10 @@ test("the production services offer no purchase, and show the account id until a
   // Queries run on real timers, so they also update outside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   queryClient.setQueryDefaults([], { gcTime: Infinity });
-  Object.assign(process.env, { EXPO_PUBLIC_FIREBASE_API_KEY: 'key', EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-test' });
+  Object.assign(process.env, {
+    EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-test',
+  });
   setServices(createServices());
   initializeI18n();
   await waitFor(() => expect(hasTranslations('en')).toBe(true), WAIT_OPTIONS);
@@ -36,6 +39,8 @@ test("the production services offer no purchase, and show the account id until a
 
   const entitlement = { active: true, period: 'year', expiresAt: '2099-06-15T12:00:00Z', source: 'operator' };
   membershipStore.setState({ isActive: true, entitlement });
-  expect(await screen.findByTestId('membership-expiry', {}, WAIT_OPTIONS)).toHaveTextContent(/Ends onJun 1\d, 2099/);
+  expect(await screen.findByTestId('membership-expiry', {}, WAIT_OPTIONS)).toHaveTextContent(
+    /Ends onJun 1\d, 2099/,
+  );
   expect(screen.queryByText('Change or cancel')).toBeNull();
 });

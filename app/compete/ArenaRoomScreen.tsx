@@ -14,7 +14,7 @@ import { getEntryRefusal, getRulesRefusal } from '@/core/arena/getEntryRefusal';
 import { ARENA_RULES_VERSION, ROOM_CODE_FORMAT, type Room } from '@/core/arena/room';
 import { canPlayInRoom } from '@/core/arena/selectors';
 import { parseShortCode } from '@/core/competition/shortCode';
-import { useAuthUser } from '@/hooks/useAuthUser';
+import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { useServerQuery, type ServerQuery } from '@/hooks/useServerQuery';
 import type { ScreenProps } from '@/types/navigation';
 

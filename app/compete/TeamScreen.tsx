@@ -14,8 +14,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import type { ApiErrorCode } from '@/core/api/errors';
 import { MAX_TEAM_MEMBER_COUNT, TEAM_CODE_FORMAT } from '@/core/teams/team';
+import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { useTeamNavigation } from '@/hooks/teams/useTeamNavigation';
-import { useAuthUser } from '@/hooks/useAuthUser';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import type { ScreenProps } from '@/types/navigation';
 

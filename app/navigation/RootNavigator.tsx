@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { AccountGate } from '@/components/account/AccountGate';
 import { LoadingState } from '@/components/ui/LoadingState';
 import type { AccountStatus } from '@/hooks/account/useAccountStatus';
-import { useAuthUser } from '@/hooks/useAuthUser';
+import { useAuthUser } from '@/hooks/auth/useAuthUser';
 
 import { useDeferredLink } from './linking';
 import { AUTH_ROUTES, ONBOARDING_ROUTES, STACK_ROUTES } from './routes';

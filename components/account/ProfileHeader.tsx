@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING, TINTS } from '@/constants/theme';
 import { useAppearance } from '@/hooks/activity/useAppearance';
-import { useAuthUser } from '@/hooks/useAuthUser';
+import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { useLevelProgress } from '@/hooks/useLevelProgress';
 import { useProfile } from '@/hooks/useProfile';
 import { formatNumber } from '@/lib/format';

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { COLORS, type ColorName, RADII, SPACING } from '@/constants/theme';
 import type { PublicPlayer } from '@/core/competition/publicPlayer';
-import { useAuthUser } from '@/hooks/useAuthUser';
+import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { formatNumber } from '@/lib/format';
 
 const PODIUM_COLORS: ColorName[] = ['highlight', 'text', 'warning'];

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACING, TINTS } from '@/constants/theme';
 import type { EndpointOutput } from '@/core/api/endpoints';
-import { useAuthUser } from '@/hooks/useAuthUser';
+import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { useServerMutation } from '@/hooks/useServerMutation';
 
 import { PlayerSummary } from './PlayerSummary';

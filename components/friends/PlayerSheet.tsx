@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import type { PublicPlayer } from '@/core/competition/publicPlayer';
+import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { useFriendAction } from '@/hooks/compete/useFriendAction';
-import { useAuthUser } from '@/hooks/useAuthUser';
 
 import { PlayerSummary } from './PlayerSummary';
 

@@ -12,7 +12,7 @@ import { PLAYER_COLORS, SPACING } from '@/constants/theme';
 import { decidePkOutcome, type PkTarget } from '@/core/competition/pk';
 import type { SessionRecord } from '@/core/schemas/session';
 import { getRankingValue } from '@/core/session/ranking';
-import { useAuthUser } from '@/hooks/useAuthUser';
+import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { useProfile } from '@/hooks/useProfile';
 import { speakText } from '@/lib/audio/speech';
 import { formatNumber } from '@/lib/format';

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { isApiError } from '@/core/api/errors';
 import { useUnsyncedCount } from '@/hooks/account/useUnsyncedCount';
-import { useAuthUser } from '@/hooks/useAuthUser';
+import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { deleteCurrentAccount } from '@/lib/account/deleteCurrentAccount';
 import { signOutUser } from '@/lib/auth/signOutUser';
 import { requestConfirmation } from '@/lib/confirmation';

@@ -12,8 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/theme';
 import { isApiError } from '@/core/api/errors';
 import type { TeamDetails } from '@/core/teams/team';
+import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { useCheckIn } from '@/hooks/teams/useCheckIn';
-import { useAuthUser } from '@/hooks/useAuthUser';
 import { describeApiError } from '@/lib/api/describeApiError';
 
 export function CheckInCard({ team: { id, members } }: { team: TeamDetails }): ReactElement {
