@@ -5,7 +5,7 @@ import { ActivityFlow } from '@/components/activity/ActivityFlow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ACTIVITY_IDS, type ActivityId } from '@/core/activities/ids';
-import { SEPARATE_ROUTE_NAMES } from '@/hooks/useOpenActivity';
+import { SEPARATE_ROUTE_NAMES } from '@/hooks/activity/useOpenActivity';
 import type { ScreenProps } from '@/types/navigation';
 
 export function ActivityScreen({ route }: ScreenProps<{ activityId: ActivityId }>): ReactElement {

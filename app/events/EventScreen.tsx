@@ -9,10 +9,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import { getEventPhase } from '@/core/events/scheduledEvent';
+import { useOpenActivity } from '@/hooks/activity/useOpenActivity';
 import { useScheduledEvents } from '@/hooks/events/useScheduledEvents';
 import { useMembership } from '@/hooks/useMembership';
 import { useNowMs } from '@/hooks/useNowMs';
-import { useOpenActivity } from '@/hooks/useOpenActivity';
 import type { ScreenProps } from '@/types/navigation';
 
 export function EventScreen({ route }: ScreenProps<{ eventId: string }>): ReactElement {

@@ -11,7 +11,7 @@ import { assignRanks } from '@/core/competition/assignRanks';
 import { computeSum } from '@/core/math/scalar';
 import type { TeamDetails } from '@/core/teams/team';
 import type { TeamTask } from '@/core/teams/teamTask';
-import { useOpenActivity } from '@/hooks/useOpenActivity';
+import { useOpenActivity } from '@/hooks/activity/useOpenActivity';
 import { useServerMutation } from '@/hooks/useServerMutation';
 import { formatDateTime, formatNumber } from '@/lib/format';
 import { confirmTeamAction } from '@/lib/teams/confirmTeamAction';
