@@ -8,7 +8,7 @@ import { PurchasesUnavailable } from '@/components/membership/PurchasesUnavailab
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useBilling } from '@/hooks/membership/useBilling';
-import { useMembership } from '@/hooks/useMembership';
+import { useMembership } from '@/hooks/membership/useMembership';
 import { takeDeferredAction } from '@/lib/membership/deferredAction';
 import { requestMembershipSync } from '@/lib/membership/startMembership';
 import { showToast } from '@/lib/toast';

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ARENA_RULES_VERSION, type RoomOptions } from '@/core/arena/room';
-import { useMembership } from '@/hooks/useMembership';
+import { useMembership } from '@/hooks/membership/useMembership';
 import { useServerMutation } from '@/hooks/useServerMutation';
 import { useServerQuery } from '@/hooks/useServerQuery';
 

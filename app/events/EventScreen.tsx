@@ -11,7 +11,7 @@ import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import { getEventPhase } from '@/core/events/scheduledEvent';
 import { useOpenActivity } from '@/hooks/activity/useOpenActivity';
 import { useScheduledEvents } from '@/hooks/events/useScheduledEvents';
-import { useMembership } from '@/hooks/useMembership';
+import { useMembership } from '@/hooks/membership/useMembership';
 import { useNowMs } from '@/hooks/useNowMs';
 import type { ScreenProps } from '@/types/navigation';
 

@@ -12,8 +12,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { TINTS } from '@/constants/theme';
 import { ROOM_CODE_FORMAT } from '@/core/arena/room';
 import { useJoinRoom } from '@/hooks/arena/useJoinRoom';
-import { useMembership } from '@/hooks/useMembership';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { useMembership } from '@/hooks/membership/useMembership';
+import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
 import { useServerQuery } from '@/hooks/useServerQuery';
 
 import { RoomList } from './RoomList';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getEventPhase } from '@/core/events/scheduledEvent';
 import { useMedalAnnouncements } from '@/hooks/events/useMedalAnnouncements';
 import { useScheduledEvents } from '@/hooks/events/useScheduledEvents';
-import { useMembership } from '@/hooks/useMembership';
+import { useMembership } from '@/hooks/membership/useMembership';
 import { useNowMs } from '@/hooks/useNowMs';
 
 import { EventCard } from './EventCard';

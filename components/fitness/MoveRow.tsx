@@ -6,8 +6,8 @@ import { PremiumLock } from '@/components/membership/PremiumLock';
 import { ListRow } from '@/components/ui/ListRow';
 import { EXERCISES, isRest } from '@/core/fitness/exercises';
 import type { Move } from '@/core/schemas/move';
-import { useMembership } from '@/hooks/useMembership';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { useMembership } from '@/hooks/membership/useMembership';
+import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
 import { localizeText } from '@/lib/content/localizeText';
 
 import { MoveThumbnail } from './MoveThumbnail';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
 
 /** Replaces the body of a premium screen that a link opened, or that was open at the expiry. */
 export function LockedState(): ReactElement {

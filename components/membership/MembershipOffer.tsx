@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import type { Entitlement } from '@/core/membership/entitlement';
-import { useMembership } from '@/hooks/useMembership';
+import { useMembership } from '@/hooks/membership/useMembership';
 import { formatDate } from '@/lib/format';
 
 import { BenefitTable } from './BenefitTable';

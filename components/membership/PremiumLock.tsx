@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components/ui/Pill';
-import { useMembership } from '@/hooks/useMembership';
+import { useMembership } from '@/hooks/membership/useMembership';
 
 /** The badge of a premium row or tile. Members see nothing. */
 export function PremiumLock(): ReactElement | null {

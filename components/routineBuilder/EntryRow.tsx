@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, LAYOUT, RADII, SPACING } from '@/constants/theme';
 import type { RoutineEntry } from '@/hooks/fitness/useRoutineEntries';
-import { useMembership } from '@/hooks/useMembership';
+import { useMembership } from '@/hooks/membership/useMembership';
 import { formatMoveDuration } from '@/lib/fitness/formatWorkout';
 
 import { DRAG_HANDLE_STYLE } from './dragStyles';

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import type { Move } from '@/core/schemas/move';
 import type { PaletteDragHandlers } from '@/hooks/fitness/usePaletteDrag';
-import { useMembership } from '@/hooks/useMembership';
+import { useMembership } from '@/hooks/membership/useMembership';
 import { localizeText } from '@/lib/content/localizeText';
 
 export const PALETTE_THUMBNAIL_SIZE = 64;

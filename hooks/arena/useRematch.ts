@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ARENA_RULES_VERSION, type Room } from '@/core/arena/room';
-import { useMembership } from '@/hooks/useMembership';
+import { useMembership } from '@/hooks/membership/useMembership';
 import { useServerMutation } from '@/hooks/useServerMutation';
 
 interface RematchAction {

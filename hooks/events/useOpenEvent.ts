@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { OfficialEvent } from '@/core/schemas/event';
-
-import { usePremiumGate } from '../usePremiumGate';
+import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
 
 export function useOpenEvent(): (event: OfficialEvent) => void {
   const navigation = useNavigation();

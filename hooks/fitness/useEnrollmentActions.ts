@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Plan } from '@/core/schemas/plan';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
 import { requestConfirmation } from '@/lib/confirmation';
 import { localizeText } from '@/lib/content/localizeText';
 import { joinPlan, quitPlan } from '@/lib/fitness/enrollmentStore';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { PlanDay } from '@/core/fitness/planSchedule';
 import type { Plan } from '@/core/schemas/plan';
-import { usePremiumGate } from '@/hooks/usePremiumGate';
+import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
 
 export function usePlanDayStart(plan: Plan): (day: PlanDay) => void {
   const navigation = useNavigation();
