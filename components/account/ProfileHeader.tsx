@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING, TINTS } from '@/constants/theme';
 import { useAppearance } from '@/hooks/activity/useAppearance';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
-import { useLevelProgress } from '@/hooks/useLevelProgress';
+import { useLevelProgress } from '@/hooks/progress/useLevelProgress';
 import { useProfile } from '@/hooks/useProfile';
 import { formatNumber } from '@/lib/format';
 

@@ -6,8 +6,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Pill } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
 import { LAYOUT } from '@/constants/theme';
+import { useLevelProgress } from '@/hooks/progress/useLevelProgress';
 import { useStreakDays } from '@/hooks/progress/useStreakDays';
-import { useLevelProgress } from '@/hooks/useLevelProgress';
 
 /** In a narrower window, a streak fits beside the title only in small type. */
 const MIN_REGULAR_WINDOW_WIDTH = 390;

@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getLevelProgress, type LevelProgress } from '@/core/progress/xp';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { readXp } from '@/lib/db/totalQueries';
-
-import { useLocalQuery } from './useLocalQuery';
 
 /** Derived from the records on this device, so it includes sessions that have not been uploaded. */
 export function useLevelProgress(): UseQueryResult<LevelProgress> {
