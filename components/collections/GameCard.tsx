@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import type { FunSportId, SportsShowId } from '@/core/activities/ids';
-import { useHardestLevelBest } from '@/hooks/useHardestLevelBest';
+import { useHardestLevelBest } from '@/hooks/history/useHardestLevelBest';
 import { formatNumber } from '@/lib/format';
 import { formatMeasurement } from '@/lib/session/formatSession';
 

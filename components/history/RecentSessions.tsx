@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useRecentSessions } from '@/hooks/useRecentSessions';
+import { useRecentSessions } from '@/hooks/history/useRecentSessions';
 import { useToday } from '@/hooks/useToday';
 
 import { SessionRow } from './SessionRow';

@@ -18,7 +18,7 @@ import { SPACING } from '@/constants/theme';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import { isRecordSession } from '@/core/competition/leaderboard';
 import { getUnrankedReason } from '@/core/session/ranking';
-import { useBestResult } from '@/hooks/useBestResult';
+import { useBestResult } from '@/hooks/history/useBestResult';
 import type { StoredRecord } from '@/lib/db/recordQueries';
 import { formatNumber } from '@/lib/format';
 import { formatMode } from '@/lib/session/formatSession';

@@ -16,7 +16,7 @@ import { ROUTINES } from '@/core/activities/party/routines';
 import type { StageId } from '@/core/activities/party/stages';
 import { TRACKS } from '@/core/activities/party/tracks';
 import type { PartyProgress } from '@/core/schemas/partyProgress';
-import { useBestResult } from '@/hooks/useBestResult';
+import { useBestResult } from '@/hooks/history/useBestResult';
 import { formatNumber } from '@/lib/format';
 
 import { StarRating } from './StarRating';

@@ -1,8 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { readSessions, type SessionListItem } from '@/lib/db/sessionQueries';
-
-import { useLocalQuery } from './useLocalQuery';
 
 export function useRecentSessions(limit: number): UseQueryResult<SessionListItem[]> {
   return useLocalQuery(['recentSessions', limit], (executor) => readSessions(executor, { limit }));

@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ResultCategory, SessionSummary } from '@/core/history/sessionSummary';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { readBestResult } from '@/lib/db/sessionQueries';
-
-import { useLocalQuery } from './useLocalQuery';
 
 export function useBestResult(category: ResultCategory): UseQueryResult<SessionSummary | null> {
   const { activity, mode, target, variant, players } = category;

@@ -4,9 +4,8 @@ import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import type { ActivityId } from '@/core/activities/ids';
 import type { SessionSummary } from '@/core/history/sessionSummary';
 import { getDefaultMode } from '@/core/session/createSettings';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { readBestResult } from '@/lib/db/sessionQueries';
-
-import { useLocalQuery } from './useLocalQuery';
 
 /** Returns the one-player record in the default mode, at the last of the activity's variants that has one. */
 export function useHardestLevelBest(activity: ActivityId): UseQueryResult<SessionSummary | null> {

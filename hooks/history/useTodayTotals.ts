@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useToday } from '@/hooks/useToday';
 import { EMPTY_TOTALS, readDailyTotals, type Totals } from '@/lib/db/totalQueries';
-
-import { useLocalQuery } from './useLocalQuery';
-import { useToday } from './useToday';
 
 export function useTodayTotals(): UseQueryResult<Totals> {
   const today = useToday();
