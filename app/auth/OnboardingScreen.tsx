@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useProfileForm } from '@/hooks/useProfileForm';
+import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { signOutUser } from '@/lib/auth/signOutUser';
 import { completeOnboarding } from '@/lib/account/completeOnboarding';
 

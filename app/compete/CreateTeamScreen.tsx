@@ -9,8 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { createTeamSettingsSchema } from '@/core/teams/team';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { useTeamNavigation } from '@/hooks/teams/useTeamNavigation';
-import { useProfile } from '@/hooks/useProfile';
 import { useServerMutation } from '@/hooks/useServerMutation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 

@@ -8,8 +8,8 @@ import { TestResultHeadline } from '@/components/fitnessTest/TestResultHeadline'
 import type { FitnessTestState, TestParameters } from '@/core/activities/fitnessTest/types';
 import { createFitnessTest } from '@/core/fitnessTest/createFitnessTest';
 import { getTestSubject } from '@/core/fitnessTest/grading';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { usePreferences } from '@/hooks/usePreferences';
-import { useProfile } from '@/hooks/useProfile';
 import { useToday } from '@/hooks/useToday';
 import { saveFitnessTest } from '@/lib/fitnessTest/saveFitnessTest';
 import type { SessionController } from '@/lib/session/sessionController';

@@ -7,7 +7,7 @@ import { RunModeCard } from '@/components/running/RunModeCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/constants/theme';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { useUnit } from '@/hooks/useUnit';
 
 export function RunningScreen(): ReactElement {

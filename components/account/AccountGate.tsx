@@ -8,8 +8,8 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useAccountState } from '@/hooks/account/useAccountState';
 import { useAccountStatus, type AccountStatus } from '@/hooks/account/useAccountStatus';
+import { ProfileContext } from '@/hooks/profile/useProfile';
 import { useDailyReminder } from '@/hooks/useDailyReminder';
-import { ProfileContext } from '@/hooks/useProfile';
 import { switchAccount } from '@/lib/account/accountLifecycle';
 import { signOutUser } from '@/lib/auth/signOutUser';
 

@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING, TINTS } from '@/constants/theme';
 import { useAppearance } from '@/hooks/activity/useAppearance';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { useLevelProgress } from '@/hooks/progress/useLevelProgress';
-import { useProfile } from '@/hooks/useProfile';
 import { formatNumber } from '@/lib/format';
 
 export function ProfileHeader(): ReactElement {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAppearance } from '@/hooks/activity/useAppearance';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 
 import { AvatarThumbnail } from './AvatarThumbnail';
 

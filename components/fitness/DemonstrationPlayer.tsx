@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PainterView } from '@/components/drawing/PainterView';
 import { RADII } from '@/constants/theme';
 import type { Demonstration } from '@/core/animation/demonstration';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { DEMONSTRATION_BACKGROUND, drawDemonstration } from '@/overlays/demonstration/drawDemonstration';
 
 const SIZE = { width: 320, height: 232 };

@@ -5,7 +5,7 @@ import { Svg } from 'react-native-svg';
 import { renderSvgElements } from '@/components/avatar/renderSvgElements';
 import { RADII } from '@/constants/theme';
 import type { Demonstration } from '@/core/animation/demonstration';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { DEMONSTRATION_BACKGROUND, drawDemonstrationStill } from '@/overlays/demonstration/drawDemonstration';
 
 /** Inside a view box of 100 by 100. */

@@ -9,8 +9,8 @@ import { getTestSubject } from '@/core/fitnessTest/grading';
 import { NO_SCHOOL_GRADE } from '@/core/input/profileForm';
 import { isMinor } from '@/core/schemas/profile';
 import { useTestFormat } from '@/hooks/fitnessTest/useTestFormat';
-import { useProfile } from '@/hooks/useProfile';
-import { useSaveProfile } from '@/hooks/useSaveProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
+import { useSaveProfile } from '@/hooks/profile/useSaveProfile';
 import { useToday } from '@/hooks/useToday';
 import { useUnit } from '@/hooks/useUnit';
 

@@ -4,7 +4,7 @@ import { gradeRopeSession } from '@/core/fitnessTest/gradeRopeSession';
 import { getTestSubject } from '@/core/fitnessTest/grading';
 import type { SessionRecord } from '@/core/schemas/session';
 import { useTestFormat } from '@/hooks/fitnessTest/useTestFormat';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 
 import { ItemResultCard } from './ItemResultCard';
 

@@ -12,7 +12,7 @@ import { getTestSubject } from '@/core/fitnessTest/grading';
 import { ITEM_DEMONSTRATIONS } from '@/core/fitnessTest/itemDemonstrations';
 import { TEST_ITEMS, type TestItem } from '@/core/schemas/fitnessTest';
 import { useTestFormat } from '@/hooks/fitnessTest/useTestFormat';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { useToday } from '@/hooks/useToday';
 
 /** The four items; each opens its demonstration. */

@@ -9,7 +9,7 @@ import { COLORS } from '@/constants/theme';
 import type { DateRange, PeriodUnit } from '@/core/health/chartPeriod';
 import type { ChartMetric, PeriodSummary } from '@/core/health/summarizePeriod';
 import type { MetricFormat } from '@/hooks/health/useMetricFormat';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { formatDate } from '@/lib/format';
 
 import { ActivityChart } from './ActivityChart';
@@ -57,7 +57,11 @@ export function PeriodCard({
             {selected ? formatRange(intervalUnit, selected) : formatRange(unit, summary)}
           </Text>
           <Text variant="hero" testID="period-total">
-{formatValue(total)}{' '}<Text variant="label" color="textSecondary" style={styles.unit}>{unitLabel}</Text></Text>
+            {formatValue(total)}{' '}
+            <Text variant="label" color="textSecondary" style={styles.unit}>
+              {unitLabel}
+            </Text>
+          </Text>
         </View>
         {pager}
       </Row>
@@ -87,7 +91,7 @@ export function PeriodCard({
           </>
         )}
       </Row>
-{unit === 'year' && <Text variant="caption">{t('health.averageBars')}</Text>}
+      {unit === 'year' && <Text variant="caption">{t('health.averageBars')}</Text>}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useTodayTotals } from '@/hooks/history/useTodayTotals';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import type { Totals } from '@/lib/db/totalQueries';
 import { formatNumber } from '@/lib/format';
 

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/constants/theme';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 
 /** Explains how to win the crown, or shows the account holder wearing it. */
 export function CrownCard({ isWon }: { isWon: boolean }): ReactElement {

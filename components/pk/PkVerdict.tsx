@@ -13,7 +13,7 @@ import { decidePkOutcome, type PkTarget } from '@/core/competition/pk';
 import type { SessionRecord } from '@/core/schemas/session';
 import { getRankingValue } from '@/core/session/ranking';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { speakText } from '@/lib/audio/speech';
 import { formatNumber } from '@/lib/format';
 

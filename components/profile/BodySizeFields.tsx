@@ -7,8 +7,8 @@ import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { UNIT_SYSTEMS } from '@/core/units/units';
+import type { ProfileForm } from '@/hooks/profile/useProfileForm';
 import { usePreferences } from '@/hooks/usePreferences';
-import type { ProfileForm } from '@/hooks/useProfileForm';
 import { useUnit } from '@/hooks/useUnit';
 
 import { LabeledControl } from './LabeledControl';

@@ -6,7 +6,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { GENDERS } from '@/core/schemas/profile';
-import type { ProfileForm } from '@/hooks/useProfileForm';
+import type { ProfileForm } from '@/hooks/profile/useProfileForm';
 
 import { BodySizeFields } from './BodySizeFields';
 import { LabeledControl } from './LabeledControl';

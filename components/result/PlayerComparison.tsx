@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { PLAYER_COLORS } from '@/constants/theme';
 import type { SessionRecord } from '@/core/schemas/session';
 import { getContestField } from '@/core/session/winner';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { formatNumber } from '@/lib/format';
 
 export function PlayerComparison({ record }: { record: SessionRecord }): ReactElement {

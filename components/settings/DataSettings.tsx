@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useProfile } from '@/hooks/useProfile';
-import { useSaveProfile } from '@/hooks/useSaveProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
+import { useSaveProfile } from '@/hooks/profile/useSaveProfile';
 
 import { ExportRow } from './ExportRow';
 import { SyncStatusRow } from './SyncStatusRow';

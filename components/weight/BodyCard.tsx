@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { computeBodyMassIndex } from '@/core/health/bodyMassIndex';
 import { formatHeightText } from '@/core/input/heightField';
 import { toDisplayValue } from '@/core/units/units';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { usePreferences } from '@/hooks/usePreferences';
-import { useProfile } from '@/hooks/useProfile';
 import { useUnit } from '@/hooks/useUnit';
 
 import { BmiScale } from './BmiScale';

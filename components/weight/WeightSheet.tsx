@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { createWeightFormSchema } from '@/core/input/healthForms';
 import type { WeightEntry } from '@/core/schemas/weight';
 import { toDisplayValue } from '@/core/units/units';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { useUnit } from '@/hooks/useUnit';
 import { createEntryIdentity } from '@/lib/health/createEntryIdentity';
 import { deleteWeight, saveWeight } from '@/lib/health/weightStore';

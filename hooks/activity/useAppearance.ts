@@ -1,5 +1,5 @@
 import { hasCrown } from '@/core/activities/party/progress';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { useRecords } from '@/hooks/useRecords';
 import type { Appearance } from '@/overlays/types';
 

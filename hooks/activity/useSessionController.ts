@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { SessionRecord } from '@/core/schemas/session';
 import { createSettings } from '@/core/session/createSettings';
 import type { Session, SessionSettings } from '@/core/session/types';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { getPreferences } from '@/lib/preferences';
 import type { LoadedActivity } from '@/lib/session/loadActivity';
 import {

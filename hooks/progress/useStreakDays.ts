@@ -1,5 +1,5 @@
+import { useProfile } from '@/hooks/profile/useProfile';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { useProfile } from '@/hooks/useProfile';
 import { useToday } from '@/hooks/useToday';
 import { readStreakDays } from '@/lib/db/progressQueries';
 

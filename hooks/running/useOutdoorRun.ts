@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { OUTDOOR_RUN_RULES, type OutdoorRunState } from '@/core/activities/outdoorRun/rules';
 import { createSettings } from '@/core/session/createSettings';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { createRunControls, type RunControls } from '@/lib/running/runControls';
 import type { StepSource } from '@/lib/running/stepSource';
 import { createSessionController, type SessionController } from '@/lib/session/sessionController';

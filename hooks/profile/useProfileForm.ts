@@ -11,10 +11,9 @@ import {
 } from '@/core/input/profileForm';
 import { isMinor, type ProfileDetails } from '@/core/schemas/profile';
 import type { UnitSystem } from '@/core/units/units';
+import { usePreferences } from '@/hooks/usePreferences';
 import { updatePreferences } from '@/lib/preferences';
 import { showToast } from '@/lib/toast';
-
-import { usePreferences } from './usePreferences';
 
 export interface ProfileForm {
   control: Control<ProfileFormValues, unknown, ProfileDetails>;
