@@ -9,7 +9,7 @@ import type { FitnessTestState, TestParameters } from '@/core/activities/fitness
 import { createFitnessTest } from '@/core/fitnessTest/createFitnessTest';
 import { getTestSubject } from '@/core/fitnessTest/grading';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/settings/usePreferences';
 import { useToday } from '@/hooks/useToday';
 import { saveFitnessTest } from '@/lib/fitnessTest/saveFitnessTest';
 import type { SessionController } from '@/lib/session/sessionController';

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/constants/theme';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { useUnit } from '@/hooks/useUnit';
+import { useUnit } from '@/hooks/settings/useUnit';
 
 export function RunningScreen(): ReactElement {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useAccountState } from '@/hooks/account/useAccountState';
 import { useAccountStatus, type AccountStatus } from '@/hooks/account/useAccountStatus';
 import { ProfileContext } from '@/hooks/profile/useProfile';
-import { useDailyReminder } from '@/hooks/useDailyReminder';
+import { useDailyReminder } from '@/hooks/settings/useDailyReminder';
 import { switchAccount } from '@/lib/account/accountLifecycle';
 import { signOutUser } from '@/lib/auth/signOutUser';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { getDisplayQuantity } from '@/core/fitnessTest/messages';
 import type { TestItem } from '@/core/schemas/fitnessTest';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/settings/usePreferences';
 
 /** The signed change of an item since its previous result; a first result has none. */
 export function ChangeLabel({ item, change }: { item: TestItem; change?: number }): ReactElement | null {

@@ -7,7 +7,7 @@ import { GRADE_COLORS } from '@/constants/gradeColors';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { getDisplayQuantity } from '@/core/fitnessTest/messages';
 import { GRADES, type ItemResult } from '@/core/schemas/fitnessTest';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/settings/usePreferences';
 
 /** The grades from D to A with their lowest values, filled up to the grade of `result`. */
 export function GradeScale({ result }: { result: ItemResult }): ReactElement {

@@ -11,8 +11,8 @@ import { isMinor } from '@/core/schemas/profile';
 import { useTestFormat } from '@/hooks/fitnessTest/useTestFormat';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useSaveProfile } from '@/hooks/profile/useSaveProfile';
+import { useUnit } from '@/hooks/settings/useUnit';
 import { useToday } from '@/hooks/useToday';
-import { useUnit } from '@/hooks/useUnit';
 
 /** The profile fields that the test depends on. */
 export function GradingSettings(): ReactElement {

@@ -8,8 +8,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { UNIT_SYSTEMS } from '@/core/units/units';
 import type { ProfileForm } from '@/hooks/profile/useProfileForm';
-import { usePreferences } from '@/hooks/usePreferences';
-import { useUnit } from '@/hooks/useUnit';
+import { usePreferences } from '@/hooks/settings/usePreferences';
+import { useUnit } from '@/hooks/settings/useUnit';
 
 import { LabeledControl } from './LabeledControl';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { StatCard } from '@/components/ui/StatCard';
 import { toDisplayValue } from '@/core/units/units';
-import { useUnit } from '@/hooks/useUnit';
+import { useUnit } from '@/hooks/settings/useUnit';
 import { formatNumber } from '@/lib/format';
 
 export function RunFigures({

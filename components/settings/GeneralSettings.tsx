@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { OptionPicker } from '@/components/ui/OptionPicker';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { UNIT_SYSTEMS } from '@/core/units/units';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/settings/usePreferences';
 import { LANGUAGE_PREFERENCES, updatePreferences } from '@/lib/preferences';
 
 export function GeneralSettings(): ReactElement {

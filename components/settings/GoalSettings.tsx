@@ -12,7 +12,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { DAILY_GOAL_RANGE_MIN } from '@/core/schemas/profile';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useSaveProfile } from '@/hooks/profile/useSaveProfile';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/settings/usePreferences';
 import { formatTime } from '@/lib/format';
 import { updatePreferences } from '@/lib/preferences';
 import { REMINDER_SCHEDULER } from '@/lib/reminder/reminderScheduler';

@@ -9,8 +9,8 @@ import { computeBodyMassIndex } from '@/core/health/bodyMassIndex';
 import { formatHeightText } from '@/core/input/heightField';
 import { toDisplayValue } from '@/core/units/units';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { usePreferences } from '@/hooks/usePreferences';
-import { useUnit } from '@/hooks/useUnit';
+import { usePreferences } from '@/hooks/settings/usePreferences';
+import { useUnit } from '@/hooks/settings/useUnit';
 
 import { BmiScale } from './BmiScale';
 

@@ -9,7 +9,7 @@ import { createChartAxis } from '@/core/health/chartAxis';
 import type { WeightPoint, WeightTrend } from '@/core/health/weightTrend';
 import { getFraction, interpolate } from '@/core/math/scalar';
 import { getDayIndex } from '@/core/time/dayIndex';
-import { useUnit } from '@/hooks/useUnit';
+import { useUnit } from '@/hooks/settings/useUnit';
 import { formatDate } from '@/lib/format';
 
 /** The space before the first point and after the last, as a fraction of the plot's width. */

@@ -8,8 +8,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { WeightEntry } from '@/core/schemas/weight';
 import { useWeightChangeFormat } from '@/hooks/health/useWeightChangeFormat';
+import { useUnit } from '@/hooks/settings/useUnit';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { useUnit } from '@/hooks/useUnit';
 import { readRecords } from '@/lib/db/recordQueries';
 import { formatRelativeDate } from '@/lib/format';
 

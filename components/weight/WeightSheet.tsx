@@ -10,7 +10,7 @@ import { createWeightFormSchema } from '@/core/input/healthForms';
 import type { WeightEntry } from '@/core/schemas/weight';
 import { toDisplayValue } from '@/core/units/units';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { useUnit } from '@/hooks/useUnit';
+import { useUnit } from '@/hooks/settings/useUnit';
 import { createEntryIdentity } from '@/lib/health/createEntryIdentity';
 import { deleteWeight, saveWeight } from '@/lib/health/weightStore';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getNextGradeMessage, getValueMessage } from '@/core/fitnessTest/messages';
 import type { ItemResult, TestItem, TestSubject } from '@/core/schemas/fitnessTest';
 import type { Message } from '@/core/session/types';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/settings/usePreferences';
 
 interface TestFormat {
   formatValue(item: TestItem, value: number): string;

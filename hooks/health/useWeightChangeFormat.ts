@@ -1,5 +1,5 @@
 import { toDisplayValue } from '@/core/units/units';
-import { useUnit } from '@/hooks/useUnit';
+import { useUnit } from '@/hooks/settings/useUnit';
 
 /** Returns a formatter of signed changes, such as "−0.4 kg". A change that rounds to zero has no sign. */
 export function useWeightChangeFormat(): (changeKg: number) => string {

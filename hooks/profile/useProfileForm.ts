@@ -11,7 +11,7 @@ import {
 } from '@/core/input/profileForm';
 import { isMinor, type ProfileDetails } from '@/core/schemas/profile';
 import type { UnitSystem } from '@/core/units/units';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/settings/usePreferences';
 import { updatePreferences } from '@/lib/preferences';
 import { showToast } from '@/lib/toast';
 

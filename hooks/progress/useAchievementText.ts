@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AchievementProgress } from '@/core/progress/evaluateAchievements';
 import { toDisplayValue } from '@/core/units/units';
-import { useUnit } from '@/hooks/useUnit';
+import { useUnit } from '@/hooks/settings/useUnit';
 import { formatNumber } from '@/lib/format';
 
 interface AchievementText {
