@@ -7,9 +7,9 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { StatCard } from '@/components/ui/StatCard';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { useLevelProgress } from '@/hooks/progress/useLevelProgress';
 import { useStreakDays } from '@/hooks/progress/useStreakDays';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { readAchievements } from '@/lib/db/progressQueries';
 import { formatNumber } from '@/lib/format';
 

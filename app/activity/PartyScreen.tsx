@@ -7,7 +7,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { hasCrown } from '@/core/activities/party/progress';
 import { PARTY_TIERS } from '@/core/activities/party/stages';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/data/useRecords';
 
 export function PartyScreen(): ReactElement {
   const { t } = useTranslation();

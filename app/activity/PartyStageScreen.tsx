@@ -8,7 +8,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { isStageUnlocked } from '@/core/activities/party/progress';
 import { isStageId } from '@/core/activities/party/stages';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/data/useRecords';
 import type { ScreenProps } from '@/types/navigation';
 
 export function PartyStageScreen({ route }: ScreenProps<{ stageId: string }>): ReactElement {

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord } from '@/hooks/data/useRecords';
 import { confirmDeletion } from '@/lib/confirmDeletion';
 import { deleteRecord } from '@/lib/db/recordStore';
 import { formatRelativeDate, formatTime } from '@/lib/format';

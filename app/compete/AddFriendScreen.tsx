@@ -8,7 +8,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { FRIEND_CODE_FORMAT } from '@/core/competition/friends';
 import { parseShortCode } from '@/core/competition/shortCode';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 import type { ScreenProps } from '@/types/navigation';
 
 /** The destination of a friend link. Opening it sends no request. */

@@ -10,7 +10,7 @@ import { Pill } from '@/components/ui/Pill';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import type { PastMatch } from '@/core/arena/room';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 import { formatRoomTitle } from '@/lib/arena/formatRoomTitle';
 import { formatRankingValue } from '@/lib/competition/formatRankingValue';
 import { formatRelativeDate } from '@/lib/format';

@@ -15,7 +15,7 @@ import { ARENA_RULES_VERSION, ROOM_CODE_FORMAT, type Room } from '@/core/arena/r
 import { canPlayInRoom } from '@/core/arena/selectors';
 import { parseShortCode } from '@/core/competition/shortCode';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
-import { useServerQuery, type ServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery, type ServerQuery } from '@/hooks/data/useServerQuery';
 import type { ScreenProps } from '@/types/navigation';
 
 /** Also the destination of a room's link. Opening it does not join the room. */

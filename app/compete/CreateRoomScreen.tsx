@@ -9,9 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ARENA_RULES_VERSION, type RoomOptions } from '@/core/arena/room';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 import { useMembership } from '@/hooks/membership/useMembership';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { useServerQuery } from '@/hooks/useServerQuery';
 
 const DEFAULT_OPTIONS: RoomOptions = {
   activity: 'rope',

@@ -9,9 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { createTeamSettingsSchema } from '@/core/teams/team';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useTeamNavigation } from '@/hooks/teams/useTeamNavigation';
-import { useServerMutation } from '@/hooks/useServerMutation';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 
 export function CreateTeamScreen(): ReactElement {

@@ -7,8 +7,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_SEARCH_TEXT_LENGTH, TEAM_CODE_FORMAT } from '@/core/teams/team';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { useTeamNavigation } from '@/hooks/teams/useTeamNavigation';
-import { useServerMutation } from '@/hooks/useServerMutation';
 
 const SEARCH_DEBOUNCE_MS = 400;
 

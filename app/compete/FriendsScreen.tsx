@@ -9,7 +9,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { FRIEND_CODE_FORMAT } from '@/core/competition/friends';
 import { formatShortCode } from '@/core/competition/shortCode';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 
 /** Two people who swap codes both wait on this screen. */
 const REFETCH_INTERVAL_MS = 10_000;

@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { StatCard } from '@/components/ui/StatCard';
 import { PK_OUTCOMES } from '@/core/competition/pk';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 import { formatNumber } from '@/lib/format';
 
 export function PkHistoryScreen(): ReactElement {

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import { CHALLENGE_CODE_FORMAT, type PkTarget } from '@/core/competition/pk';
 import { parseShortCode } from '@/core/competition/shortCode';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 import type { ScreenProps } from '@/types/navigation';
 
 /** Under other rules, the record's seed would give a different game. */

@@ -13,9 +13,9 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { parseShortCode } from '@/core/competition/shortCode';
 import { MAX_TEAM_MEMBER_COUNT, TEAM_CODE_FORMAT } from '@/core/teams/team';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 import { useTeamNavigation } from '@/hooks/teams/useTeamNavigation';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { useServerQuery } from '@/hooks/useServerQuery';
 import type { ScreenProps } from '@/types/navigation';
 
 /** The destination of a team link. Opening it joins nothing. */

@@ -15,8 +15,8 @@ import { Screen } from '@/components/ui/Screen';
 import type { ApiErrorCode } from '@/core/api/errors';
 import { MAX_TEAM_MEMBER_COUNT, TEAM_CODE_FORMAT } from '@/core/teams/team';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 import { useTeamNavigation } from '@/hooks/teams/useTeamNavigation';
-import { useServerQuery } from '@/hooks/useServerQuery';
 import type { ScreenProps } from '@/types/navigation';
 
 const REFRESH_INTERVAL_MS = 30_000;

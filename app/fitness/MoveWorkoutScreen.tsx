@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { MissingContentScreen } from '@/components/fitness/MissingContentScreen';
 import { WorkoutFlow } from '@/components/fitness/WorkoutFlow';
 import { routineMoveSchema } from '@/core/schemas/routine';
-import { useContent } from '@/hooks/useContent';
+import { useContent } from '@/hooks/data/useContent';
 import { localizeText } from '@/lib/content/localizeText';
 import type { ScreenProps } from '@/types/navigation';
 

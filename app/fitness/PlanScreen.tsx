@@ -4,8 +4,8 @@ import { MissingContentScreen } from '@/components/fitness/MissingContentScreen'
 import { PlanDetails } from '@/components/plans/PlanDetails';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
+import { useContent } from '@/hooks/data/useContent';
 import { useCurrentPlan } from '@/hooks/fitness/useCurrentPlan';
-import { useContent } from '@/hooks/useContent';
 import type { ScreenProps } from '@/types/navigation';
 
 export function PlanScreen({ route }: ScreenProps<{ planId: string }>): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { RoutineLoader } from '@/components/fitness/RoutineLoader';
 import { WorkoutFlow } from '@/components/fitness/WorkoutFlow';
 import { PlanDayWorkout } from '@/components/plans/PlanDayWorkout';
-import { useContent } from '@/hooks/useContent';
+import { useContent } from '@/hooks/data/useContent';
 import type { ScreenProps } from '@/types/navigation';
 
 /** With `planId` and `day`, the workout counts for that day of the plan. */

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/data/useRecords';
 import { formatRelativeDate } from '@/lib/format';
 
 export function FitnessTestScreen(): ReactElement {

@@ -8,7 +8,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { VideoRow } from '@/components/videos/VideoRow';
 import { SPACING } from '@/constants/theme';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import type { Video } from '@/lib/videos/types';
 import { readVideos } from '@/lib/videos/videoStore';
 

@@ -5,7 +5,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { StatCard } from '@/components/ui/StatCard';
 import { computeSum } from '@/core/math/scalar';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { readLifetimeTotals, type Totals } from '@/lib/db/totalQueries';
 import { formatNumber } from '@/lib/format';
 

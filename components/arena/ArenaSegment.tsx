@@ -12,9 +12,9 @@ import { QueryState } from '@/components/ui/QueryState';
 import { TINTS } from '@/constants/theme';
 import { ROOM_CODE_FORMAT } from '@/core/arena/room';
 import { useJoinRoom } from '@/hooks/arena/useJoinRoom';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 import { useMembership } from '@/hooks/membership/useMembership';
 import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
-import { useServerQuery } from '@/hooks/useServerQuery';
 
 import { RoomList } from './RoomList';
 

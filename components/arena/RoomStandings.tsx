@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import type { Room } from '@/core/arena/room';
 import { STANDINGS_POLL_INTERVAL_MS } from '@/core/arena/timing';
 import { useRematch } from '@/hooks/arena/useRematch';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 import { formatRoomTitle } from '@/lib/arena/formatRoomTitle';
 
 import { MatchStandings } from './MatchStandings';

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { MIN_PLAYER_COUNT, type Room } from '@/core/arena/room';
 import { findParticipant } from '@/core/arena/selectors';
 import { MATCH_COUNTDOWN_MS } from '@/core/arena/timing';
-import { useServerMutation } from '@/hooks/useServerMutation';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 
 /** The host's Start button, or what the other players are waiting for. */
 

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { QueryState } from '@/components/ui/QueryState';
 import type { MealEntry } from '@/core/schemas/meal';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { formatNumber } from '@/lib/format';
 import { readDietDay } from '@/lib/health/dietQueries';
 

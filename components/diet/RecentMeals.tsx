@@ -6,7 +6,7 @@ import { LabeledControl } from '@/components/profile/LabeledControl';
 import { Chip } from '@/components/ui/Chip';
 import { SPACING } from '@/constants/theme';
 import type { MealEntry } from '@/core/schemas/meal';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { formatNumber } from '@/lib/format';
 import { readRecentMeals } from '@/lib/health/dietQueries';
 

@@ -10,8 +10,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import type { Medal } from '@/core/schemas/event';
-import { useContent } from '@/hooks/useContent';
-import { useRecords } from '@/hooks/useRecords';
+import { useContent } from '@/hooks/data/useContent';
+import { useRecords } from '@/hooks/data/useRecords';
 import { localizeText } from '@/lib/content/localizeText';
 import { formatDate } from '@/lib/format';
 

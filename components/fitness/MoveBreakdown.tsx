@@ -9,7 +9,7 @@ import { EXERCISES, isRest } from '@/core/fitness/exercises';
 import { getMoveResults, type MoveResult } from '@/core/fitness/workoutResult';
 import { TRANSITION_STEP } from '@/core/fitness/workoutSteps';
 import type { SessionRecord } from '@/core/schemas/session';
-import { useContent } from '@/hooks/useContent';
+import { useContent } from '@/hooks/data/useContent';
 import { localizeText } from '@/lib/content/localizeText';
 import { formatCalories, formatMoveDuration } from '@/lib/fitness/formatWorkout';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import type { FitnessCategory } from '@/core/schemas/move';
-import { useContent } from '@/hooks/useContent';
+import { useContent } from '@/hooks/data/useContent';
 import { toDisplayedRoutine } from '@/lib/fitness/displayedRoutine';
 
 import { getCategoryOptions } from './categories';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PremiumLock } from '@/components/membership/PremiumLock';
 import { getActiveMoves, hasPremiumMove } from '@/core/fitness/routineProperties';
+import { useContent } from '@/hooks/data/useContent';
 import { useWorkoutEstimate } from '@/hooks/fitness/useWorkoutEstimate';
 import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
-import { useContent } from '@/hooks/useContent';
 import type { DisplayedRoutine } from '@/lib/fitness/displayedRoutine';
 import { formatEstimate } from '@/lib/fitness/formatWorkout';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useContent } from '@/hooks/useContent';
-import { useRecord } from '@/hooks/useRecords';
+import { useContent } from '@/hooks/data/useContent';
+import { useRecord } from '@/hooks/data/useRecords';
 import { type DisplayedRoutine, toDisplayedRoutine } from '@/lib/fitness/displayedRoutine';
 
 import { MissingContentScreen } from './MissingContentScreen';

@@ -6,8 +6,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useContent } from '@/hooks/useContent';
-import { useRecords } from '@/hooks/useRecords';
+import { useContent } from '@/hooks/data/useContent';
+import { useRecords } from '@/hooks/data/useRecords';
 import { type DisplayedRoutine, toDisplayedRoutine } from '@/lib/fitness/displayedRoutine';
 
 import { getCategoryOptions } from './categories';

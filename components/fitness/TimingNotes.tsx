@@ -5,8 +5,8 @@ import { Text } from '@/components/ui/Text';
 import { isRest } from '@/core/fitness/exercises';
 import { resolveMoves } from '@/core/fitness/workoutSteps';
 import type { MoveSequence } from '@/core/schemas/routine';
+import { useContent } from '@/hooks/data/useContent';
 import { useWorkoutEstimate } from '@/hooks/fitness/useWorkoutEstimate';
-import { useContent } from '@/hooks/useContent';
 
 /** Explains why a routine's total time differs from the sum of its entries, when it does. */
 export function TimingNotes({ sequence }: { sequence: MoveSequence }): ReactElement | null {

@@ -8,8 +8,8 @@ import { SKIP_COMMAND } from '@/core/activities/workout/definition';
 import { EXERCISES } from '@/core/fitness/exercises';
 import { getActiveMoves, hasPremiumMove } from '@/core/fitness/routineProperties';
 import type { MoveSequence } from '@/core/schemas/routine';
+import { useContent } from '@/hooks/data/useContent';
 import { useMembership } from '@/hooks/membership/useMembership';
-import { useContent } from '@/hooks/useContent';
 import { createWorkoutParameters } from '@/lib/fitness/createWorkoutParameters';
 
 import { LockedScreen } from './LockedScreen';

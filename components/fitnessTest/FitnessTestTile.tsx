@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeTile } from '@/components/home/HomeTile';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/data/useRecords';
 
 export function FitnessTestTile(): ReactElement {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING, TINTS } from '@/constants/theme';
 import type { EndpointOutput } from '@/core/api/endpoints';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
-import { useServerMutation } from '@/hooks/useServerMutation';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 
 import { PlayerSummary } from './PlayerSummary';
 

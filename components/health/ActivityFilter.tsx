@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionPicker } from '@/components/ui/OptionPicker';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import { ACTIVITY_IDS, type ActivityId } from '@/core/activities/ids';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { readLifetimeTotals } from '@/lib/db/totalQueries';
 
 interface ActivityFilterProps {

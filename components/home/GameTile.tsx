@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import type { ActivityId } from '@/core/activities/ids';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { readBestResult } from '@/lib/db/sessionQueries';
 import { formatNumber } from '@/lib/format';
 

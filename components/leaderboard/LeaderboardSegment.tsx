@@ -7,7 +7,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { SPACING } from '@/constants/theme';
 import type { LeaderboardRow } from '@/core/competition/leaderboard';
 import { useBoardFilter } from '@/hooks/compete/useBoardFilter';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 
 import { EmptyBoard } from './EmptyBoard';
 import { LeaderboardFilters } from './LeaderboardFilters';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeTile } from '@/components/home/HomeTile';
 import { countStars } from '@/core/activities/party/progress';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords } from '@/hooks/data/useRecords';
 
 export function PartyTile(): ReactElement {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { QueryState } from '@/components/ui/QueryState';
 import { isRecordSession } from '@/core/competition/leaderboard';
 import type { SessionRecord } from '@/core/schemas/session';
 import { useAccountState } from '@/hooks/account/useAccountState';
-import { useRecord } from '@/hooks/useRecords';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useRecord } from '@/hooks/data/useRecords';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 import { formatRankedActivity } from '@/lib/competition/formatRankedActivity';
 import { retryUploads } from '@/lib/db/recordStore';
 

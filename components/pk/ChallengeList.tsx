@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { EndpointOutput } from '@/core/api/endpoints';
 import { CHALLENGE_CODE_FORMAT } from '@/core/competition/pk';
-import { useServerMutation } from '@/hooks/useServerMutation';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { formatRankedActivity } from '@/lib/competition/formatRankedActivity';
 import { formatRankingValue } from '@/lib/competition/formatRankingValue';
 

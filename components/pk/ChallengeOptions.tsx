@@ -12,7 +12,7 @@ import { CHALLENGE_CODE_FORMAT, CHALLENGE_DURATION_DAYS } from '@/core/competiti
 import { formatShortCode } from '@/core/competition/shortCode';
 import type { SessionRecord } from '@/core/schemas/session';
 import { getRankingValue } from '@/core/session/ranking';
-import { useServerMutation } from '@/hooks/useServerMutation';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { formatRankedActivity } from '@/lib/competition/formatRankedActivity';
 import { formatRankingValue } from '@/lib/competition/formatRankingValue';
 

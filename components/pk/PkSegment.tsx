@@ -13,7 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/constants/theme';
 import { useBoardFilter } from '@/hooks/compete/useBoardFilter';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 
 import { ChallengeList } from './ChallengeList';
 import { OpponentLists } from './OpponentLists';

@@ -8,10 +8,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Pill } from '@/components/ui/Pill';
 import { getEnrollmentState } from '@/core/fitness/planSchedule';
 import type { Plan } from '@/core/schemas/plan';
+import { useContent } from '@/hooks/data/useContent';
+import { useRecords } from '@/hooks/data/useRecords';
 import { useCurrentPlan } from '@/hooks/fitness/useCurrentPlan';
 import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
-import { useContent } from '@/hooks/useContent';
-import { useRecords } from '@/hooks/useRecords';
 import { localizeText } from '@/lib/content/localizeText';
 import { formatPlanLength } from '@/lib/fitness/formatWorkout';
 

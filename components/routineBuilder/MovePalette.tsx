@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 import type { FitnessCategory, Move } from '@/core/schemas/move';
+import { useContent } from '@/hooks/data/useContent';
 import type { PaletteDragHandlers } from '@/hooks/fitness/usePaletteDrag';
-import { useContent } from '@/hooks/useContent';
 
 import { PaletteCard } from './PaletteCard';
 

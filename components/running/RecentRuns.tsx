@@ -5,7 +5,7 @@ import { SessionRow } from '@/components/history/SessionRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { RUNNING_IDS } from '@/core/activities/ids';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { readSessions } from '@/lib/db/sessionQueries';
 
 const RUN_COUNT = 5;

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import type { TeamMember } from '@/core/teams/team';
-import { useServerMutation } from '@/hooks/useServerMutation';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { confirmTeamAction } from '@/lib/teams/confirmTeamAction';
 
 interface MemberSheetProps {

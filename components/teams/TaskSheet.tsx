@@ -12,7 +12,7 @@ import { computeSum } from '@/core/math/scalar';
 import type { TeamDetails } from '@/core/teams/team';
 import type { TeamTask } from '@/core/teams/teamTask';
 import { useOpenActivity } from '@/hooks/activity/useOpenActivity';
-import { useServerMutation } from '@/hooks/useServerMutation';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { formatDateTime, formatNumber } from '@/lib/format';
 import { confirmTeamAction } from '@/lib/teams/confirmTeamAction';
 import { getActivityTitle, getTaskTitle } from '@/lib/teams/describeTask';

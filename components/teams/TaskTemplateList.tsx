@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useContent } from '@/hooks/useContent';
+import { useContent } from '@/hooks/data/useContent';
 import { localizeText } from '@/lib/content/localizeText';
 import { formatNumber } from '@/lib/format';
 import { getCountLabel } from '@/lib/teams/describeTask';

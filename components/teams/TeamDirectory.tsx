@@ -8,8 +8,8 @@ import { Pill } from '@/components/ui/Pill';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { MAX_TEAM_MEMBER_COUNT, type TeamSummary } from '@/core/teams/team';
-import { useServerMutation } from '@/hooks/useServerMutation';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 
 import { TeamRow } from './TeamRow';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import type { TeamDetails } from '@/core/teams/team';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { useTeamNavigation } from '@/hooks/teams/useTeamNavigation';
-import { useServerMutation } from '@/hooks/useServerMutation';
 import { confirmTeamAction } from '@/lib/teams/confirmTeamAction';
 
 export function TeamExitActions({ team, isOwner }: { team: TeamDetails; isOwner: boolean }): ReactElement {

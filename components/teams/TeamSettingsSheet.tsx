@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { createTeamSettingsSchema, type TeamDetails } from '@/core/teams/team';
-import { useServerMutation } from '@/hooks/useServerMutation';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 
 import { TeamSettingsFields } from './TeamSettingsFields';
 

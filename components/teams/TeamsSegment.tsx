@@ -10,7 +10,7 @@ import { Grid } from '@/components/ui/Grid';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Pill } from '@/components/ui/Pill';
 import { QueryState } from '@/components/ui/QueryState';
-import { useServerQuery } from '@/hooks/useServerQuery';
+import { useServerQuery } from '@/hooks/data/useServerQuery';
 
 import { TeamDirectory } from './TeamDirectory';
 import { TeamRow } from './TeamRow';

@@ -7,9 +7,9 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { WeightEntry } from '@/core/schemas/weight';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { useWeightChangeFormat } from '@/hooks/health/useWeightChangeFormat';
 import { useUnit } from '@/hooks/settings/useUnit';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { readRecords } from '@/lib/db/recordQueries';
 import { formatRelativeDate } from '@/lib/format';
 

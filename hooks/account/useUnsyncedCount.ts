@@ -1,4 +1,4 @@
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { countUnsyncedChanges } from '@/lib/db/countUnsyncedChanges';
 
 export function useUnsyncedCount(): number {

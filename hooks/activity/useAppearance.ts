@@ -1,6 +1,6 @@
 import { hasCrown } from '@/core/activities/party/progress';
+import { useRecords } from '@/hooks/data/useRecords';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { useRecords } from '@/hooks/useRecords';
 import type { Appearance } from '@/overlays/types';
 
 export function useAppearance(): Appearance {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ARENA_RULES_VERSION } from '@/core/arena/room';
-import { useServerMutation } from '@/hooks/useServerMutation';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 
 interface JoinRoomAction {
   /** Joins the room, and opens its screen unless that is open already. */

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Room } from '@/core/arena/room';
-import { useServerMutation } from '@/hooks/useServerMutation';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { requestConfirmation } from '@/lib/confirmation';
 
 /** Removes the player from the room when they close the lobby. The host confirms first. */

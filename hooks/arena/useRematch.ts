@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ARENA_RULES_VERSION, type Room } from '@/core/arena/room';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { useMembership } from '@/hooks/membership/useMembership';
-import { useServerMutation } from '@/hooks/useServerMutation';
 
 interface RematchAction {
   label: string;

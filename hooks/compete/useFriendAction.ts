@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { FriendAction } from '@/core/competition/friends';
 import type { PublicPlayer } from '@/core/competition/publicPlayer';
+import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { requestConfirmation } from '@/lib/confirmation';
-
-import { useServerMutation } from '../useServerMutation';
 
 interface FriendActionControls {
   isPending: boolean;

@@ -3,10 +3,9 @@ import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
 
 import type { Medal } from '@/core/schemas/event';
+import { useRecords } from '@/hooks/data/useRecords';
 import { localizeText } from '@/lib/content/localizeText';
 import { showToast } from '@/lib/toast';
-
-import { useRecords } from '../useRecords';
 
 /** Keeps the history that a new device downloads from being announced. */
 const MAX_ANNOUNCED_AGE_MS = 5 * millisecondsInMinute;

@@ -1,8 +1,8 @@
 import { createSchedule, getEnrollmentState, type PlanDay } from '@/core/fitness/planSchedule';
 import type { Enrollment } from '@/core/schemas/enrollment';
 import type { Plan } from '@/core/schemas/plan';
-import { useContent } from '@/hooks/useContent';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useContent } from '@/hooks/data/useContent';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
 import { readLatestEnrollment } from '@/lib/fitness/enrollmentStore';
 

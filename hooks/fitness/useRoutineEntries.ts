@@ -6,8 +6,8 @@ import { getDefaultDurationSec } from '@/core/fitness/exercises';
 import type { RoutineFormValues } from '@/core/input/routineForm';
 import type { Move } from '@/core/schemas/move';
 import { MAX_ROUTINE_MOVE_COUNT } from '@/core/schemas/routine';
+import { useContent } from '@/hooks/data/useContent';
 import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
-import { useContent } from '@/hooks/useContent';
 import { localizeText } from '@/lib/content/localizeText';
 import { showToast } from '@/lib/toast';
 

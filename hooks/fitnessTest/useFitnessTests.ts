@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { compareTests, type ComparedTest } from '@/core/fitnessTest/compareTests';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { readRecords, type StoredRecord } from '@/lib/db/recordQueries';
 
 /** The newest `limit` tests, or all, newest first. Changes are computed among the returned tests. */

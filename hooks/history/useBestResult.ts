@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ResultCategory, SessionSummary } from '@/core/history/sessionSummary';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { readBestResult } from '@/lib/db/sessionQueries';
 
 export function useBestResult(category: ResultCategory): UseQueryResult<SessionSummary | null> {

@@ -4,7 +4,7 @@ import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import type { ActivityId } from '@/core/activities/ids';
 import type { SessionSummary } from '@/core/history/sessionSummary';
 import { getDefaultMode } from '@/core/session/createSettings';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { readBestResult } from '@/lib/db/sessionQueries';
 
 /** Returns the one-player record in the default mode, at the last of the activity's variants that has one. */

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
 import { EMPTY_TOTALS, readDailyTotals, type Totals } from '@/lib/db/totalQueries';
 

@@ -1,5 +1,5 @@
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
 import { readStreakDays } from '@/lib/db/progressQueries';
 

@@ -1,6 +1,6 @@
 import type { RunningId } from '@/core/activities/ids';
 import { computeSum } from '@/core/math/scalar';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { readLifetimeTotals } from '@/lib/db/totalQueries';
 
 /** Returns the steps of all sessions of `activityIds`, or undefined while they are being read. */

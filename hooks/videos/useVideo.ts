@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import type { Video } from '@/lib/videos/types';
 import { readVideo } from '@/lib/videos/videoStore';
 

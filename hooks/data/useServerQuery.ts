@@ -4,11 +4,10 @@ import { useState } from 'react';
 
 import type { EndpointInput, EndpointName, EndpointOutput } from '@/core/api/endpoints';
 import type { ApiError, ApiErrorCode } from '@/core/api/errors';
+import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { callEndpoint } from '@/lib/api/callEndpoint';
 import { SERVER_QUERY_KEY } from '@/lib/api/serverQueries';
 import { queryClient } from '@/lib/queryClient';
-
-import { useAuthUser } from './auth/useAuthUser';
 
 const QUERY_TIMEOUT_MS = 10_000;
 const RECOVERY_INTERVAL_MS = 4000;
