@@ -12,7 +12,7 @@ import { getEventPhase } from '@/core/events/scheduledEvent';
 import { useOpenActivity } from '@/hooks/activity/useOpenActivity';
 import { useScheduledEvents } from '@/hooks/events/useScheduledEvents';
 import { useMembership } from '@/hooks/membership/useMembership';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowMs } from '@/hooks/time/useNowMs';
 import type { ScreenProps } from '@/types/navigation';
 
 export function EventScreen({ route }: ScreenProps<{ eventId: string }>): ReactElement {

@@ -10,7 +10,7 @@ import { createFitnessTest } from '@/core/fitnessTest/createFitnessTest';
 import { getTestSubject } from '@/core/fitnessTest/grading';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { usePreferences } from '@/hooks/settings/usePreferences';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { saveFitnessTest } from '@/lib/fitnessTest/saveFitnessTest';
 import type { SessionController } from '@/lib/session/sessionController';
 

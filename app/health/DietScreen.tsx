@@ -6,7 +6,7 @@ import { DayPager } from '@/components/health/DayPager';
 import { Chip } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 
 export function DietScreen(): ReactElement {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { AddWeightButton } from '@/components/weight/AddWeightButton';
 import { BodyCard } from '@/components/weight/BodyCard';
 import type { ActivityId } from '@/core/activities/ids';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 
 export function HealthScreen(): ReactElement {
   const { t } = useTranslation();

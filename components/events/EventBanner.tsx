@@ -4,7 +4,7 @@ import { getEventPhase } from '@/core/events/scheduledEvent';
 import { useMedalAnnouncements } from '@/hooks/events/useMedalAnnouncements';
 import { useScheduledEvents } from '@/hooks/events/useScheduledEvents';
 import { useMembership } from '@/hooks/membership/useMembership';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowMs } from '@/hooks/time/useNowMs';
 
 import { EventCard } from './EventCard';
 

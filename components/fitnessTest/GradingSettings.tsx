@@ -12,7 +12,7 @@ import { useTestFormat } from '@/hooks/fitnessTest/useTestFormat';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useSaveProfile } from '@/hooks/profile/useSaveProfile';
 import { useUnit } from '@/hooks/settings/useUnit';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 
 /** The profile fields that the test depends on. */
 export function GradingSettings(): ReactElement {

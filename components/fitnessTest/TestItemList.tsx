@@ -13,7 +13,7 @@ import { ITEM_DEMONSTRATIONS } from '@/core/fitnessTest/itemDemonstrations';
 import { TEST_ITEMS, type TestItem } from '@/core/schemas/fitnessTest';
 import { useTestFormat } from '@/hooks/fitnessTest/useTestFormat';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 
 /** The four items; each opens its demonstration. */
 export function TestItemList(): ReactElement {

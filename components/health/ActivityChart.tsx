@@ -6,7 +6,7 @@ import { applyOpacity, COLORS, TINTS } from '@/constants/theme';
 import { createChartAxis } from '@/core/health/chartAxis';
 import type { PeriodUnit } from '@/core/health/chartPeriod';
 import type { ChartMetric, RangeSummary } from '@/core/health/summarizePeriod';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { formatDate } from '@/lib/format';
 
 import { ChartFrame } from './ChartFrame';
@@ -81,8 +81,8 @@ export function ActivityChart({
             barWidth={barWidth}
             spacing={spacing}
             // A browser applies initialSpacing twice, so the axis labels supply the first gap.
- initialSpacing={0}
- yAxisLabelWidth={AXIS_LABEL_WIDTH + spacing / 2}
+            initialSpacing={0}
+            yAxisLabelWidth={AXIS_LABEL_WIDTH + spacing / 2}
             barBorderTopLeftRadius={radius}
             barBorderTopRightRadius={radius}
             disablePress

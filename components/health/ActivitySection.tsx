@@ -11,7 +11,7 @@ import { getChartPeriod, PERIOD_UNITS, type PeriodUnit } from '@/core/health/cha
 import { CHART_METRICS, summarizePeriod, type ChartMetric } from '@/core/health/summarizePeriod';
 import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { useMetricFormat } from '@/hooks/health/useMetricFormat';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { readDailyTotals } from '@/lib/db/totalQueries';
 import { formatNumber } from '@/lib/format';
 

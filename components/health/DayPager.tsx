@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { RADII, SPACING } from '@/constants/theme';
 import { shiftLocalDate } from '@/core/time/dayIndex';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { formatDate, formatRelativeDate } from '@/lib/format';
 
 import { Pager } from './Pager';

@@ -9,7 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useRecentSessions } from '@/hooks/history/useRecentSessions';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 
 import { SessionRow } from './SessionRow';
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { LEADERBOARD_PERIODS, LEADERBOARD_SCOPES } from '@/core/competition/leaderboard';
 import { useBoardFilter } from '@/hooks/compete/useBoardFilter';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowMs } from '@/hooks/time/useNowMs';
 import { formatEventTime } from '@/lib/events/formatEventTime';
 
 export function LeaderboardFilters({ endMs }: { endMs: number | null }): ReactElement {

@@ -11,7 +11,7 @@ import type { Plan } from '@/core/schemas/plan';
 import { useContent } from '@/hooks/data/useContent';
 import { usePlanDayStart } from '@/hooks/fitness/usePlanDayStart';
 import { useWorkoutEstimate } from '@/hooks/fitness/useWorkoutEstimate';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { localizeText } from '@/lib/content/localizeText';
 import { formatRoundedDuration } from '@/lib/fitness/formatWorkout';
 import { formatDate } from '@/lib/format';

@@ -16,7 +16,7 @@ import { useEnrollmentActions } from '@/hooks/fitness/useEnrollmentActions';
 import type { EnrolledPlan } from '@/hooks/fitness/useCurrentPlan';
 import { usePlanDayStart } from '@/hooks/fitness/usePlanDayStart';
 import { useMembership } from '@/hooks/membership/useMembership';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { localizeText } from '@/lib/content/localizeText';
 import { formatPlanLength } from '@/lib/fitness/formatWorkout';
 

@@ -15,7 +15,7 @@ import { useContent } from '@/hooks/data/useContent';
 import { type EnrolledPlan, useCurrentPlan } from '@/hooks/fitness/useCurrentPlan';
 import { usePlanDayStart } from '@/hooks/fitness/usePlanDayStart';
 import { useWorkoutEstimate } from '@/hooks/fitness/useWorkoutEstimate';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { localizeText } from '@/lib/content/localizeText';
 import { formatEstimate } from '@/lib/fitness/formatWorkout';
 import { formatRelativeDate } from '@/lib/format';

@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/theme';
 import type { TeamTask } from '@/core/teams/teamTask';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useNowMs } from '@/hooks/time/useNowMs';
 import { formatEventTime } from '@/lib/events/formatEventTime';
 import { formatNumber } from '@/lib/format';
 import { getCountLabel, getTaskTitle } from '@/lib/teams/describeTask';

@@ -11,7 +11,7 @@ import { computeWeightTrend, getDailyWeights, type WeightPoint } from '@/core/he
 import { shiftLocalDate } from '@/core/time/dayIndex';
 import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { useWeightChangeFormat } from '@/hooks/health/useWeightChangeFormat';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { readRecords } from '@/lib/db/recordQueries';
 import { formatRelativeDate } from '@/lib/format';
 

@@ -3,7 +3,7 @@ import type { Enrollment } from '@/core/schemas/enrollment';
 import type { Plan } from '@/core/schemas/plan';
 import { useContent } from '@/hooks/data/useContent';
 import { useLocalQuery } from '@/hooks/data/useLocalQuery';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { readLatestEnrollment } from '@/lib/fitness/enrollmentStore';
 
 export interface EnrolledPlan {

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useLocalQuery } from '@/hooks/data/useLocalQuery';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { EMPTY_TOTALS, readDailyTotals, type Totals } from '@/lib/db/totalQueries';
 
 export function useTodayTotals(): UseQueryResult<Totals> {

@@ -1,6 +1,6 @@
 import { useLocalQuery } from '@/hooks/data/useLocalQuery';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { readStreakDays } from '@/lib/db/progressQueries';
 
 export function useStreakDays(): number {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/time/useToday';
 import { refreshServerQueries } from '@/lib/api/serverQueries';
 import { submitCheckIn } from '@/lib/teams/submitCheckIn';
 
