@@ -14,7 +14,7 @@ import { SPACING } from '@/constants/theme';
 import { parseAvatar, serializeAvatar } from '@/core/avatar/catalogue';
 import { createSeededAvatar } from '@/core/avatar/createSeededAvatar';
 import { useAppearance } from '@/hooks/activity/useAppearance';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';
 import { saveProfile } from '@/lib/db/profileStore';
 import { showToast } from '@/lib/toast';
 

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import type { ProfileDetails } from '@/core/schemas/profile';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';
 import { saveProfileEdit } from '@/lib/account/saveProfileEdit';
 import { showToast } from '@/lib/toast';
 

@@ -12,7 +12,7 @@ import { createTeamSettingsSchema } from '@/core/teams/team';
 import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useTeamNavigation } from '@/hooks/teams/useTeamNavigation';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';
 
 export function CreateTeamScreen(): ReactElement {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import { createNumberField } from '@/core/input/fieldSchemas';
 import { TASK_DURATION_RANGE_DAYS, TASK_TARGET_RANGE, taskGoalSchema } from '@/core/teams/teamTask';
 import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { useTeamNavigation } from '@/hooks/teams/useTeamNavigation';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';
 import { getActivityTitle, getCountLabel } from '@/lib/teams/describeTask';
 import type { ScreenProps } from '@/types/navigation';
 

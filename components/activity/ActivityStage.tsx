@@ -8,7 +8,7 @@ import { COLORS, RADII } from '@/constants/theme';
 import type { Rect } from '@/core/math/geometry';
 import { getPlayerCount } from '@/core/session/stage';
 import { useAppearance } from '@/hooks/activity/useAppearance';
-import { useScreenSize } from '@/hooks/useScreenSize';
+import { useScreenSize } from '@/hooks/ui/useScreenSize';
 import type { CameraStatus } from '@/lib/camera/types';
 import type { LoadedActivity } from '@/lib/session/loadActivity';
 import type { SessionController } from '@/lib/session/sessionController';

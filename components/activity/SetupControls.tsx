@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-nati
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '@/constants/theme';
-import { useScreenSize } from '@/hooks/useScreenSize';
+import { useScreenSize } from '@/hooks/ui/useScreenSize';
 import type { CameraStatus } from '@/lib/camera/types';
 import { NO_INSETS, type Insets } from '@/overlays/viewport';
 

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { SPACING } from '@/constants/theme';
 import { selectLiveRows } from '@/core/arena/selectors';
-import { useScreenSize } from '@/hooks/useScreenSize';
+import { useScreenSize } from '@/hooks/ui/useScreenSize';
 import { callEndpoint } from '@/lib/api/callEndpoint';
 import { connectToRoom, type RoomStore } from '@/lib/arena/roomConnection';
 import type { SessionController } from '@/lib/session/sessionController';

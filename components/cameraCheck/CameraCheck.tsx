@@ -12,7 +12,7 @@ import { SPACING } from '@/constants/theme';
 import { useCameraMonitor } from '@/hooks/activity/useCameraMonitor';
 import { useOrientationLock } from '@/hooks/activity/useOrientationLock';
 import { useScreenAwake } from '@/hooks/activity/useScreenAwake';
-import { useScreenSize } from '@/hooks/useScreenSize';
+import { useScreenSize } from '@/hooks/ui/useScreenSize';
 import type { CameraStatus, PoseSource } from '@/lib/camera/types';
 import { setupOptionsStore, toggleCameraFacing } from '@/lib/session/setupOptions';
 

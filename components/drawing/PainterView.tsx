@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 
-import { useAnimationFrames } from '@/hooks/useAnimationFrames';
+import { useAnimationFrames } from '@/hooks/ui/useAnimationFrames';
 import { SKIA_RESOURCES_QUERY } from '@/lib/drawing/skiaResourcesQuery';
 import { createSkiaPainter } from '@/overlays/painter/skiaPainter';
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 
-import { useAnimationFrames } from '@/hooks/useAnimationFrames';
+import { useAnimationFrames } from '@/hooks/ui/useAnimationFrames';
 import { canvasLayers, createCanvasPainter, getCanvasPixelRatio } from '@/overlays/painter/canvasPainter';
 
 import type { PainterViewProps } from './types';

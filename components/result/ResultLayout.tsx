@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/Screen';
 import { LAYOUT, SPACING } from '@/constants/theme';
-import { useScreenSize } from '@/hooks/useScreenSize';
+import { useScreenSize } from '@/hooks/ui/useScreenSize';
 
 interface ResultLayoutProps {
   summary: ReactNode;

@@ -11,7 +11,7 @@ import { createRoutineFormSchema, findSequenceError, type RoutineFormValues } fr
 import type { Routine } from '@/core/schemas/routine';
 import { useContent } from '@/hooks/data/useContent';
 import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';
 import { saveRecord } from '@/lib/db/recordStore';
 import { showToast } from '@/lib/toast';
 
