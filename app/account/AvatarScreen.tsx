@@ -16,7 +16,7 @@ import { createSeededAvatar } from '@/core/avatar/createSeededAvatar';
 import { useAppearance } from '@/hooks/activity/useAppearance';
 import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';
 import { saveProfile } from '@/lib/db/profileStore';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 const SECTION_PARTS = {
   body: ['body', 'skin'],

@@ -10,7 +10,7 @@ import { useProfile } from '@/hooks/profile/useProfile';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';
 import { saveProfileEdit } from '@/lib/account/saveProfileEdit';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();

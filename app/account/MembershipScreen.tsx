@@ -11,7 +11,7 @@ import { useBilling } from '@/hooks/membership/useBilling';
 import { useMembership } from '@/hooks/membership/useMembership';
 import { takeDeferredAction } from '@/lib/membership/deferredAction';
 import { requestMembershipSync } from '@/lib/membership/startMembership';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 import type { ScreenProps } from '@/types/navigation';
 
 /** `actionId` names the locked action that opened the screen. */

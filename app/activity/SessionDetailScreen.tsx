@@ -10,10 +10,10 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import { useRecord } from '@/hooks/data/useRecords';
-import { confirmDeletion } from '@/lib/confirmDeletion';
 import { deleteRecord } from '@/lib/db/recordStore';
 import { formatRelativeDate, formatTime } from '@/lib/format';
-import { showToast } from '@/lib/toast';
+import { confirmDeletion } from '@/lib/ui/confirmDeletion';
+import { showToast } from '@/lib/ui/toast';
 import type { ScreenProps } from '@/types/navigation';
 
 export function SessionDetailScreen({ route }: ScreenProps<{ sessionId: string }>): ReactElement {

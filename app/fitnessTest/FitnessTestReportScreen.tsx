@@ -11,10 +11,10 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useFitnessTests } from '@/hooks/fitnessTest/useFitnessTests';
-import { confirmDeletion } from '@/lib/confirmDeletion';
 import { deleteRecord } from '@/lib/db/recordStore';
 import { formatRelativeDate, formatTime } from '@/lib/format';
-import { showToast } from '@/lib/toast';
+import { confirmDeletion } from '@/lib/ui/confirmDeletion';
+import { showToast } from '@/lib/ui/toast';
 import type { ScreenProps } from '@/types/navigation';
 
 export function FitnessTestReportScreen({ route }: ScreenProps<{ testId: string }>): ReactElement {

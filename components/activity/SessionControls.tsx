@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { LAYOUT, SPACING } from '@/constants/theme';
-import { requestConfirmation } from '@/lib/confirmation';
 import type { SessionController } from '@/lib/session/sessionController';
+import { requestConfirmation } from '@/lib/ui/confirmation';
 
 interface SessionControlsProps {
   controller: SessionController;

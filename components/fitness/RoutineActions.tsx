@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { COLORS } from '@/constants/theme';
-import { confirmDeletion } from '@/lib/confirmDeletion';
 import { deleteRecord } from '@/lib/db/recordStore';
 import type { DisplayedRoutine } from '@/lib/fitness/displayedRoutine';
-import { showToast } from '@/lib/toast';
+import { confirmDeletion } from '@/lib/ui/confirmDeletion';
+import { showToast } from '@/lib/ui/toast';
 
 /** Any routine can be copied; only the user's own can be edited and deleted. */
 export function RoutineActions({ routine: { id, record } }: { routine: DisplayedRoutine }): ReactElement {

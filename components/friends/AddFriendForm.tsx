@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { ShortCodeForm } from '@/components/compete/ShortCodeForm';
 import { FRIEND_CODE_FORMAT } from '@/core/competition/friends';
 import { useServerMutation } from '@/hooks/data/useServerMutation';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 export function AddFriendForm(): ReactElement {
   const { t } = useTranslation();

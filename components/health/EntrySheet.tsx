@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { confirmDeletion } from '@/lib/confirmDeletion';
+import { confirmDeletion } from '@/lib/ui/confirmDeletion';
 
 interface EntrySheetProps<Values extends FieldValues, Output> {
   title: string;

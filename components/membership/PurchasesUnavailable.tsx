@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/theme';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 import { MembershipOffer } from './MembershipOffer';
 

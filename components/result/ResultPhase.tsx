@@ -7,8 +7,8 @@ import type { ActivityFlowProps } from '@/components/activity/types';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import type { Action } from '@/components/ui/types';
-import { requestConfirmation } from '@/lib/confirmation';
 import type { SessionController } from '@/lib/session/sessionController';
+import { requestConfirmation } from '@/lib/ui/confirmation';
 
 import { PrimaryResultAction } from './PrimaryResultAction';
 import { ResultActions } from './ResultActions';

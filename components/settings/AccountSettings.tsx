@@ -10,8 +10,8 @@ import { useUnsyncedCount } from '@/hooks/account/useUnsyncedCount';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { deleteCurrentAccount } from '@/lib/account/deleteCurrentAccount';
 import { signOutUser } from '@/lib/auth/signOutUser';
-import { requestConfirmation } from '@/lib/confirmation';
-import { showToast } from '@/lib/toast';
+import { requestConfirmation } from '@/lib/ui/confirmation';
+import { showToast } from '@/lib/ui/toast';
 
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation();

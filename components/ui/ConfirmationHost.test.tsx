@@ -2,7 +2,7 @@ import { expect, it, jest } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 
-import { requestConfirmation } from '@/lib/confirmation';
+import { requestConfirmation } from '@/lib/ui/confirmation';
 
 import { ConfirmationHost } from './ConfirmationHost';
 

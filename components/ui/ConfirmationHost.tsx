@@ -4,7 +4,7 @@ import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
 import { COLORS, RADII, SPACING } from '@/constants/theme';
-import { resolveConfirmation, useConfirmationStore } from '@/lib/confirmation';
+import { resolveConfirmation, useConfirmationStore } from '@/lib/ui/confirmation';
 
 import { Button } from './Button';
 import { ModalFrame } from './ModalFrame';

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, LAYOUT, RADII, SPACING } from '@/constants/theme';
-import { confirmDiscard } from '@/lib/confirmDiscard';
+import { confirmDiscard } from '@/lib/ui/confirmDiscard';
 
 import { ConfirmationHost } from './ConfirmationHost';
 import { IconButton } from './IconButton';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { COLORS, LAYOUT, RADII, SPACING } from '@/constants/theme';
-import type { ToastTone } from '@/lib/toast';
+import type { ToastTone } from '@/lib/ui/toast';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { confirmDeletion } from '@/lib/confirmDeletion';
 import { getDatabase } from '@/lib/db/currentDatabase';
-import { showToast } from '@/lib/toast';
+import { confirmDeletion } from '@/lib/ui/confirmDeletion';
+import { showToast } from '@/lib/ui/toast';
 import { deleteVideo } from '@/lib/videos/deleteVideo';
 import type { Video } from '@/lib/videos/types';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Room } from '@/core/arena/room';
 import { useServerMutation } from '@/hooks/data/useServerMutation';
-import { requestConfirmation } from '@/lib/confirmation';
+import { requestConfirmation } from '@/lib/ui/confirmation';
 
 /** Removes the player from the room when they close the lobby. The host confirms first. */
 export function useLobbyExit(room: Room, isHost: boolean): void {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FriendAction } from '@/core/competition/friends';
 import type { PublicPlayer } from '@/core/competition/publicPlayer';
 import { useServerMutation } from '@/hooks/data/useServerMutation';
-import { requestConfirmation } from '@/lib/confirmation';
+import { requestConfirmation } from '@/lib/ui/confirmation';
 
 interface FriendActionControls {
   isPending: boolean;

@@ -5,7 +5,7 @@ import type { ApiError } from '@/core/api/errors';
 import { callEndpoint } from '@/lib/api/callEndpoint';
 import { describeApiError } from '@/lib/api/describeApiError';
 import { refreshServerQueries } from '@/lib/api/serverQueries';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 interface ServerMutationOptions<Name extends EndpointName> {
   /** The locale file whose `errors.<code>` entries word this endpoint's refusals. */

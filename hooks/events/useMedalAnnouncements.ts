@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import type { Medal } from '@/core/schemas/event';
 import { useRecords } from '@/hooks/data/useRecords';
 import { localizeText } from '@/lib/content/localizeText';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 /** Keeps the history that a new device downloads from being announced. */
 const MAX_ANNOUNCED_AGE_MS = 5 * millisecondsInMinute;

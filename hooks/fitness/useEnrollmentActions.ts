@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Plan } from '@/core/schemas/plan';
 import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
-import { requestConfirmation } from '@/lib/confirmation';
 import { localizeText } from '@/lib/content/localizeText';
 import { joinPlan, quitPlan } from '@/lib/fitness/enrollmentStore';
-import { showToast } from '@/lib/toast';
+import { requestConfirmation } from '@/lib/ui/confirmation';
+import { showToast } from '@/lib/ui/toast';
 
 import { useCurrentPlan } from './useCurrentPlan';
 

@@ -9,7 +9,7 @@ import { MAX_ROUTINE_MOVE_COUNT } from '@/core/schemas/routine';
 import { useContent } from '@/hooks/data/useContent';
 import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
 import { localizeText } from '@/lib/content/localizeText';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 export interface RoutineEntry {
   key: string;

@@ -13,7 +13,7 @@ import { useContent } from '@/hooks/data/useContent';
 import { usePremiumGate } from '@/hooks/membership/usePremiumGate';
 import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';
 import { saveRecord } from '@/lib/db/recordStore';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 interface RoutineForm {
   form: UseFormReturn<RoutineFormValues>;

@@ -13,7 +13,7 @@ import { isMinor, type ProfileDetails } from '@/core/schemas/profile';
 import type { UnitSystem } from '@/core/units/units';
 import { usePreferences } from '@/hooks/settings/usePreferences';
 import { updatePreferences } from '@/lib/preferences';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 
 export interface ProfileForm {
   control: Control<ProfileFormValues, unknown, ProfileDetails>;

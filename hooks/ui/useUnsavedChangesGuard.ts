@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { confirmDiscard } from '@/lib/confirmDiscard';
+import { confirmDiscard } from '@/lib/ui/confirmDiscard';
 
 /**
  * Asks before the screen is removed while `hasChanges` is true.

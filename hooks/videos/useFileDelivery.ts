@@ -1,9 +1,9 @@
 import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { requestConfirmation } from '@/lib/confirmation';
 import { openPermissionSettings } from '@/lib/openPermissionSettings';
-import { showToast } from '@/lib/toast';
+import { requestConfirmation } from '@/lib/ui/confirmation';
+import { showToast } from '@/lib/ui/toast';
 import { MEDIA_SHARER } from '@/lib/videos/mediaSharer';
 import type { MediaFile } from '@/lib/videos/types';
 

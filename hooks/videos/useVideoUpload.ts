@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getDatabase } from '@/lib/db/currentDatabase';
 import { getServices } from '@/lib/services';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 import type { Video } from '@/lib/videos/types';
 import { updateLocalVideo } from '@/lib/videos/videoStore';
 

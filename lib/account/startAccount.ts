@@ -15,7 +15,7 @@ import { getServices } from '@/lib/services';
 import { createFirebaseTransport } from '@/lib/sync/createFirebaseTransport';
 import { startRetryingTask } from '@/lib/sync/startRetryingTask';
 import { syncAccount, type SyncOptions } from '@/lib/sync/syncAccount';
-import { showToast } from '@/lib/toast';
+import { showToast } from '@/lib/ui/toast';
 import { startVideoQueue } from '@/lib/videos/startVideoQueue';
 
 import { accountStore, type AccountState } from './accountStore';

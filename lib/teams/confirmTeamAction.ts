@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { requestConfirmation } from '@/lib/confirmation';
+import { requestConfirmation } from '@/lib/ui/confirmation';
 
 type TeamAction = 'leave' | 'leaveAsOwner' | 'disband' | 'remove' | 'transfer' | 'deleteTask';
 
