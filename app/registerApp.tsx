@@ -4,9 +4,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import type { ComponentProps } from 'react';
 
 import { COLORS } from '@/constants/theme';
-import { observeConnectivity } from '@/lib/connectivity';
+import { observeConnectivity } from '@/lib/device/connectivity';
+import { lockOrientation } from '@/lib/device/orientation';
 import { initializeI18n } from '@/lib/i18n/initializeI18n';
-import { lockOrientation } from '@/lib/orientation';
 import { type Services, setServices } from '@/lib/services';
 
 import { App } from './App';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { CameraErrorReason } from '@/lib/camera/types';
-import { openPermissionSettings } from '@/lib/openPermissionSettings';
+import { openPermissionSettings } from '@/lib/device/openPermissionSettings';
 import { toggleCameraFacing } from '@/lib/session/setupOptions';
 
 interface CameraErrorViewProps {

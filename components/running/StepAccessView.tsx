@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { openPermissionSettings } from '@/lib/openPermissionSettings';
+import { openPermissionSettings } from '@/lib/device/openPermissionSettings';
 
 export function StepAccessView({
   access,

@@ -1,7 +1,7 @@
 import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { openPermissionSettings } from '@/lib/openPermissionSettings';
+import { openPermissionSettings } from '@/lib/device/openPermissionSettings';
 import { requestConfirmation } from '@/lib/ui/confirmation';
 import { showToast } from '@/lib/ui/toast';
 import { MEDIA_SHARER } from '@/lib/videos/mediaSharer';

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { requestConfirmation } from './ui/confirmation';
+import { requestConfirmation } from '@/lib/ui/confirmation';
 
 /** A page cannot open the browser's settings, so this explains where they are. */
 export async function openPermissionSettings(): Promise<void> {
