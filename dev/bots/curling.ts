@@ -1,5 +1,6 @@
-import { AIM_SPEED_M_PER_SEC, type CurlingGame } from '@/core/activities/curling/rules';
+import { AIM_SPEED_M_PER_SEC } from '@/core/activities/curling/rules';
 import { BUTTON, createStone, predictPosition } from '@/core/activities/curling/stones';
+import type { CurlingGame } from '@/core/activities/curling/types';
 import { SWEEPING_ANIMATION } from '@/core/activities/sportsShow/movements';
 import type { ShowState } from '@/core/activities/sportsShow/types';
 import { sampleAnimation } from '@/core/animation/animation';

@@ -1,5 +1,4 @@
 import { COLORS } from '@/constants/theme';
-import type { CurlingGame } from '@/core/activities/curling/rules';
 import {
   BACK_LINE_M,
   BUTTON,
@@ -7,6 +6,7 @@ import {
   RING_RADII_M,
   SHEET_HALF_WIDTH_M,
 } from '@/core/activities/curling/stones';
+import type { CurlingGame } from '@/core/activities/curling/types';
 import { getPhaseAgeMs } from '@/core/activities/sportsShow/phase';
 import { easeInOut, getFraction, interpolate } from '@/core/math/scalar';
 import { projectPoint, projectRectangle, type PerspectiveCamera } from '@/core/physics/perspective';

@@ -1,7 +1,6 @@
 import { createStoneArt } from '@/assets/art/sportsShow/equipment';
 import { COLORS } from '@/constants/theme';
 import { END_COUNT, STONES_PER_END } from '@/core/activities/curling/deliveries';
-import { getProvisionalTotals, type CurlingGame } from '@/core/activities/curling/rules';
 import {
   BUTTON,
   createStone,
@@ -12,6 +11,8 @@ import {
   STONE_RADIUS_M,
   type Stone,
 } from '@/core/activities/curling/stones';
+import { getProvisionalTotals } from '@/core/activities/curling/turns';
+import type { CurlingGame } from '@/core/activities/curling/types';
 import { SWEEPING_ANIMATION } from '@/core/activities/sportsShow/movements';
 import { sampleAnimation } from '@/core/animation/animation';
 import { LEAN_ANIMATION } from '@/core/animation/movements/lean';

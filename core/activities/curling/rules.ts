@@ -1,47 +1,19 @@
 import { createLungeDetector } from '@/core/detectors/exercises/lunge';
-import type { Detector } from '@/core/detectors/types';
-import { clamp, computeSum, getFraction, interpolate } from '@/core/math/scalar';
+import { clamp, getFraction, interpolate } from '@/core/math/scalar';
 import { smoothValue } from '@/core/math/smoothing';
-import { addBonus, addHit, addMiss, announceHint, playSound, speakMessage } from '@/core/session/feedback';
+import { addMiss, announceHint, playSound } from '@/core/session/feedback';
 import { TICK_MS, TICK_SEC } from '@/core/session/timing';
 import type { ActivityContext } from '@/core/session/types';
 
 import { createShowRules } from '../sportsShow/createShowRules';
 import { getLeanSteering } from '../sportsShow/inputs';
-import { enterPhase, getPhaseAgeMs, type PhasedGame } from '../sportsShow/phase';
+import { getPhaseAgeMs } from '../sportsShow/phase';
 import { countAction, createCallout } from '../sportsShow/showFeedback';
 import { ATHLETE_COUNT } from '../sportsShow/standings';
-import { createDeliveries, STONES_PER_END } from './deliveries';
-import {
-  BUTTON,
-  collideStones,
-  createStone,
-  getRingPoints,
-  isInPlay,
-  isMoving,
-  slideStone,
-  type Stone,
-} from './stones';
-
-export interface CurlingGame extends PhasedGame<'aim' | 'slide' | 'rest' | 'endScore' | 'over'> {
-  detector: Detector;
-  deliveries: readonly Stone[];
-  deliveryIndex: number;
-  /** The stone that is being aimed or was delivered last. */
-  stone: Stone;
-  /** The stones in play. */
-  stones: Stone[];
-  /** The points of completed ends, by athlete index. */
-  totals: number[];
-  aimXM: number;
-  steering: number;
-  /** Sideways, in body heights per second. */
-  handSpeed: number;
-  smoothedHandSpeed: number;
-  /** In [0, 1]. */
-  sweeping: number;
-  lastSweepSoundMs: number;
-}
+import { createDeliveries } from './deliveries';
+import { BUTTON, collideStones, createStone, isInPlay, isMoving, slideStone } from './stones';
+import { completeDelivery, deliverStone, judgeOwnStone, startNextDelivery } from './turns';
+import type { CurlingGame } from './types';
 
 export const AIM_SPEED_M_PER_SEC = 1.1;
 const MAX_AIM_X_M = 2.4;
@@ -56,61 +28,6 @@ const SWEEP_SOUND_INTERVAL_MS = 260;
 /** The rivals' stones are shown at this multiple of real time. */
 const RIVAL_STEPS_PER_TICK = 4;
 const PHASE_DURATIONS_MS = { aim: 20_000, rest: 900, endScore: 2400 };
-const SCORE_PER_RING = 60;
-const SCORE_PER_END_POINT = 30;
-
-function deliverStone(game: CurlingGame, context: ActivityContext, stone: Stone): void {
-  game.stone = stone;
-  game.stones.push(stone);
-  enterPhase(game, context, 'slide');
-}
-
-function startNextDelivery(game: CurlingGame, context: ActivityContext): void {
-  if (game.deliveryIndex === game.deliveries.length - 1) return enterPhase(game, context, 'over');
-  game.deliveryIndex += 1;
-  if (game.deliveryIndex % STONES_PER_END === 0) game.stones = [];
-  game.stone = { ...game.deliveries[game.deliveryIndex] };
-  if (game.stone.athleteIndex !== 0) return deliverStone(game, context, game.stone);
-  game.aimXM = 0;
-  playSound(context, 'whistle');
-  speakMessage(context, { key: 'sportsShow.curling.opening' });
-  enterPhase(game, context, 'aim');
-}
-
-function getEndPoints({ stones }: CurlingGame, athleteIndex: number): number {
-  return computeSum(
-    stones.map((stone) =>
-      stone.athleteIndex === athleteIndex && !isMoving(stone) ? getRingPoints(stone.position) : 0,
-    ),
-  );
-}
-
-/** Returns the totals by athlete index if the end stopped now. */
-export function getProvisionalTotals(game: CurlingGame): number[] {
-  const isEndScored = game.phase === 'endScore' || game.phase === 'over';
-  return game.totals.map(
-    (total, athleteIndex) => total + (isEndScored ? 0 : getEndPoints(game, athleteIndex)),
-  );
-}
-
-function completeDelivery(game: CurlingGame, context: ActivityContext): void {
-  if ((game.deliveryIndex + 1) % STONES_PER_END !== 0) return startNextDelivery(game, context);
-  game.totals = getProvisionalTotals(game);
-  addBonus(context, 0, {
-    points: SCORE_PER_END_POINT * getEndPoints(game, 0),
-    ...createCallout('sportsShow.curling.endComplete', 'levelUp'),
-  });
-  enterPhase(game, context, 'endScore');
-}
-
-function judgeOwnStone(game: CurlingGame, context: ActivityContext): void {
-  const ringPoints = isInPlay(game.stone) ? getRingPoints(game.stone.position) : 0;
-  const key = `sportsShow.curling.rings.${ringPoints}`;
-  if (ringPoints > 0)
-    addHit(context, 0, { count: 0, points: SCORE_PER_RING * ringPoints, ...createCallout(key, 'cheer') });
-  else addMiss(context, 0, createCallout(key, 'groan'));
-  enterPhase(game, context, 'rest');
-}
 
 function advanceSlide(game: CurlingGame, context: ActivityContext): void {
   const isOwnStone = game.stone.athleteIndex === 0;
