@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import type { Handler } from '../context';
 import { generateTeamCode } from './teamCodes';
 import { getTeams } from './teamDocuments';
-import { requireJoinEligibility, runTeamTransaction, writeTeam } from './teamTransaction';
+import { reserveMembership, runTeamTransaction, writeTeam } from './teamTransaction';
 
 const TEAM_ID_LENGTH = 24;
 
@@ -14,11 +14,12 @@ export const createTeam: Handler<'createTeam'> = async (context, { requestId, se
 
   await runTeamTransaction(context, async (teamContext) => {
     if ((await teamContext.transaction.get(getTeams(firestore).doc(teamId))).exists) return;
-    await requireJoinEligibility(teamContext);
+    const code = await generateTeamCode(teamContext);
+    await reserveMembership(teamContext);
     writeTeam(teamContext, {
       ...settings,
       id: teamId,
-      code: await generateTeamCode(teamContext),
+      code,
       ownerId: userId,
       memberIds: [userId],
       removedIds: [],

@@ -5,9 +5,10 @@ import { MAX_TEAMS_PER_USER } from '@/core/teams/team';
 
 import type { UserContext } from '../context';
 import { getUserReference } from '../userDocuments';
+import { readTeamIds } from './readTeamIds';
 import { requireTeamMember } from './requireTeamMember';
 import { getSearchTerms } from './searchTerms';
-import { getTeams, queryUserTeams, type Team } from './teamDocuments';
+import { getTeams, type Team } from './teamDocuments';
 
 export interface TeamContext extends UserContext {
   transaction: Transaction;
@@ -43,14 +44,25 @@ export function writeTeam({ firestore, transaction }: TeamContext, team: Team): 
   });
 }
 
-/** Throws unless the caller has a profile and fewer than `MAX_TEAMS_PER_USER` teams. */
-export async function requireJoinEligibility({ firestore, transaction, userId }: TeamContext): Promise<void> {
-  const [profile, teams] = await Promise.all([
-    transaction.get(getUserReference(firestore, userId)),
-    transaction.get(queryUserTeams(firestore, userId).select()),
-  ]);
+/**
+ * Throws unless the caller has a profile and fewer than `MAX_TEAMS_PER_USER` teams. It must follow the
+ * transaction's other reads, because it writes the document on which one user's joins serialise.
+ */
+export async function reserveMembership({
+  firestore,
+  transaction,
+  userId,
+  getNowMs,
+}: TeamContext): Promise<void> {
+  const userReference = getUserReference(firestore, userId);
+  const [profile, lock] = await transaction.getAll(
+    userReference,
+    userReference.collection('locks').doc('teams'),
+  );
   if (!profile.exists) throw new ApiError('forbidden', 'A team member must have a profile.');
-  if (teams.size >= MAX_TEAMS_PER_USER) {
-    throw new ApiError('too-many-teams', `The caller is a member of ${teams.size} teams.`);
+  const teamCount = (await readTeamIds(firestore, userId)).length;
+  if (teamCount >= MAX_TEAMS_PER_USER) {
+    throw new ApiError('too-many-teams', `The caller is a member of ${teamCount} teams.`);
   }
+  transaction.set(lock.ref, { lockedAtMs: getNowMs() });
 }

@@ -183,7 +183,7 @@ describe('joining', () => {
   });
 
   test('concurrent joins by list and code stop at 30 members', CONTENTION_OPTIONS, async () => {
-    const [owner, ...members] = await createUsers(28);
+    const [owner, ...members] = await createUsers(6);
     const teamId = await createTestTeam(owner, ...members);
     const { code } = await owner.call('getTeam', { teamId });
     const isOffered = async () =>
@@ -191,12 +191,12 @@ describe('joining', () => {
     expect(await isOffered()).toBe(true);
 
     const outcomes = await Promise.all(
-      (await createUsers(6)).map((user, index) =>
+      (await createUsers(30)).map((user, index) =>
         getOutcome(user.call('joinTeam', index % 3 ? { teamId } : { code })),
       ),
     );
 
-    expect(outcomes.sort()).toEqual([...Array(2).fill('accepted'), ...Array(4).fill('team-full')]);
+    expect(outcomes.sort()).toEqual([...Array(24).fill('accepted'), ...Array(6).fill('team-full')]);
     expect(await readMemberIds(owner, teamId)).toHaveLength(30);
     expect(await isOffered()).toBe(false);
   });
