@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/theme';
-import { parseAvatar, serializeAvatar } from '@/core/avatar/catalogue';
+import { parseAvatar, serializeAvatar } from '@/core/avatar/catalog';
 import { createSeededAvatar } from '@/core/avatar/createSeededAvatar';
 import { useAppearance } from '@/hooks/activity/useAppearance';
 import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';

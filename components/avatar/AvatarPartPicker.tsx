@@ -5,12 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, LAYOUT, RADII, SPACING } from '@/constants/theme';
-import {
-  AVATAR_CATALOGUE,
-  type AvatarChoices,
-  type AvatarPart,
-  serializeAvatar,
-} from '@/core/avatar/catalogue';
+import { AVATAR_CATALOG, type AvatarChoices, type AvatarPart, serializeAvatar } from '@/core/avatar/catalog';
 import { getAvatarStyle } from '@/overlays/avatar/getAvatarStyle';
 
 import { AvatarThumbnail } from './AvatarThumbnail';
@@ -32,7 +27,7 @@ export function AvatarPartPicker({ part, choices, onChange }: AvatarPartPickerPr
   const { t } = useTranslation();
   const label = t(`avatar.parts.${part}`);
   const swatchTone = SWATCH_TONES[part];
-  const ids = AVATAR_CATALOGUE[part];
+  const ids = AVATAR_CATALOG[part];
   const columnCount = ids.length > 6 ? 4 : ids.length;
 
   return (

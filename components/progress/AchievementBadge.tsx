@@ -27,7 +27,7 @@ interface AchievementBadgeProps {
   size: number;
 }
 
-function convertToGrey(color: string | undefined): string | undefined {
+function convertToGrayscale(color: string | undefined): string | undefined {
   return color?.replace(/^#(..)(..)(..)$/, (_, red: string, green: string, blue: string) => {
     const luma = 0.3 * parseInt(red, 16) + 0.59 * parseInt(green, 16) + 0.11 * parseInt(blue, 16);
     const level = Math.round(luma * LOCKED_BRIGHTNESS);
@@ -38,8 +38,8 @@ function convertToGrey(color: string | undefined): string | undefined {
 function desaturateArt(art: VectorArt): VectorArt {
   return art.map((shape) => ({
     ...shape,
-    fill: convertToGrey(shape.fill),
-    stroke: convertToGrey(shape.stroke),
+    fill: convertToGrayscale(shape.fill),
+    stroke: convertToGrayscale(shape.stroke),
   }));
 }
 

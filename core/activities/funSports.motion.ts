@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import type { PoseFrame } from '@/core/pose/types';
 import { createSettings } from '@/core/session/createSettings';
 import { replayFrames } from '@/core/session/replayFrames';
-import { readLabelledTraces } from '@/dev/testing/recordedMotion';
+import { readLabeledTraces } from '@/dev/testing/recordedMotion';
 
 import { CENTER_LANE_INDEX } from './hurdleRun/course';
 import type { HurdleRunState } from './hurdleRun/rules';
@@ -25,11 +25,11 @@ describe.each(['badminton', 'table-tennis'] as const)('%s', (activityId) => {
     return state.shotCount > 0;
   }
 
-  it.each(readLabelledTraces(/^(bat-swing|sword-swing|throw)$/))('serves on $id', async ({ frames }) => {
+  it.each(readLabeledTraces(/^(bat-swing|sword-swing|throw)$/))('serves on $id', async ({ frames }) => {
     expect(await hasServedBySwing(frames)).toBe(true);
   });
 
-  it.each(readLabelledTraces(/^none$/).filter(({ id }) => /^(idle|walk)/.test(id)))(
+  it.each(readLabeledTraces(/^none$/).filter(({ id }) => /^(idle|walk)/.test(id)))(
     'does not serve on $id',
     async ({ frames }) => {
       expect(await hasServedBySwing(frames)).toBe(false);
@@ -41,15 +41,15 @@ describe('hurdle-run', () => {
   const replayRunner = async (frames: readonly PoseFrame[]) =>
     (await replayState<HurdleRunState>('hurdle-run', frames)).runner;
 
-  it.each(readLabelledTraces(/^(run-in-place|high-knees)$/))('runs on $id', async ({ frames }) => {
+  it.each(readLabeledTraces(/^(run-in-place|high-knees)$/))('runs on $id', async ({ frames }) => {
     expect((await replayRunner(frames)).distanceM).toBeGreaterThan(3);
   });
 
-  it.each(readLabelledTraces(/^(jump|jump-in-place)$/))('jumps on $id', async ({ frames }) => {
+  it.each(readLabeledTraces(/^(jump|jump-in-place)$/))('jumps on $id', async ({ frames }) => {
     expect((await replayRunner(frames)).jumpMs).toBeGreaterThan(0);
   });
 
-  it.each(readLabelledTraces(/^side-step$/))('changes lane on $id', async ({ frames }) => {
+  it.each(readLabeledTraces(/^side-step$/))('changes lane on $id', async ({ frames }) => {
     expect((await replayRunner(frames)).laneIndex).not.toBe(CENTER_LANE_INDEX);
   });
 });

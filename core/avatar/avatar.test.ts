@@ -8,7 +8,7 @@ import { KEYPOINT } from '@/core/pose/keypoints';
 import { getHipCenter } from '@/core/pose/measurements';
 import { DEFAULT_AVATAR, profileSchema } from '@/core/schemas/profile';
 
-import { AVATAR_CATALOGUE, parseAvatar, serializeAvatar } from './catalogue';
+import { AVATAR_CATALOG, parseAvatar, serializeAvatar } from './catalog';
 import { createSeededAvatar } from './createSeededAvatar';
 import { retargetPose } from './retargetPose';
 
@@ -16,7 +16,7 @@ const SEEDS = [...Array(200).keys()];
 
 describe('avatar catalogue', () => {
   it('stores every choice in a valid profile and parses it back', () => {
-    for (const [part, ids] of Object.entries(AVATAR_CATALOGUE)) {
+    for (const [part, ids] of Object.entries(AVATAR_CATALOG)) {
       for (const id of ids) {
         const choices = { ...parseAvatar(DEFAULT_AVATAR), [part]: id };
         expect(parseAvatar(profileSchema.shape.avatar.parse(serializeAvatar(choices)))).toEqual(choices);

@@ -40,18 +40,18 @@ function parseEntries(
 }
 
 /** Repeats until nothing is removed, since removing an entry breaks the entries that name it. */
-function removeBrokenReferences(entries: ParsedEntry[], issues: ContentIssue[]): ParsedEntry[] {
+function removeDanglingReferences(entries: ParsedEntry[], issues: ContentIssue[]): ParsedEntry[] {
   const keys = new Set(entries.map(({ type, entry }) => `${type}/${entry.id}`));
   const intactEntries = entries.filter(({ type, index, entry }) => {
     const references = CONTENT_TYPES[type].getReferences?.(entry) ?? [];
-    const brokenReferences = references.filter((target) => !keys.has(`${target.type}/${target.id}`));
-    for (const target of brokenReferences) {
+    const danglingReferences = references.filter((target) => !keys.has(`${target.type}/${target.id}`));
+    for (const target of danglingReferences) {
       const message = `No valid entry of ${target.type} has the id "${target.id}"`;
       issues.push({ type, path: [index, ...target.path], message });
     }
-    return brokenReferences.length === 0;
+    return danglingReferences.length === 0;
   });
-  return intactEntries.length === entries.length ? entries : removeBrokenReferences(intactEntries, issues);
+  return intactEntries.length === entries.length ? entries : removeDanglingReferences(intactEntries, issues);
 }
 
 /**
@@ -63,7 +63,7 @@ export function parseCatalog(rawCatalog: RawCatalog): { catalog: Catalog; issues
   const parsedEntries = CONTENT_TYPE_NAMES.flatMap((type) =>
     parseEntries(type, rawCatalog[type] ?? CONTENT_TYPES[type].defaultEntries, issues),
   );
-  const intactEntries = removeBrokenReferences(parsedEntries, issues);
+  const intactEntries = removeDanglingReferences(parsedEntries, issues);
   const catalog: RawCatalog = {};
   for (const name of CONTENT_TYPE_NAMES) {
     catalog[name] = intactEntries.filter(({ type }) => type === name).map(({ entry }) => entry);

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { computeSum } from '@/core/math/scalar';
 import type { PoseFrame } from '@/core/pose/types';
 import { runDetector } from '@/dev/testing/detectorRuns';
-import { addNoise, limitPoseRate, readLabelledTraces } from '@/dev/testing/recordedMotion';
+import { addNoise, limitPoseRate, readLabeledTraces } from '@/dev/testing/recordedMotion';
 
 import { DETECTOR_NAMES, type DetectorName } from './registry';
 
@@ -33,7 +33,7 @@ const CONTAINING_EXERCISES: Partial<Record<DetectorName, DetectorName>> = {
   'run-in-place': 'high-knees',
 };
 
-const traces = readLabelledTraces(/./);
+const traces = readLabeledTraces(/./);
 const getTraces = (...movements: string[]) => traces.filter(({ movement }) => movements.includes(movement));
 const countRepetitions = (name: DetectorName, frames: PoseFrame[]) =>
   runDetector(name, frames).repetitions.length;

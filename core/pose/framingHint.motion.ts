@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { readLabelledTraces } from '@/dev/testing/recordedMotion';
+import { readLabeledTraces } from '@/dev/testing/recordedMotion';
 
 import { getFramingHint } from './framingHint';
 import type { Framing } from './types';
@@ -12,7 +12,7 @@ describe.each<[Framing, RegExp]>([
   ['upper-body', /^(punch|sword-swing|basketball-shot)$/],
   ['floor', /^(sit-up|push-up)$/],
 ])('%s framing', (framing, movementPattern) => {
-  it.each(readLabelledTraces(movementPattern))('accepts the person in $id', ({ frames }) => {
+  it.each(readLabeledTraces(movementPattern))('accepts the person in $id', ({ frames }) => {
     const hints = frames.flatMap(({ poses, aspectRatio }) =>
       poses.map((pose) => getFramingHint(pose, aspectRatio, framing)),
     );
@@ -22,7 +22,7 @@ describe.each<[Framing, RegExp]>([
   });
 });
 
-it.each(readLabelledTraces(/^(rope|jumping-jack)$/))(
+it.each(readLabeledTraces(/^(rope|jumping-jack)$/))(
   'floor framing asks the standing person in $id to lie down',
   ({ frames }) => {
     const hints = frames.flatMap(({ poses, aspectRatio }) =>

@@ -3,7 +3,7 @@ import { hasPlausibleTrunk } from './plausibility';
 import type { PoseTrack } from './poseTracks';
 
 /** A rival must be this many times as prominent to replace the selected person. */
-const INCUMBENT_FACTOR = 1.4;
+const REPLACEMENT_PROMINENCE_RATIO = 1.4;
 const IMPLAUSIBLE_FACTOR = 0.1;
 /** In image heights. A larger body does not fit the image, so more size is no sign of a player. */
 const MAX_REWARDED_HEIGHT = 0.8;
@@ -24,27 +24,28 @@ function getProminence({ pose, bodyHeight }: PoseTrack, offset: number): number 
 }
 
 /**
- * Divides the image into one vertical zone per entry of `incumbents`, from right to left, and returns the
+ * Divides the image into one vertical zone per entry of `selectedTracks`, from right to left, and returns the
  * largest and most central of the visible `tracks` in each.
  */
 export function selectPlayers(
   tracks: readonly PoseTrack[],
-  incumbents: readonly (PoseTrack | undefined)[],
+  selectedTracks: readonly (PoseTrack | undefined)[],
   aspectRatio: number,
 ): (PoseTrack | undefined)[] {
-  const zoneCount = incumbents.length;
+  const zoneCount = selectedTracks.length;
   const zoneWidth = aspectRatio / zoneCount;
   const getOffset = (track: PoseTrack, zoneIndex: number): number =>
     Math.abs((aspectRatio - track.center.x) / zoneWidth - zoneIndex - 0.5) * 2;
   const getZoneIndex = (track: PoseTrack): number => {
-    const previousIndex = incumbents.indexOf(track);
+    const previousIndex = selectedTracks.indexOf(track);
     if (previousIndex >= 0 && getOffset(track, previousIndex) <= 1 + ZONE_HYSTERESIS) return previousIndex;
     return track.center.x >= aspectRatio - zoneWidth ? 0 : zoneCount - 1;
   };
 
-  return incumbents.map((incumbent, zoneIndex) => {
+  return selectedTracks.map((selectedTrack, zoneIndex) => {
     const getRating = (track: PoseTrack): number =>
-      getProminence(track, getOffset(track, zoneIndex)) * (track === incumbent ? INCUMBENT_FACTOR : 1);
+      getProminence(track, getOffset(track, zoneIndex)) *
+      (track === selectedTrack ? REPLACEMENT_PROMINENCE_RATIO : 1);
     return tracks
       .filter((track) => getZoneIndex(track) === zoneIndex)
       .sort((first, second) => getRating(second) - getRating(first))[0];

@@ -90,11 +90,13 @@ test("standing still, an impossible rate and a guest's jumps unlock nothing", ()
   ]);
 });
 
-test('an absurd statistic leaves no trace after its deletion', () => {
-  const [valid, ...absurd] = [1200, 1e300, -5000].map((distanceM) =>
+test('an out-of-range statistic leaves no trace after its deletion', () => {
+  const [valid, ...outOfRangeSession] = [1200, 1e300, -5000].map((distanceM) =>
     createSampleSession({ activity: 'outdoor-run', score: 0, statistics: { distanceM } }),
   );
-  expect(getMeasureValue(aggregateHistory([valid, ...absurd], absurd), 'runDistanceM')).toBe(1200);
+  expect(
+    getMeasureValue(aggregateHistory([valid, ...outOfRangeSession], outOfRangeSession), 'runDistanceM'),
+  ).toBe(1200);
 });
 
 test('after any order of additions and deletions, the measures equal a scan of the remaining sessions', () => {

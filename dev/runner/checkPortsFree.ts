@@ -13,13 +13,13 @@ export function isPortInUse(port: number): Promise<boolean> {
 
 /** Throws an error that names every busy port of `portsByService`. */
 export async function checkPortsFree(portsByService: Record<string, number>): Promise<void> {
-  const problems: string[] = [];
+  const errorMessages: string[] = [];
   for (const [service, port] of Object.entries(portsByService)) {
-    if (await isPortInUse(port)) problems.push(`Port ${port} (${service}) is in use.`);
+    if (await isPortInUse(port)) errorMessages.push(`Port ${port} (${service}) is in use.`);
   }
-  if (problems.length > 0) {
+  if (errorMessages.length > 0) {
     throw new Error(
-      `${problems.join('\n')}\nStop the program that uses it, such as another \`npm run dev\`.`,
+      `${errorMessages.join('\n')}\nStop the program that uses it, such as another \`npm run dev\`.`,
     );
   }
 }

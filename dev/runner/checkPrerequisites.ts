@@ -12,8 +12,8 @@ const PREREQUISITES = [
 /** Throws an error that names every missing program. */
 export function checkPrerequisites(): void {
   const env = { ...process.env, NO_UPDATE_NOTIFIER: '1' };
-  const problems = PREREQUISITES.filter(
+  const errorMessages = PREREQUISITES.filter(
     ({ command }) => spawnSync(command, ['--version'], { env }).status !== 0,
   ).map(({ command, name, advice }) => `${name} is missing: \`${command} --version\` failed. ${advice}`);
-  if (problems.length > 0) throw new Error(problems.join('\n'));
+  if (errorMessages.length > 0) throw new Error(errorMessages.join('\n'));
 }

@@ -8,7 +8,7 @@ import { estimateBodyHeight } from '@/core/pose/measurements';
 import type { Pose, PoseFrame } from '@/core/pose/types';
 import { readTrace } from '@/scripts/replay/readTrace';
 
-export interface LabelledTrace {
+export interface LabeledTrace {
   id: string;
   movement: string;
   frames: PoseFrame[];
@@ -28,7 +28,7 @@ const labelSchema = z.object({
 });
 
 /** Returns the traces in `MOTION_DATA_DIRECTORY` whose `movement` matches `movementPattern`. */
-export function readLabelledTraces(movementPattern: RegExp): LabelledTrace[] {
+export function readLabeledTraces(movementPattern: RegExp): LabeledTrace[] {
   const dataDirectory = process.env.MOTION_DATA_DIRECTORY;
   if (!dataDirectory) throw new Error('MOTION_DATA_DIRECTORY is not set; use `npm run test:motion`.');
   const traces = readdirSync(join(dataDirectory, 'traces')).flatMap((fileName) => {

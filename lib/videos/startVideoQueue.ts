@@ -18,7 +18,7 @@ import {
 } from './videoStore';
 
 /** Removes the recordings of which nothing usable was stored before the app was terminated. */
-async function removeBrokenRecordings(database: AccountDatabase): Promise<void> {
+async function removeUnusableRecordings(database: AccountDatabase): Promise<void> {
   for (const { id: videoId, state } of await database.read(readLocalVideos)) {
     if (state !== 'recording') continue;
     const manifestUri = await VIDEO_FILES.getUri({ userId: database.userId, videoId }, MANIFEST_FILE_NAME);
@@ -72,7 +72,7 @@ export async function startVideoQueue(
     );
   }
 
-  await removeBrokenRecordings(database).catch(console.warn);
+  await removeUnusableRecordings(database).catch(console.warn);
   const tasks = [startRetryingTask(runTransfers), startRetryingTask(() => removeDeletedCopies(database))];
   const unsubscribeFromWrites = database.subscribeToWrites((kind) => {
     if (kind !== 'silent') tasks.forEach((task) => task.requestRun());

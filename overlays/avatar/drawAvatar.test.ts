@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createPosture, type Posture } from '@/core/animation/posture';
 import { projectPosture } from '@/core/animation/projectPosture';
-import { AVATAR_CATALOGUE, parseAvatar, serializeAvatar } from '@/core/avatar/catalogue';
+import { AVATAR_CATALOG, parseAvatar, serializeAvatar } from '@/core/avatar/catalog';
 import type { Point } from '@/core/math/geometry';
 import { KEYPOINT } from '@/core/pose/keypoints';
 import { DEFAULT_AVATAR } from '@/core/schemas/profile';
@@ -36,7 +36,7 @@ function getAlpha(pixels: Uint8Array, { x, y }: Point) {
 }
 
 describe('drawAvatar', () => {
-  it.each(Object.entries(AVATAR_CATALOGUE))('draws each %s differently', (part, ids) => {
+  it.each(Object.entries(AVATAR_CATALOG))('draws each %s differently', (part, ids) => {
     const hashes = ids.map((id) =>
       hashPixels(renderAvatar({ avatar: serializeAvatar({ ...parseAvatar(DEFAULT_AVATAR), [part]: id }) })),
     );

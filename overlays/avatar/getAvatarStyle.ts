@@ -8,7 +8,7 @@ import {
   SKIN_TONES,
   WHITE_FABRIC_TONE,
 } from '@/assets/art/avatar/palettes';
-import { parseAvatar } from '@/core/avatar/catalogue';
+import { parseAvatar } from '@/core/avatar/catalog';
 import type { Avatar } from '@/core/schemas/profile';
 
 import type { AvatarStyle } from './types';

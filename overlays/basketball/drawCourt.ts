@@ -30,13 +30,13 @@ const STANDS_DEPTH_M = 9;
 const PLANK_SIZE_M = { length: 3, width: 0.5 };
 const BASELINE_X_M = 1.1;
 const ARC_POINT_COUNT = 33;
-const project = (position: Vector3): ProjectedPoint => projectPoint(COURT_CAMERA, position);
+const projectToStage = (position: Vector3): ProjectedPoint => projectPoint(COURT_CAMERA, position);
 
 /** Returns the half of a circle on the floor that faces away from the baseline. */
 function getFloorArc(centerXM: number, radiusM: number): Point[] {
   return Array.from({ length: ARC_POINT_COUNT }, (_, index) => {
     const angle = (Math.PI * index) / (ARC_POINT_COUNT - 1);
-    return project([centerXM - radiusM * Math.sin(angle), 0, radiusM * Math.cos(angle)]);
+    return projectToStage([centerXM - radiusM * Math.sin(angle), 0, radiusM * Math.cos(angle)]);
   });
 }
 
@@ -58,24 +58,31 @@ function drawFloor(painter: Painter): void {
   });
   painter.drawPolygon(getFloorArc(-4.1, 1.8), LINE_STYLE);
   painter.drawPolygon(
-    [project([BASELINE_X_M, 0, THREE_POINT_DISTANCE_M]), ...getFloorArc(0, THREE_POINT_DISTANCE_M)],
+    [projectToStage([BASELINE_X_M, 0, THREE_POINT_DISTANCE_M]), ...getFloorArc(0, THREE_POINT_DISTANCE_M)],
     LINE_STYLE,
   );
   painter.drawPolygon(
-    [project([-30, 0, 7]), project([BASELINE_X_M, 0, 7]), project([BASELINE_X_M, 0, -9])],
+    [
+      projectToStage([-30, 0, 7]),
+      projectToStage([BASELINE_X_M, 0, 7]),
+      projectToStage([BASELINE_X_M, 0, -9]),
+    ],
     LINE_STYLE,
   );
   for (const distanceM of SPOT_DISTANCES_M)
-    painter.drawEllipse(project([-distanceM, 0, 0]), 24, 7, { fill: COLORS.text, opacity: 0.55 });
+    painter.drawEllipse(projectToStage([-distanceM, 0, 0]), 24, 7, { fill: COLORS.text, opacity: 0.55 });
 }
 
 function drawBackboard(painter: Painter): void {
   const { xM, bottomM, topM } = BACKBOARD;
-  painter.drawPolygon([project([1.65, 0.2, 0]), project([1.65, 2.7, 0]), project([xM, 3.4, 0])], {
-    stroke: STEEL_COLOR,
-    strokeWidth: 12,
-  });
-  painter.drawRect({ ...project([1.38, 1.6, 0]), width: 40, height: 122 }, PADDING_COLOR, 9);
+  painter.drawPolygon(
+    [projectToStage([1.65, 0.2, 0]), projectToStage([1.65, 2.7, 0]), projectToStage([xM, 3.4, 0])],
+    {
+      stroke: STEEL_COLOR,
+      strokeWidth: 12,
+    },
+  );
+  painter.drawRect({ ...projectToStage([1.38, 1.6, 0]), width: 40, height: 122 }, PADDING_COLOR, 9);
   painter.drawPolygon(projectRectangle(COURT_CAMERA, [xM, bottomM, -0.95], [xM, topM, 0.95]), {
     fill: GLASS_COLOR,
     stroke: COLORS.text,
@@ -86,11 +93,16 @@ function drawBackboard(painter: Painter): void {
     stroke: KEY_COLOR,
     strokeWidth: 3,
   });
-  painter.drawLine(project([RIM_RADIUS_M, RIM_HEIGHT_M, 0]), project([xM, RIM_HEIGHT_M, 0]), KEY_COLOR, 7);
+  painter.drawLine(
+    projectToStage([RIM_RADIUS_M, RIM_HEIGHT_M, 0]),
+    projectToStage([xM, RIM_HEIGHT_M, 0]),
+    KEY_COLOR,
+    7,
+  );
 }
 
 export function drawCourt(painter: Painter, bounds: Rect): void {
-  drawStandsAndFloor(painter, bounds, project([0, 0, STANDS_DEPTH_M]).y, WOOD_COLORS);
+  drawStandsAndFloor(painter, bounds, projectToStage([0, 0, STANDS_DEPTH_M]).y, WOOD_COLORS);
   drawFloor(painter);
   drawBackboard(painter);
 }

@@ -28,22 +28,22 @@ export function getMarkerColor(stop: Point): string {
 export function drawHouseMap(scene: Scene, stones: readonly Stone[], stop: Point): void {
   const { painter, safeArea } = scene;
   const panel = { x: safeArea.x + safeArea.width - SIZE.width - 16, y: safeArea.y + 100, ...SIZE };
-  const locate = ({ x, y }: Point): Point => ({
+  const getMapPosition = ({ x, y }: Point): Point => ({
     x: panel.x + panel.width / 2 + x * UNITS_PER_M,
     y: panel.y + BUTTON_OFFSET_Y - (y - BUTTON.y) * UNITS_PER_M,
   });
-  const { x, y } = locate(stop);
+  const { x, y } = getMapPosition(stop);
   const marker = {
     x: clamp(x, panel.x, panel.x + panel.width),
     y: clamp(y, panel.y, panel.y + panel.height),
   };
   painter.drawRect(panel, { fill: ICE_COLOR, stroke: COLORS.background, strokeWidth: 5 }, 20);
   RING_RADII_M.forEach((radiusM, index) =>
-    painter.drawCircle(locate(BUTTON), radiusM * UNITS_PER_M, RING_COLORS[index]),
+    painter.drawCircle(getMapPosition(BUTTON), radiusM * UNITS_PER_M, RING_COLORS[index]),
   );
   painter.withClip(panel, () => {
     for (const { position, athleteIndex } of stones) {
-      painter.drawCircle(locate(position), STONE_RADIUS_M * UNITS_PER_M - 1, {
+      painter.drawCircle(getMapPosition(position), STONE_RADIUS_M * UNITS_PER_M - 1, {
         fill: getAthleteColor(scene, athleteIndex),
         stroke: GRANITE_COLOR,
         strokeWidth: 4,

@@ -18,7 +18,7 @@ export const RING_COLORS = ['#2f7df0', '#f1f9ff', COLORS.accent, '#f1f9ff'];
 export const ICE_COLOR = '#e3f3fd';
 const CARPET_COLOR = '#1b2a5e';
 const BUMPER_COLOR = '#3f63c9';
-const NEIGHBOUR_ICE_COLOR = '#a9c9e8';
+const NEIGHBOR_ICE_COLOR = '#a9c9e8';
 const LINE_COLOR = 'rgba(30,50,90,0.4)';
 const CAMERA_SETBACK_M = 5.5;
 const HOUSE_VIEW_TRAVEL_M = 13.6;
@@ -87,7 +87,7 @@ export function drawSheet(scene: Scene, game: CurlingGame): void {
       SHEET_HALF_WIDTH_M,
       nearM,
       BACK_LINE_M + 1.2,
-      centerXM === 0 ? ICE_COLOR : NEIGHBOUR_ICE_COLOR,
+      centerXM === 0 ? ICE_COLOR : NEIGHBOR_ICE_COLOR,
     );
     RING_RADII_M.forEach((radiusM, ringIndex) => {
       const outline = Array.from({ length: RING_POINT_COUNT }, (_, index) => {

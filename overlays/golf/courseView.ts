@@ -21,7 +21,7 @@ const FOLLOW = { startMs: 500, endMs: 2600, share: 0.86 };
 export interface CourseView {
   /** Stage units per metre at the ball, before the stroke. */
   addressScale: number;
-  project(position: Point, heightM?: number): ProjectedPoint;
+  projectToStage(position: Point, heightM?: number): ProjectedPoint;
 }
 
 export function createCourseView({ session }: Scene, game: GolfGame): CourseView {
@@ -49,7 +49,7 @@ export function createCourseView({ session }: Scene, game: GolfGame): CourseView
   const [xAxis, yAxis] = [rotateToBearing({ x: 1, y: 0 }, shot), rotateToBearing({ x: 0, y: 1 }, shot)];
   return {
     addressScale: FOCAL_LENGTH / setbackM,
-    project(position, pointHeightM = 0) {
+    projectToStage(position, pointHeightM = 0) {
       const [x, y] = [position.x - focus.x, position.y - focus.y];
       return projectPoint(camera, [
         x * xAxis.x + y * yAxis.x,

@@ -63,7 +63,7 @@ function getOutline(area: Area): Point[] {
 
 function drawArea({ painter }: Scene, view: CourseView, area: Area): void {
   painter.drawPolygon(
-    getOutline(area).map((point) => view.project(point)),
+    getOutline(area).map((point) => view.projectToStage(point)),
     { ...TERRAIN_COLORS[area.terrain], strokeWidth: 4 },
   );
   if (area.terrain !== 'fairway') return;
@@ -76,7 +76,9 @@ function drawArea({ painter }: Scene, view: CourseView, area: Area): void {
       [start + step, 1],
     ];
     painter.drawPolygon(
-      corners.map(([fraction, side]) => view.project(getRimPoint(area, fraction, (side * Math.PI) / 2))),
+      corners.map(([fraction, side]) =>
+        view.projectToStage(getRimPoint(area, fraction, (side * Math.PI) / 2)),
+      ),
       STRIPE_STYLE,
     );
   }
@@ -89,7 +91,7 @@ function drawTrees({ painter, bounds }: Scene, view: CourseView, hole: Hole): vo
     const downrangeM = (hole.pin.y + 55) * (1 - depth ** 2);
     const sideM = (index % 2 === 0 ? 1 : -1) * (Math.min(52, 4 + 7 * index) + 14 * hashToFraction(index));
     const position = { x: hole.pin.x * (1 - depth) + sideM, y: downrangeM };
-    const { x, y, scale } = view.project(position);
+    const { x, y, scale } = view.projectToStage(position);
     const size = (13 + 6 * hashToFraction(index + hole.par)) * scale;
     if (
       x + size < bounds.x ||
@@ -114,13 +116,13 @@ export function drawCourse(scene: Scene, game: GolfGame): void {
   for (const radiusM of PIN_RING_RADII_M) {
     painter.drawPolygon(
       getOutline({ terrain: 'green', from: hole.pin, to: hole.pin, radiusM }).map((point) =>
-        view.project(point),
+        view.projectToStage(point),
       ),
       STRIPE_STYLE,
     );
   }
   drawTrees(scene, view, hole);
-  const cup = view.project(hole.pin);
+  const cup = view.projectToStage(hole.pin);
   const cupRadius = Math.max(3, CUP_RADIUS_M * cup.scale);
   const flagSize = clamp(FLAG_HEIGHT_M * cup.scale, 52, 150);
   painter.drawEllipse(cup, cupRadius, cupRadius * 0.35, {

@@ -50,7 +50,7 @@ function drawClub(painter: Painter, pose: Pose, bodyHeight: number): void {
 }
 
 function projectVector(view: CourseView, [x, heightM, y]: Vector3): Point {
-  return view.project({ x, y }, heightM);
+  return view.projectToStage({ x, y }, heightM);
 }
 
 /** Shows the line of the ideal stroke in still air and on a level green. */
@@ -62,7 +62,7 @@ function drawAimGuide({ painter }: Scene, { shot }: GolfGame, view: CourseView):
     const fraction = index / GUIDE_DOT_COUNT;
     const point =
       shot.club === 'putter'
-        ? view.project(interpolatePoint(shot.origin, target, fraction))
+        ? view.projectToStage(interpolatePoint(shot.origin, target, fraction))
         : projectVector(view, advanceBall(ball, STILL_AIR, durationSec * fraction ** 2).position);
     painter.drawCircle(point, 6 - 2.5 * fraction, {
       fill: COLORS.highlight,
@@ -70,11 +70,11 @@ function drawAimGuide({ painter }: Scene, { shot }: GolfGame, view: CourseView):
       strokeWidth: 1.5,
     });
   }
-  painter.drawEllipse(view.project(target), 24, 8, { stroke: COLORS.highlight, strokeWidth: 5 });
+  painter.drawEllipse(view.projectToStage(target), 24, 8, { stroke: COLORS.highlight, strokeWidth: 5 });
 }
 
 function drawPeople(scene: Scene, { shot, phase }: GolfGame, view: CourseView): void {
-  const origin = view.project(shot.origin);
+  const origin = view.projectToStage(shot.origin);
   const zoom = origin.scale / view.addressScale;
   if (zoom > MAX_PEOPLE_ZOOM) return;
   const [golfer, bench] = [GOLFER, BENCH].map(({ offsetX, offsetY, bodyHeight }) => ({
@@ -92,7 +92,7 @@ function drawPeople(scene: Scene, { shot, phase }: GolfGame, view: CourseView): 
 
 function drawBall({ painter, session }: Scene, game: GolfGame, view: CourseView): void {
   const { ball, trail, phase } = game;
-  const ground = view.project(getGroundPosition(ball));
+  const ground = view.projectToStage(getGroundPosition(ball));
   if (phase === 'holed' || phase === 'water') {
     const colors = [COLORS.text, phase === 'holed' ? COLORS.highlight : TERRAIN_COLORS.water.stroke];
     return drawBurst(painter, {

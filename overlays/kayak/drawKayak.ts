@@ -54,13 +54,13 @@ export function drawKayak(
   const [sine, cosine] = [Math.sin(toRadians(headingDeg)), Math.cos(toRadians(headingDeg))];
   const projectHull = (heightM: number, scale: number): Point[] =>
     HULL_OUTLINE_M.map(([rightM, aheadM]) =>
-      view.project(
+      view.projectToStage(
         offsetM + scale * (rightM * cosine + aheadM * sine),
         heightM,
         distanceM + scale * (aheadM * cosine - rightM * sine),
       ),
     );
-  const seat = view.project(offsetM, DECK_HEIGHT_M, distanceM);
+  const seat = view.projectToStage(offsetM, DECK_HEIGHT_M, distanceM);
   const deck = projectHull(DECK_HEIGHT_M, 1);
   painter.drawPolygon(projectHull(0, 1.25), { fill: COLORS.text, opacity: 0.45 });
   painter.drawPolygon(projectHull(0, 0.98), DARK_TRIM_COLOR);

@@ -70,12 +70,12 @@ export function drawRiver(scene: Scene, game: KayakGame): void {
     drawMountainSky(painter, tile, SKYLINE),
   );
   for (const markM of view.marksM.slice(1, -1)) {
-    const foam = view.project(4 * hashToFraction(markM) - 2, 0, markM);
+    const foam = view.projectToStage(4 * hashToFraction(markM) - 2, 0, markM);
     painter.withTransform({ x: foam.x, y: foam.y, scale: foam.scale / FOAM_UNITS_PER_M }, () =>
       painter.drawPath(FOAM_PATH, { stroke: COLORS.text, strokeWidth: 4, opacity: 0.5 }),
     );
     const side = (markM / MARK_SPACING_M) % 2 === 0 ? 1 : -1;
-    const { x, y, scale } = view.project(
+    const { x, y, scale } = view.projectToStage(
       side * (RIVER_HALF_WIDTH_M + 2.5 + 5 * hashToFraction(markM + 1)),
       0,
       markM,

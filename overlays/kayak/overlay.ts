@@ -61,7 +61,7 @@ function drawGate(
     [-1, GATE_HEIGHT_M],
     [1, GATE_HEIGHT_M],
     [1, 0],
-  ].map(([side, heightM]) => view.project(offsetM + side * halfWidthM, heightM, distanceM));
+  ].map(([side, heightM]) => view.projectToStage(offsetM + side * halfWidthM, heightM, distanceM));
   const { scale } = corners[0];
   if (isNext) painter.drawPolygon(corners, { fill: color, opacity: 0.16 });
   painter.drawPolygon(corners, { stroke: COLORS.text, strokeWidth: 0.2 * scale });
@@ -75,7 +75,7 @@ function drawGate(
 }
 
 function drawRock({ painter }: Scene, view: ChaseView, { offsetM, distanceM }: RiverPosition): void {
-  const { x, y, scale } = view.project(offsetM, 0, distanceM);
+  const { x, y, scale } = view.projectToStage(offsetM, 0, distanceM);
   const size = 2.6 * ROCK_RADIUS_M * scale;
   drawArt(painter, RIVER_ROCK_ART, size, { x, y: y - 0.38 * size });
 }
@@ -86,14 +86,14 @@ function getKayakers({ session }: Scene, { race, gates, boat }: KayakGame): Kaya
     const startOffsetM = RIVAL_START_OFFSETS_M[athleteIndex - 1];
     const getOffsetM = (atM: number): number =>
       getRacingLineOffsetM(gates, atM, startOffsetM * (1 - RIVAL_SPREAD)) + startOffsetM * RIVAL_SPREAD;
-    const closeness = easeInOut(
+    const proximity = easeInOut(
       getFraction(Math.abs(distanceM - race.distanceM), PASSING_RANGE_M.far, PASSING_RANGE_M.near),
     );
     const passingOffsetM = clamp(boat.offsetM + startOffsetM, -MAX_PASSING_OFFSET_M, MAX_PASSING_OFFSET_M);
     return {
       athleteIndex,
       distanceM,
-      offsetM: interpolate(getOffsetM(distanceM), passingOffsetM, closeness),
+      offsetM: interpolate(getOffsetM(distanceM), passingOffsetM, proximity),
       headingDeg: toDegrees(getOffsetM(distanceM + 1) - getOffsetM(distanceM)),
       getPose: (placement) =>
         projectPosture(
@@ -117,7 +117,11 @@ function drawStrokeGuide(scene: Scene, game: KayakGame, view: ChaseView): void {
   const { painter, session } = scene;
   const { boat, race, lastStroke } = game;
   const getBladePoint = (side: Side): Point =>
-    view.project(boat.offsetM + (side === 'left' ? -BLADE_OFFSET_M : BLADE_OFFSET_M), 0, race.distanceM);
+    view.projectToStage(
+      boat.offsetM + (side === 'left' ? -BLADE_OFFSET_M : BLADE_OFFSET_M),
+      0,
+      race.distanceM,
+    );
   const strokeAgeMs = session.elapsedMs - lastStroke.timeMs;
   const target = getBladePoint(getAdvisedSide(game));
   drawBurst(painter, {

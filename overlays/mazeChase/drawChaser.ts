@@ -30,12 +30,17 @@ export function drawChaser(
   const sleepRemainingMs = chaser.releaseMs - elapsedMs;
   const frightRemainingMs = chaser.frightEndMs - elapsedMs;
   const freezeRemainingMs = state.chaserFreezeEndMs - elapsedMs;
-  const wakefulness = getFraction(sleepRemainingMs, WARNING_DURATION_MS, 0);
+  const activationProgress = getFraction(sleepRemainingMs, WARNING_DURATION_MS, 0);
   const wobble =
     freezeRemainingMs > 0
       ? 0
-      : wakefulness * Math.sin(sleepRemainingMs / (sleepRemainingMs > 0 || frightRemainingMs > 0 ? 45 : 130));
-  const size = interpolate(SLEEPING_SIZE, frightRemainingMs > 0 ? FRIGHTENED_SIZE : CHASER_SIZE, wakefulness);
+      : activationProgress *
+        Math.sin(sleepRemainingMs / (sleepRemainingMs > 0 || frightRemainingMs > 0 ? 45 : 130));
+  const size = interpolate(
+    SLEEPING_SIZE,
+    frightRemainingMs > 0 ? FRIGHTENED_SIZE : CHASER_SIZE,
+    activationProgress,
+  );
   const { path, color } = CHASER_BODIES[chaser.strategy];
 
   painter.withTransform({ ...getMoverPosition(chaser), scale: size / 100 }, () => {

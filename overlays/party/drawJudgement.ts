@@ -1,7 +1,7 @@
 import { TARGET_STYLES } from '@/assets/art/party';
 import { STAR_ART } from '@/assets/art/pickups';
 import { COLORS } from '@/constants/theme';
-import { placeTargets, TARGET_RADIUS } from '@/core/activities/party/matching';
+import { computeTargetPositions, TARGET_RADIUS } from '@/core/activities/party/matching';
 import type { Move } from '@/core/activities/party/moves';
 import { isUnison } from '@/core/activities/party/scoring';
 import type { Grade, Judgement, PartyState } from '@/core/activities/party/types';
@@ -31,7 +31,7 @@ function drawTargetEffect(
 ): void {
   const radius = TARGET_RADIUS * view.bodyHeight;
   const opacity = 1 - progress;
-  for (const center of placeTargets(move, view.anchor, view.bodyHeight, view.player.area)) {
+  for (const center of computeTargetPositions(move, view.anchor, view.bodyHeight, view.player.area)) {
     if (grade === 'miss') {
       const fall = { x: center.x, y: center.y + 4 * radius * progress ** 2, rotationDeg: 120 * progress };
       drawArt(painter, TARGET_STYLES[move.targets.length - 1].art, 2 * radius * opacity, {

@@ -1,6 +1,6 @@
 import { POSE_COLOR, TARGET_STYLES } from '@/assets/art/party';
 import { COLORS } from '@/constants/theme';
-import { measurePoseFit, placeTargets, TARGET_RADIUS } from '@/core/activities/party/matching';
+import { measurePoseFit, computeTargetPositions, TARGET_RADIUS } from '@/core/activities/party/matching';
 import type { Move } from '@/core/activities/party/moves';
 import { getTrackTimeMs } from '@/core/activities/party/timing';
 import type { PartyState } from '@/core/activities/party/types';
@@ -25,7 +25,7 @@ function drawTargets(
 ): void {
   const { color, art } = TARGET_STYLES[move.targets.length - 1];
   const radius = TARGET_RADIUS * view.bodyHeight * entrance;
-  const centers = placeTargets(move, view.anchor, view.bodyHeight, view.player.area);
+  const centers = computeTargetPositions(move, view.anchor, view.bodyHeight, view.player.area);
   for (const center of centers) drawTimingRing(painter, center, radius, remainingMs, color);
   for (const center of centers) drawArt(painter, art, 2 * radius, center);
 }

@@ -24,7 +24,7 @@ const NET_SHADE_COLOR = 'rgba(8,14,34,0.35)';
 const STANDS_DEPTH_M = 17;
 const MOWING_WIDTH_M = 1.4;
 const GOAL_AREA = { halfWidthM: 6.2, depthM: 4.5 };
-const project = (position: Vector3): ProjectedPoint => projectPoint(PENALTY_CAMERA, position);
+const projectToStage = (position: Vector3): ProjectedPoint => projectPoint(PENALTY_CAMERA, position);
 
 function drawGoal(painter: Painter): void {
   const { distanceM, halfWidthM, heightM, depthM } = GOAL;
@@ -51,7 +51,7 @@ function drawGoal(painter: Painter): void {
 
 export function drawStadium(painter: Painter, bounds: Rect): void {
   const chalkStyle = { stroke: COLORS.text, strokeWidth: 4, opacity: 0.8 };
-  drawStandsAndFloor(painter, bounds, project([0, 0, STANDS_DEPTH_M]).y, GRASS_COLORS);
+  drawStandsAndFloor(painter, bounds, projectToStage([0, 0, STANDS_DEPTH_M]).y, GRASS_COLORS);
   for (let zM = STANDS_DEPTH_M; zM > -7; zM -= 2 * MOWING_WIDTH_M) {
     painter.drawPolygon(
       projectRectangle(PENALTY_CAMERA, [-30, 0, zM], [30, 0, zM - MOWING_WIDTH_M]),
@@ -63,8 +63,11 @@ export function drawStadium(painter: Painter, bounds: Rect): void {
     [-GOAL_AREA.halfWidthM, 0, GOAL.distanceM],
     [GOAL_AREA.halfWidthM, 0, GOAL.distanceM - GOAL_AREA.depthM],
   );
-  painter.drawPolygon([project([-30, 0, GOAL.distanceM]), project([30, 0, GOAL.distanceM])], chalkStyle);
+  painter.drawPolygon(
+    [projectToStage([-30, 0, GOAL.distanceM]), projectToStage([30, 0, GOAL.distanceM])],
+    chalkStyle,
+  );
   painter.drawPolygon([...goalArea.slice(1), goalArea[0]], chalkStyle);
-  painter.drawEllipse(project([0, 0, 0]), 30, 9, { fill: COLORS.text, opacity: 0.8 });
+  painter.drawEllipse(projectToStage([0, 0, 0]), 30, 9, { fill: COLORS.text, opacity: 0.8 });
   drawGoal(painter);
 }

@@ -45,7 +45,7 @@ export function createTrackView({ race: { distanceM }, offsetM }: SpeedSkatingGa
 
 export function drawRink(scene: Scene, game: SpeedSkatingGame): void {
   const { painter, bounds } = scene;
-  const { marksM, project, getRibbon } = createTrackView(game);
+  const { marksM, projectToStage, getRibbon } = createTrackView(game);
   const headingRad = computeSum(
     BENDS.map(
       ({ startM, endM, direction, radiusM }) =>
@@ -75,18 +75,18 @@ export function drawRink(scene: Scene, game: SpeedSkatingGame): void {
     const scratchOffsetM = (2 * hashToFraction(padIndex) - 1) * (TRACK_HALF_WIDTH_M - 0.5);
     if (index > marksM.length / 2)
       painter.drawLine(
-        project(scratchOffsetM, 0, nearM),
-        project(scratchOffsetM, 0, farM),
+        projectToStage(scratchOffsetM, 0, nearM),
+        projectToStage(scratchOffsetM, 0, farM),
         ICE_COLORS.scratch,
         3,
       );
     for (const sideM of [-TRACK_HALF_WIDTH_M, TRACK_HALF_WIDTH_M]) {
       painter.drawPolygon(
         [
-          project(sideM, 0, nearM),
-          project(sideM, PAD_HEIGHT_M, nearM),
-          project(sideM, PAD_HEIGHT_M, farM),
-          project(sideM, 0, farM),
+          projectToStage(sideM, 0, nearM),
+          projectToStage(sideM, PAD_HEIGHT_M, nearM),
+          projectToStage(sideM, PAD_HEIGHT_M, farM),
+          projectToStage(sideM, 0, farM),
         ],
         color,
       );
@@ -94,7 +94,7 @@ export function drawRink(scene: Scene, game: SpeedSkatingGame): void {
   });
   for (const sideM of [-TRACK_HALF_WIDTH_M, TRACK_HALF_WIDTH_M]) {
     painter.drawPolygon(
-      marksM.map((markM) => project(sideM, PAD_HEIGHT_M, markM)),
+      marksM.map((markM) => projectToStage(sideM, PAD_HEIGHT_M, markM)),
       { stroke: COLORS.text, strokeWidth: 4 },
     );
   }

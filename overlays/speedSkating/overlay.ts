@@ -42,7 +42,7 @@ const LEAN_RIGHT_ANIMATION = createAnimation(1200, { 0: { rollDeg: 14 }, 600: { 
 const LEAN_LEFT_ANIMATION = mirrorAnimation(LEAN_RIGHT_ANIMATION);
 
 function getSkaterPlacement(view: ChaseView, offsetM: number, distanceM: number): Placement {
-  const { x, y, scale } = view.project(offsetM, 0, distanceM);
+  const { x, y, scale } = view.projectToStage(offsetM, 0, distanceM);
   return { x, floorY: y, bodyHeight: SKATER_HEIGHT_M * scale };
 }
 

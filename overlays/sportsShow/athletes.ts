@@ -1,5 +1,5 @@
 import { OUTFIT_TONES } from '@/assets/art/avatar/palettes';
-import { AVATAR_CATALOGUE, parseAvatar, type AvatarChoices } from '@/core/avatar/catalogue';
+import { AVATAR_CATALOG, parseAvatar, type AvatarChoices } from '@/core/avatar/catalog';
 
 import { getAppearance } from '../avatar/getAppearance';
 import type { Appearance, Scene } from '../types';
@@ -9,7 +9,7 @@ const RIVAL_NAME_COUNT = 8;
 const COLOR_STEP = 2;
 
 function getColorName({ appearance }: Scene, athleteIndex: number): AvatarChoices['color'] {
-  const colors = AVATAR_CATALOGUE.color;
+  const colors = AVATAR_CATALOG.color;
   return colors[
     (colors.indexOf(parseAvatar(appearance.avatar).color) + COLOR_STEP * athleteIndex) % colors.length
   ];

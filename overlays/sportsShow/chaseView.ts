@@ -15,7 +15,7 @@ const FINISH_BANNER_M = { bottom: 3.1, top: 4.3 };
 export interface ChaseView {
   /** Distances along the visible course, furthest first. */
   marksM: readonly number[];
-  project(offsetM: number, heightM: number, distanceM: number): ProjectedPoint;
+  projectToStage(offsetM: number, heightM: number, distanceM: number): ProjectedPoint;
   isVisible(distanceM: number): boolean;
   /** Returns the outline of the ground within `halfWidthM` of the course's middle. */
   getRibbon(halfWidthM: number): Point[];
@@ -37,17 +37,17 @@ export function createChaseView(
   for (let markM = Math.floor(farM / MARK_SPACING_M) * MARK_SPACING_M; markM > nearM; markM -= MARK_SPACING_M)
     marksM.push(markM);
   marksM.push(nearM);
-  const project = (offsetM: number, heightM: number, distanceM: number): ProjectedPoint => {
+  const projectToStage = (offsetM: number, heightM: number, distanceM: number): ProjectedPoint => {
     const aheadM = distanceM - playerDistanceM;
     return projectPoint(camera, [offsetM + getShiftM(Math.max(0, aheadM)), heightM, aheadM]);
   };
   return {
     marksM,
-    project,
+    projectToStage,
     isVisible: (distanceM) => distanceM > playerDistanceM - REAR_SPRITE_DISTANCE_M && distanceM < farM,
     getRibbon: (halfWidthM) => [
-      ...marksM.map((markM) => project(-halfWidthM, 0, markM)),
-      ...marksM.map((markM) => project(halfWidthM, 0, markM)).reverse(),
+      ...marksM.map((markM) => projectToStage(-halfWidthM, 0, markM)),
+      ...marksM.map((markM) => projectToStage(halfWidthM, 0, markM)).reverse(),
     ],
   };
 }
@@ -65,7 +65,7 @@ export function createFinishArch(
   distanceM: number,
 ): Sprite {
   function draw(): void {
-    const { x, y, scale } = view.project(-halfWidthM, FINISH_BANNER_M.top, distanceM);
+    const { x, y, scale } = view.projectToStage(-halfWidthM, FINISH_BANNER_M.top, distanceM);
     const banner = {
       x,
       y,
@@ -74,8 +74,8 @@ export function createFinishArch(
     };
     for (const offsetM of [-halfWidthM, halfWidthM]) {
       painter.drawLine(
-        view.project(offsetM, 0, distanceM),
-        view.project(offsetM, FINISH_BANNER_M.top, distanceM),
+        view.projectToStage(offsetM, 0, distanceM),
+        view.projectToStage(offsetM, FINISH_BANNER_M.top, distanceM),
         COLORS.text,
         0.25 * scale,
       );

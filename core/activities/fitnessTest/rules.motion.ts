@@ -5,7 +5,7 @@ import { TEST_ITEMS, type TestItem } from '@/core/schemas/fitnessTest';
 import { createSession } from '@/core/session/createSession';
 import { createSessionRunner } from '@/core/session/sessionRunner';
 import { createFitnessTestSettings } from '@/dev/testing/createFitnessTestSettings';
-import { readLabelledTraces } from '@/dev/testing/recordedMotion';
+import { readLabeledTraces } from '@/dev/testing/recordedMotion';
 
 import { FITNESS_TEST_RULES } from './rules';
 import { startMeasuring } from './transitions';
@@ -33,14 +33,14 @@ function holdLastFrame(frames: PoseFrame[]): PoseFrame[] {
   ];
 }
 
-test.each(readLabelledTraces(/^sit-up$/))('$id is counted within its label', ({ frames, expectedCounts }) => {
+test.each(readLabeledTraces(/^sit-up$/))('$id is counted within its label', ({ frames, expectedCounts }) => {
   expect(Math.abs(measureItem('sit-up', frames).repetitionCount - expectedCounts[0])).toBeLessThanOrEqual(1);
 });
 
-test.each(readLabelledTraces(/^long-jump$/))('$id is one attempt', ({ frames }) => {
+test.each(readLabeledTraces(/^long-jump$/))('$id is one attempt', ({ frames }) => {
   expect(measureItem('long-jump', holdLastFrame(frames)).attemptsCm).toHaveLength(1);
 });
 
-test.each(readLabelledTraces(/^(rope|squat|jumping-jack)$/))('$id gives neither distance', ({ frames }) => {
+test.each(readLabeledTraces(/^(rope|squat|jumping-jack)$/))('$id gives neither distance', ({ frames }) => {
   expect(['long-jump', 'sit-and-reach'].map((item) => measureItem(item, frames).results)).toEqual([{}, {}]);
 });

@@ -3,11 +3,11 @@ import { expect, it } from 'vitest';
 import type { PoseFrame } from '@/core/pose/types';
 import { createSettings } from '@/core/session/createSettings';
 import { replayFrames } from '@/core/session/replayFrames';
-import { limitPoseRate, readLabelledTraces } from '@/dev/testing/recordedMotion';
+import { limitPoseRate, readLabeledTraces } from '@/dev/testing/recordedMotion';
 
 const GAME_DURATION_MS = 30_000;
 
-const traces = readLabelledTraces(/./);
+const traces = readLabeledTraces(/./);
 const getTraces = (idPattern: RegExp) => traces.filter(({ id }) => idPattern.test(id));
 
 /** Plays `frames` forwards and backwards in turn, because a jump to the first frame would be a fast stroke. */

@@ -13,7 +13,7 @@ import { GOLF_RULES } from './rules';
 import { planShot, strikeBall } from './shot';
 
 const ORIGIN = { x: 0, y: 0 };
-const CALM_HOLE = { ...createHoles(1)[0], wind: ORIGIN, slope: ORIGIN };
+const WINDLESS_HOLE = { ...createHoles(1)[0], wind: ORIGIN, slope: ORIGIN };
 
 function playShot(hole, origin, power) {
   const shot = planShot(hole, origin);
@@ -29,18 +29,18 @@ const playAnimationOnce =
 
 describe('the ball', () => {
   it('stops near the pin at the ideal power, short with less, and downwind in a crosswind', () => {
-    const { position } = playShot(CALM_HOLE, ORIGIN);
-    expect(getDistance(position, CALM_HOLE.pin)).toBeLessThan(4);
-    expect(playShot(CALM_HOLE, ORIGIN, 0.3).position.y).toBeLessThan(position.y - 20);
-    expect(playShot({ ...CALM_HOLE, wind: { x: 4, y: 0 } }, ORIGIN).position.x).toBeGreaterThan(
+    const { position } = playShot(WINDLESS_HOLE, ORIGIN);
+    expect(getDistance(position, WINDLESS_HOLE.pin)).toBeLessThan(4);
+    expect(playShot(WINDLESS_HOLE, ORIGIN, 0.3).position.y).toBeLessThan(position.y - 20);
+    expect(playShot({ ...WINDLESS_HOLE, wind: { x: 4, y: 0 } }, ORIGIN).position.x).toBeGreaterThan(
       position.x + 3,
     );
   });
 
   it('drops for an ideal putt, and runs over the cup for one that is too hard', () => {
-    const origin = { ...CALM_HOLE.pin, y: CALM_HOLE.pin.y - 6 };
-    expect(playShot(CALM_HOLE, origin)).toMatchObject({ club: 'putter', status: 'holed' });
-    expect(playShot(CALM_HOLE, origin, 1).position.y).toBeGreaterThan(CALM_HOLE.pin.y + 1);
+    const origin = { ...WINDLESS_HOLE.pin, y: WINDLESS_HOLE.pin.y - 6 };
+    expect(playShot(WINDLESS_HOLE, origin)).toMatchObject({ club: 'putter', status: 'holed' });
+    expect(playShot(WINDLESS_HOLE, origin, 1).position.y).toBeGreaterThan(WINDLESS_HOLE.pin.y + 1);
   });
 });
 
@@ -52,14 +52,14 @@ describe('a round', () => {
 
   it('takes a putting stroke on the tee as practice', () => {
     const { game } = simulateEvent('golf', GOLF_RULES, playAnimationOnce(GOLF_PUTT_ANIMATION), 6);
-    expect(game).toMatchObject({ phase: 'address', strokeCount: 0, hasPractised: true });
+    expect(game).toMatchObject({ phase: 'address', strokeCount: 0, hasPracticed: true });
   });
 
   it('replays a ball in the water from the same spot, with a penalty stroke', () => {
     function createState(context) {
       const state = GOLF_RULES.createState(context);
       state.game.holes[0].areas = [
-        { terrain: 'water', from: CALM_HOLE.pin, to: CALM_HOLE.pin, radiusM: 110 },
+        { terrain: 'water', from: WINDLESS_HOLE.pin, to: WINDLESS_HOLE.pin, radiusM: 110 },
       ];
       return state;
     }

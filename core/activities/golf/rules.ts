@@ -27,7 +27,7 @@ function addressBall(game: GolfGame, context: ActivityContext, origin: Point): v
   game.shot = planShot(game.holes[game.holeIndex], origin);
   game.ball = createGroundBall(origin);
   game.trail = [];
-  game.hasPractised = false;
+  game.hasPracticed = false;
   enterPhase(game, context, 'address');
 }
 
@@ -73,7 +73,7 @@ export const GOLF_RULES = createShowRules<GolfGame>({
       trail: [],
       steering: 0,
       power: 0,
-      hasPractised: false,
+      hasPracticed: false,
     };
   },
 
@@ -91,9 +91,9 @@ export const GOLF_RULES = createShowRules<GolfGame>({
       context.hint = null;
       countAction(context, 'club');
       enterPhase(game, context, 'flight');
-    } else if (!game.hasPractised) {
+    } else if (!game.hasPracticed) {
       // Off the green a putting stroke is a practice swing, so that a waggle at address never costs a stroke.
-      game.hasPractised = true;
+      game.hasPracticed = true;
       countAction(context, 'swing', 0);
       announceHint(context, { key: 'sportsShow.golf.practice' });
     }

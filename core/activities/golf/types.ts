@@ -24,5 +24,5 @@ export interface GolfGame extends PhasedGame<GolfPhase> {
   steering: number;
   /** In [0, 1]: of the backswing at address, and of the stroke afterwards. */
   power: number;
-  hasPractised: boolean;
+  hasPracticed: boolean;
 }

@@ -3,9 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { getHipCenter } from '@/core/pose/measurements';
 import type { PoseFrame } from '@/core/pose/types';
 import { readSteeringDirections } from '@/dev/testing/readSteeringDirections';
-import { limitPoseRate, readLabelledTraces } from '@/dev/testing/recordedMotion';
+import { limitPoseRate, readLabeledTraces } from '@/dev/testing/recordedMotion';
 
-const traces = readLabelledTraces(/./);
+const traces = readLabeledTraces(/./);
 const getTraces = (idPattern: RegExp) => traces.filter(({ id }) => idPattern.test(id));
 
 describe.each<[string, (frames: PoseFrame[]) => PoseFrame[]]>([

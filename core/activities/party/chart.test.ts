@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { createChart } from './chart';
 import { createChoreography } from './choreography';
-import { placeTargets, TARGET_RADIUS } from './matching';
+import { computeTargetPositions, TARGET_RADIUS } from './matching';
 import { createMove } from './moves';
 import { ROUTINES } from './routines';
 import { PARTY_TIERS, STAGE_IDS } from './stages';
@@ -46,6 +46,6 @@ test('every stage of a tier is denser than those of the tier before', () => {
 
 test("targets stay inside the player's area", () => {
   const area = { x: 480, y: 0, width: 480, height: 540 };
-  const [leftTarget] = placeTargets(createMove('highs', false), { x: 520, y: 60 }, 400, area);
+  const [leftTarget] = computeTargetPositions(createMove('highs', false), { x: 520, y: 60 }, 400, area);
   expect(leftTarget).toEqual({ x: 480 + TARGET_RADIUS * 400, y: TARGET_RADIUS * 400 });
 });

@@ -4,7 +4,7 @@ import type { PoseFrame } from '@/core/pose/types';
 import { createSession } from '@/core/session/createSession';
 import { createSettings } from '@/core/session/createSettings';
 import { createSessionRunner } from '@/core/session/sessionRunner';
-import { readLabelledTraces } from '@/dev/testing/recordedMotion';
+import { readLabeledTraces } from '@/dev/testing/recordedMotion';
 
 import { measureMoveError } from './matching';
 import { createMove, type MoveName } from './moves';
@@ -31,14 +31,14 @@ function countMatches(frames: PoseFrame[], moveName: MoveName): number {
   return matchCount;
 }
 
-test.each(readLabelledTraces(/^jumping-jack$/))(
+test.each(readLabeledTraces(/^jumping-jack$/))(
   'the arms in $id pass through the high targets in each repetition',
   ({ frames, expectedCounts }) => {
     expect(countMatches(frames, 'highs')).toBeGreaterThanOrEqual(expectedCounts[0]);
   },
 );
 
-test.each(readLabelledTraces(/./).filter(({ id }) => id.startsWith('idle')))(
+test.each(readLabeledTraces(/./).filter(({ id }) => id.startsWith('idle')))(
   'standing in $id matches no raised-arm move',
   ({ frames }) => {
     for (const moveName of ['high', 'highs', 'sides', 'clap', 'wings', 'cheer', 'flex', 'star'])

@@ -38,7 +38,7 @@ function clampPoint({ x, y }: Point, area: Rect, margin: number): Point {
 }
 
 /** Returns the centres of the move's targets in stage units, each wholly inside `area`. */
-export function placeTargets(move: Move, anchor: Point, bodyHeight: number, area: Rect): Point[] {
+export function computeTargetPositions(move: Move, anchor: Point, bodyHeight: number, area: Rect): Point[] {
   return move.targets.map(({ x, y }) =>
     clampPoint(
       { x: anchor.x + x * bodyHeight, y: anchor.y + y * bodyHeight },
@@ -71,7 +71,7 @@ export function measureMoveError(move: Move, player: TrackedPlayer, anchor: Poin
   const { bodyHeight } = player.body;
   if (move.kind !== 'targets')
     return Math.max(...Object.values(measurePoseFit(move, player.pose, bodyHeight)));
-  const [first, second] = placeTargets(move, anchor, bodyHeight, player.area);
+  const [first, second] = computeTargetPositions(move, anchor, bodyHeight, player.area);
   const distance = Math.min(
     Math.max(measureReach(player, 'left', first), measureReach(player, 'right', second)),
     Math.max(measureReach(player, 'right', first), measureReach(player, 'left', second)),

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createSettings } from '@/core/session/createSettings';
 import { replayFrames } from '@/core/session/replayFrames';
-import { limitPoseRate, readLabelledTraces } from '@/dev/testing/recordedMotion';
+import { limitPoseRate, readLabeledTraces } from '@/dev/testing/recordedMotion';
 
 import { SPORTS_SHOW_IDS } from '../ids';
 
@@ -15,38 +15,38 @@ describe.each([
     return { game: state.game, count: players[0].count, score: players[0].score };
   }
 
-  it.each(readLabelledTraces(/^basketball-shot$/))('$id shoots one ball', async ({ frames }) => {
+  it.each(readLabeledTraces(/^basketball-shot$/))('$id shoots one ball', async ({ frames }) => {
     expect((await replayEvent('basketball', frames)).count).toBe(1);
   });
 
   // A further kick or lunge is ignored while the previous ball or stone is under way.
-  it.each(readLabelledTraces(/^kick$/))('$id takes a penalty', async ({ frames, expectedCounts }) => {
+  it.each(readLabeledTraces(/^kick$/))('$id takes a penalty', async ({ frames, expectedCounts }) => {
     const { count } = await replayEvent('penalty-kick', frames);
     expect(count).toBeGreaterThan(0);
     expect(count).toBeLessThanOrEqual(expectedCounts[0]);
   });
 
-  it.each(readLabelledTraces(/^lunge$/))('$id delivers a stone', async ({ frames, expectedCounts }) => {
+  it.each(readLabeledTraces(/^lunge$/))('$id delivers a stone', async ({ frames, expectedCounts }) => {
     const { count } = await replayEvent('curling', frames);
     expect(count).toBeGreaterThan(0);
     expect(count).toBeLessThanOrEqual(expectedCounts[0]);
   });
 
-  it.each(readLabelledTraces(/^golf-swing$/))('$id plays one stroke', async ({ frames }) => {
+  it.each(readLabeledTraces(/^golf-swing$/))('$id plays one stroke', async ({ frames }) => {
     expect((await replayEvent('golf', frames)).game.strokeCount).toBe(1);
   });
 
-  it.each(readLabelledTraces(/^golf-putt$/))('$id is a practice swing on the tee', async ({ frames }) => {
-    expect((await replayEvent('golf', frames)).game).toMatchObject({ hasPractised: true, strokeCount: 0 });
+  it.each(readLabeledTraces(/^golf-putt$/))('$id is a practice swing on the tee', async ({ frames }) => {
+    expect((await replayEvent('golf', frames)).game).toMatchObject({ hasPracticed: true, strokeCount: 0 });
   });
 
-  it.each(readLabelledTraces(/^swim-freestyle$/))('$id swims', async ({ frames, expectedCounts }) => {
+  it.each(readLabeledTraces(/^swim-freestyle$/))('$id swims', async ({ frames, expectedCounts }) => {
     const { game, count } = await replayEvent('swimming', frames);
     expect(Math.abs(count - expectedCounts[0])).toBeLessThanOrEqual(1);
     expect(game.race.distanceM).toBeGreaterThan(1);
   });
 
-  describe.each(readLabelledTraces(/^none$/).filter(({ id }) => id.startsWith('idle')))(
+  describe.each(readLabeledTraces(/^none$/).filter(({ id }) => id.startsWith('idle')))(
     '$id',
     ({ frames }) => {
       it.each(SPORTS_SHOW_IDS)('does nothing in %s', async (eventId) => {

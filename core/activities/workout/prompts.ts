@@ -60,7 +60,7 @@ function announceStep(state: WorkoutState, context: ActivityContext): void {
 }
 
 /** Gives the prompts that are due at the current tick of the current step. */
-export function givePrompts(state: WorkoutState, context: ActivityContext): void {
+export function announcePrompts(state: WorkoutState, context: ActivityContext): void {
   if (state.stepTickCount === 1) return announceStep(state, context);
   const step = getCurrentStep(state);
   const remainingSec = step.durationSec - state.stepTickCount / TICKS_PER_SEC;

@@ -8,7 +8,7 @@ import type { ActivityContext } from '@/core/session/types';
 import type { ActivityRules } from '../types';
 import { SKIP_COMMAND } from './definition';
 import { applyDetectorEvent, remindIdlePlayer } from './judging';
-import { givePrompts } from './prompts';
+import { announcePrompts } from './prompts';
 import { getCurrentStep, getDemonstratedStep, getStepElapsedMs, getStepRemainingMs } from './selectors';
 import { type NamedStep, workoutParametersSchema, type WorkoutState } from './types';
 
@@ -53,7 +53,7 @@ export const WORKOUT_RULES: ActivityRules<WorkoutState> = {
   advanceState(state, context) {
     state.stepTickCount += 1;
     state.results[state.stepIndex].durationMs = getStepElapsedMs(state);
-    givePrompts(state, context);
+    announcePrompts(state, context);
     remindIdlePlayer(state, context);
     if (getStepRemainingMs(state) <= 0) endStep(state, context);
   },

@@ -4,7 +4,7 @@ import { SUPINE_POSTURE } from '../movements/sitUp';
 import type { Posture } from '../posture';
 import type { Vector3 } from '../vector3';
 
-function getPedallingFoot(x: number, phase: number): Vector3 {
+function getPedalingFoot(x: number, phase: number): Vector3 {
   return [x, 0.24 - 0.05 * Math.cos(phase) - 0.04 * Math.sin(phase), 0.32 + 0.14 * Math.cos(phase)];
 }
 
@@ -13,8 +13,8 @@ export const BICYCLE_CRUNCH_ANIMATION = createCyclicAnimation(1800, (phase) => (
   pitchDeg: -60,
   twistDeg: -22 * Math.cos(phase),
   ...setHands(-0.03, 0.09, -0.07),
-  leftFoot: getPedallingFoot(-0.06, phase + Math.PI),
-  rightFoot: getPedallingFoot(0.06, phase),
+  leftFoot: getPedalingFoot(-0.06, phase + Math.PI),
+  rightFoot: getPedalingFoot(0.06, phase),
 }));
 
 function getStraightLegFoot(x: number, elevationRadians: number): Vector3 {

@@ -2,11 +2,11 @@ import { describe, expect, it } from 'vitest';
 
 import { getHipCenter } from '@/core/pose/measurements';
 import { runDetector } from '@/dev/testing/detectorRuns';
-import { addNoise, limitPoseRate, readLabelledTraces } from '@/dev/testing/recordedMotion';
+import { addNoise, limitPoseRate, readLabeledTraces } from '@/dev/testing/recordedMotion';
 
 import type { DetectorName } from '../registry';
 
-it.each(readLabelledTraces(/^jump-in-place$/))(
+it.each(readLabeledTraces(/^jump-in-place$/))(
   'jump fires once before each apex of $id',
   ({ frames, eventTimesMs }) => {
     const leadsMs = runDetector('jump', frames).repetitions.map(
@@ -23,7 +23,7 @@ describe.each<[DetectorName, RegExp]>([
   ['side-step', /^side-step$/],
   ['lean', /^side-lean$/],
 ])('%s', (name, movementPattern) => {
-  it.each(readLabelledTraces(movementPattern))(
+  it.each(readLabeledTraces(movementPattern))(
     'counts $id as recorded, at 10 poses per second and with noise',
     ({ frames, expectedCounts }) => {
       for (const variant of [frames, limitPoseRate(frames, 10, 1), addNoise(frames, 0.003, 1)]) {
@@ -33,7 +33,7 @@ describe.each<[DetectorName, RegExp]>([
   );
 });
 
-it.each(readLabelledTraces(/^side-step$/))(
+it.each(readLabeledTraces(/^side-step$/))(
   'side-step reports the direction of $id in time',
   ({ frames, eventTimesMs }) => {
     const [{ timestampMs, velocity }] = runDetector('side-step', frames).repetitions;
@@ -49,7 +49,7 @@ it.each<[DetectorName, RegExp]>([
   ['side-step', /^(heel-raise|squat|toe-touch|run-in-place|jump-in-place|side-lean|side-twist)/],
   ['lean', /^(idle|wave|heel-raise|rope|jumping-jack|run-in-place|side-step|side-twist)/],
 ])('%s never fires in the traces %s', (name, idPattern) => {
-  const traces = readLabelledTraces(/./).filter(({ id }) => idPattern.test(id));
+  const traces = readLabeledTraces(/./).filter(({ id }) => idPattern.test(id));
   expect(traces.length).toBeGreaterThan(0);
   expect(
     traces.filter(({ frames }) => runDetector(name, frames).repetitions.length > 0).map(({ id }) => id),

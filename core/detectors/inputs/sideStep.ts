@@ -25,7 +25,7 @@ export function createSideStepDetector(): Detector {
     }
     const speed = Math.abs(velocity.x);
     const scale = Math.sign(velocity.x) / stance.bodyHeight;
-    const hasTravelled =
+    const hasTraveled =
       speed >= MIN_SPEED &&
       samples.some(
         ({ timestampMs, hipCenter, ankleCenter }) =>
@@ -33,7 +33,7 @@ export function createSideStepDetector(): Detector {
           (latest.hipCenter.x - hipCenter.x) * scale >= MIN_HIP_TRAVEL &&
           (!hasFeet || (latest.ankleCenter.x - ankleCenter.x) * scale >= MIN_FOOT_TRAVEL),
       );
-    if (!hasTravelled) return undefined;
+    if (!hasTraveled) return undefined;
     stepDirection = Math.sign(velocity.x);
     return { intensity: getFraction(speed, MIN_SPEED, FULL_SPEED) };
   });

@@ -2,12 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { computeSum } from '@/core/math/scalar';
 import type { PoseFrame } from '@/core/pose/types';
-import {
-  addNoise,
-  limitPoseRate,
-  readLabelledTraces,
-  type LabelledTrace,
-} from '@/dev/testing/recordedMotion';
+import { addNoise, limitPoseRate, readLabeledTraces, type LabeledTrace } from '@/dev/testing/recordedMotion';
 
 import { replayDetector } from '../replayDetector';
 import { createRopeDetector } from './ropeDetector';
@@ -15,8 +10,8 @@ import { createRopeDetector } from './ropeDetector';
 const SEEDS = [1, 2, 3, 4];
 const MAX_ERROR_PERCENT = 3;
 
-const skippingTraces = readLabelledTraces(/^(rope|jump-in-place|hop-in-place)$/);
-const otherTraces = readLabelledTraces(
+const skippingTraces = readLabeledTraces(/^(rope|jump-in-place|hop-in-place)$/);
+const otherTraces = readLabeledTraces(
   /^(none|squat|lunge|toe-touch|side-.*|golf-.*|sit-up|push-up|punch|swim-.*|sword-swing)$/,
 );
 
@@ -27,7 +22,7 @@ describe.each<[string, (frames: PoseFrame[], seed: number) => PoseFrame[]]>([
   ['with noise of 0.5% of the body height', (frames, seed) => addNoise(frames, 0.005, seed)],
 ])('rope %s', (_description, changeFrames) => {
   /** Returns the count of each player, from left to right, for each seed. */
-  const countJumps = ({ frames, expectedCounts }: LabelledTrace) =>
+  const countJumps = ({ frames, expectedCounts }: LabeledTrace) =>
     SEEDS.map((seed) =>
       replayDetector(createRopeDetector, changeFrames(frames, seed), expectedCounts.length === 2 ? 2 : 1)
         .map(({ length }) => length)

@@ -100,10 +100,10 @@ export function applySearchResult(tracker: Tracker, job: TrackerJob, result: Inf
 
   track.candidate = refineCandidate(tracker, job, result.body);
   if (!track.candidate?.confirmationCount) return;
-  const verdict = judgeCandidate(tracker, job, result.body, track.candidate);
-  if (verdict === 'reject') track.candidate = null;
-  if (verdict === 'take-over') track.anchor = null;
-  if (verdict === 'accept' || verdict === 'take-over') {
+  const decision = judgeCandidate(tracker, job, result.body, track.candidate);
+  if (decision === 'reject') track.candidate = null;
+  if (decision === 'take-over') track.anchor = null;
+  if (decision === 'accept' || decision === 'take-over') {
     releaseTrack(track);
     updateTrack(track, result.body, job.timestampMs);
   }

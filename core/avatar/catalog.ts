@@ -1,7 +1,7 @@
 import type { Avatar } from '@/core/schemas/profile';
 
 /** The ids of each part. Profiles store them, so an id is never renamed; the first is the default. */
-export const AVATAR_CATALOGUE = {
+export const AVATAR_CATALOG = {
   body: ['athletic', 'slim', 'curvy', 'sturdy', 'junior'],
   skin: ['sand', 'ivory', 'honey', 'bronze', 'umber', 'ebony'],
   hairStyle: ['swept', 'spiky', 'ponytail', 'bob', 'curly', 'buns', 'long', 'cropped'],
@@ -10,8 +10,8 @@ export const AVATAR_CATALOGUE = {
   color: ['red', 'orange', 'yellow', 'green', 'cyan', 'blue', 'violet', 'pink'],
 } as const;
 
-export type AvatarPart = keyof typeof AVATAR_CATALOGUE;
-export type AvatarChoices = { [Part in AvatarPart]: (typeof AVATAR_CATALOGUE)[Part][number] };
+export type AvatarPart = keyof typeof AVATAR_CATALOG;
+export type AvatarChoices = { [Part in AvatarPart]: (typeof AVATAR_CATALOG)[Part][number] };
 
 /** `Avatar.hair` holds the style and the colour, as in `ponytail-ginger`. */
 const HAIR_SEPARATOR = '-';
@@ -24,12 +24,12 @@ function resolveId<Id extends string>(ids: readonly Id[], storedId: string | und
 export function parseAvatar(avatar: Avatar): AvatarChoices {
   const [hairStyle, hairColor] = avatar.hair.split(HAIR_SEPARATOR);
   return {
-    body: resolveId(AVATAR_CATALOGUE.body, avatar.body),
-    skin: resolveId(AVATAR_CATALOGUE.skin, avatar.skin),
-    hairStyle: resolveId(AVATAR_CATALOGUE.hairStyle, hairStyle),
-    hairColor: resolveId(AVATAR_CATALOGUE.hairColor, hairColor),
-    outfit: resolveId(AVATAR_CATALOGUE.outfit, avatar.outfit),
-    color: resolveId(AVATAR_CATALOGUE.color, avatar.color),
+    body: resolveId(AVATAR_CATALOG.body, avatar.body),
+    skin: resolveId(AVATAR_CATALOG.skin, avatar.skin),
+    hairStyle: resolveId(AVATAR_CATALOG.hairStyle, hairStyle),
+    hairColor: resolveId(AVATAR_CATALOG.hairColor, hairColor),
+    outfit: resolveId(AVATAR_CATALOG.outfit, avatar.outfit),
+    color: resolveId(AVATAR_CATALOG.color, avatar.color),
   };
 }
 
