@@ -44,7 +44,7 @@ export const roomSummarySchema = roomBaseSchema.extend({
   hostNickname: z.string().nullable(),
 });
 
-export const participantSchema = z.object({
+const participantSchema = z.object({
   /** Null for a deleted account. */
   player: publicPlayerSchema.nullable(),
   /** The count or score, whichever ranks the activity. */

@@ -4,7 +4,7 @@ export const MATCH_COUNTDOWN_MS = 15_000;
 export const REPORT_INTERVAL_MS = 1000;
 /** For a player who has nothing more to report. */
 export const STANDINGS_POLL_INTERVAL_MS = 3000;
-export const FINAL_COUNT_WINDOW_MS = 5000;
+const FINAL_COUNT_WINDOW_MS = 5000;
 /** A player who has not reported for this long is shown as offline. */
 export const PRESENCE_TIMEOUT_MS = 8000;
 /** A lobby expires this long after its host was last seen, and at the latest after `MAX_LOBBY_DURATION_MS`. */

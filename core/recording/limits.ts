@@ -6,7 +6,7 @@ export const VIDEO_FRAMES_PER_SEC = 30;
 export const VIDEO_FRAME_INTERVAL_MS = 1000 / VIDEO_FRAMES_PER_SEC;
 export const MIN_FREE_BYTES = 200_000_000;
 /** Bounds the replay log, which also grows during pauses. */
-export const MAX_RECORDING_SPAN_MS = 600_000;
+const MAX_RECORDING_SPAN_MS = 600_000;
 
 /** `startClockMs` is the session's `clockMs` when its recording started. */
 export function findReachedLimit(session: Session, startClockMs: number): 'duration' | 'longPause' | null {

@@ -54,5 +54,4 @@ export const medalSchema = z.object({
 
 export type MedalTier = (typeof MEDAL_TIERS)[number];
 export type OfficialEvent = z.infer<typeof eventSchema>;
-export type EventProgress = z.infer<typeof eventProgressSchema>;
 export type Medal = z.infer<typeof medalSchema>;

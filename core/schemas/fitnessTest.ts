@@ -6,7 +6,7 @@ import { GENDERS, profileSchema } from './profile';
 export const TEST_ITEMS = ['rope', 'sit-up', 'long-jump', 'sit-and-reach'] as const;
 /** Best first. */
 export const GRADES = ['A', 'B', 'C', 'D'] as const;
-export const NORM_SOURCES = ['chinaStudents', 'chinaAdults', 'fitnessTesting', 'japanDerived'] as const;
+const NORM_SOURCES = ['chinaStudents', 'chinaAdults', 'fitnessTesting', 'japanDerived'] as const;
 
 const valueSchema = z.number().min(-1000).max(1000);
 

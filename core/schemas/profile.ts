@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const NICKNAME_LENGTH_RANGE = { minimum: 2, maximum: 20 } as const;
-export const BIRTH_YEAR_RANGE = { minimum: 1900, maximum: 2100 } as const;
+const BIRTH_YEAR_RANGE = { minimum: 1900, maximum: 2100 } as const;
 export const HEIGHT_RANGE_CM = { minimum: 80, maximum: 230 } as const;
 export const WEIGHT_RANGE_KG = { minimum: 15, maximum: 250 } as const;
 export const DAILY_GOAL_RANGE_MIN = { minimum: 5, maximum: 180 } as const;

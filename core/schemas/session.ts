@@ -10,7 +10,7 @@ export const TIMED_TARGETS_SEC = [30, 60, 180] as const;
 const MAX_STATISTIC_COUNT = 64;
 
 /** `course` ends when the activity's own rules say so: a match, a race, a song or a routine. */
-export const sessionModeSchema = z.enum(['free', 'timed', 'count', 'course']);
+const sessionModeSchema = z.enum(['free', 'timed', 'count', 'course']);
 export const playerModeSchema = z.enum(['solo', 'cooperative', 'competitive']);
 export const activityIdSchema = z.enum(ACTIVITY_IDS);
 

@@ -3,7 +3,7 @@ import type { Rect } from '@/core/math/geometry';
 import type { Scene } from '../types';
 
 /** A whole number of the stands' boards and seats, so that they repeat without a seam. */
-export const PANORAMA_WIDTH = 1520;
+const PANORAMA_WIDTH = 1520;
 
 /** Repeats a cached tile across the screen above `bottomY`, moved `scrollX` to the left. */
 export function drawPanorama(

@@ -14,7 +14,7 @@ export interface Shot {
 
 export const THREE_POINT_DISTANCE_M = 6.25;
 export const SPOT_DISTANCES_M = [3.6, 4.6, 5.5, 6.8, 7.6];
-export const BALLS_PER_SPOT = 3;
+const BALLS_PER_SPOT = 3;
 
 export const SHOTS: readonly Shot[] = SPOT_DISTANCES_M.flatMap((distanceM, spotIndex) =>
   Array.from({ length: BALLS_PER_SPOT }, (_, ballIndex) => {

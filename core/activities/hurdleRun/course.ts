@@ -39,7 +39,7 @@ const ROW_SPACING_M = { initial: 22, perLevel: -2, minimum: 14 };
 const COIN_OFFSETS_M = [6, 7.6, 9.2];
 
 /** The first rows teach one movement each. */
-export const OPENING_PATTERNS: readonly Pattern[] = [
+const OPENING_PATTERNS: readonly Pattern[] = [
   ['hurdle', 'hurdle', 'hurdle'],
   ['banner', 'banner', 'banner'],
   [null, 'barrier', null],

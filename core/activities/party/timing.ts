@@ -2,7 +2,7 @@ import type { ActivityContext } from '@/core/session/types';
 
 import type { Attempt, Grade } from './types';
 
-export const PERFECT_WINDOW_MS = 150;
+const PERFECT_WINDOW_MS = 150;
 export const GOOD_WINDOW_MS = 280;
 /** As shares of a move's tolerance. The gap between 1 and `RELEASE_ERROR` absorbs keypoint jitter. */
 const RELEASE_ERROR = 1.2;

@@ -7,7 +7,7 @@ import type { Pose, Side } from '@/core/pose/types';
 
 import type { Figure } from './walls';
 
-export const FIT_PARTS = ['position', 'trunk', 'leftArm', 'rightArm', 'leftLeg', 'rightLeg'] as const;
+const FIT_PARTS = ['position', 'trunk', 'leftArm', 'rightArm', 'leftLeg', 'rightLeg'] as const;
 export type FitPart = (typeof FIT_PARTS)[number];
 
 /** The error of each part as a share of its tolerance: a part fits up to 1. */
