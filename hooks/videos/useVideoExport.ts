@@ -33,7 +33,7 @@ export function useVideoExport(videoId: string, onDone: () => void): VideoExport
   const [progress, setProgress] = useState(0);
   const [stage, setStage] = useState<Size | null>(null);
 
-  const runExport = useEffectEvent(async (signal: AbortSignal) => {
+  const runExport = useEffectEvent((signal: AbortSignal) => {
     const view: ExportView = {
       recorder,
       showStage(size) {
@@ -47,20 +47,17 @@ export function useVideoExport(videoId: string, onDone: () => void): VideoExport
       },
       onProgress: (fraction) => setProgress(roundToDecimals(fraction, 2)),
     };
-    try {
-      await enqueueExport(() => exportRecording(videoId, view, signal));
-      onDone();
-    } catch (error) {
+    enqueueExport(() => exportRecording(videoId, view, signal)).then(onDone, (error: unknown) => {
       if (signal.aborted) return;
       console.warn(`Exporting video ${videoId} failed`, error);
       setStatus('failed');
-    }
+    });
   });
 
   useEffect(() => {
     if (status !== 'running') return;
     const controller = new AbortController();
-    void runExport(controller.signal);
+    runExport(controller.signal);
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'background') return;
       controller.abort();

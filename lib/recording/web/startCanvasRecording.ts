@@ -13,6 +13,8 @@ import { openMicrophoneTracks } from './openMicrophoneTracks';
 
 /** `MediaRecorder.stop` drops the frames that have not been encoded yet, and the last one has the final score. */
 const ENCODER_DRAIN_MS = 150;
+/** With poses further apart than this, the processor is saturated and counting needs it more than the video. */
+const SLOW_POSE_INTERVAL_MS = 50;
 
 /** Draws the camera image and the scene on a detached canvas, and encodes that in real time. */
 export function startCanvasRecording(
@@ -30,9 +32,15 @@ export function startCanvasRecording(
   let recorderStop: Promise<unknown> | undefined;
   let capture: { timer: number; startMs: number } | undefined;
   let durationMs = 0;
+  let isFrameSkipped = false;
 
   function drawFrame(): void {
     drawVideoFrame(painter, scene, (rect) => drawCameraImage(context, rect));
+  }
+
+  function drawOrSkipFrame(): void {
+    isFrameSkipped = !isFrameSkipped && scene.session.averageFrameIntervalMs > SLOW_POSE_INTERVAL_MS;
+    if (!isFrameSkipped) drawFrame();
   }
 
   function startRecorder(): MediaRecorder {
@@ -47,7 +55,10 @@ export function startCanvasRecording(
   function startCapture(): void {
     recorder?.resume();
     recorder ??= startRecorder();
-    capture = { timer: window.setInterval(drawFrame, VIDEO_FRAME_INTERVAL_MS), startMs: performance.now() };
+    capture = {
+      timer: window.setInterval(drawOrSkipFrame, VIDEO_FRAME_INTERVAL_MS),
+      startMs: performance.now(),
+    };
     drawFrame();
   }
 
