@@ -14,8 +14,8 @@ function findChromium(): string {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
       .split(delimiter)
-      .map((directory) => join(directory, 'chromium'))
-      .find((candidatePath) => existsSync(candidatePath));
+      .map((directory: string) => join(directory, 'chromium'))
+      .find((candidatePath: string) => existsSync(candidatePath));
   if (!executablePath) {
     throw new Error('No `chromium` executable is on PATH. Install Chromium or set CHROMIUM_PATH.');
   }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import type { ActivityId } from '@/core/activities/types';
+
+import type { ActivityId } from '@/core/activities/ids';
 import type { SessionRecord } from '@/core/schemas/session';
 import type { SessionOptions } from '@/hooks/activity/useSessionController';
 import type { SessionOutcome } from '@/lib/db/sessionStore';

@@ -42,5 +42,8 @@ test.each(readLabeledTraces(/^long-jump$/))('$id is one attempt', ({ frames }) =
 });
 
 test.each(readLabeledTraces(/^(rope|squat|jumping-jack)$/))('$id gives neither distance', ({ frames }) => {
-  expect(['long-jump', 'sit-and-reach'].map((item) => measureItem(item, frames).results)).toEqual([{}, {}]);
+  expect((['long-jump', 'sit-and-reach'] as const).map((item) => measureItem(item, frames).results)).toEqual([
+    {},
+    {},
+  ]);
 });

@@ -41,7 +41,7 @@ test.each(readLabeledTraces(/^jumping-jack$/))(
 test.each(readLabeledTraces(/./).filter(({ id }) => id.startsWith('idle')))(
   'standing in $id matches no raised-arm move',
   ({ frames }) => {
-    for (const moveName of ['high', 'highs', 'sides', 'clap', 'wings', 'cheer', 'flex', 'star'])
+    for (const moveName of ['high', 'highs', 'sides', 'clap', 'wings', 'cheer', 'flex', 'star'] as const)
       expect(countMatches(frames, moveName), moveName).toBe(0);
   },
 );

@@ -1,18 +1,22 @@
 import { describe, expect, it } from 'vitest';
 
+import type { PoseFrame } from '@/core/pose/types';
 import { createSettings } from '@/core/session/createSettings';
 import { replayFrames } from '@/core/session/replayFrames';
 import { limitPoseRate, readLabeledTraces } from '@/dev/testing/recordedMotion';
 
-import { SPORTS_SHOW_IDS } from '../ids';
+import type { GolfGame } from '../golf/types';
+import { SPORTS_SHOW_IDS, type SportsShowId } from '../ids';
+import type { SwimmingGame } from '../swimming/rules';
+import type { ShowState } from './types';
 
 describe.each([
-  ['as recorded', (frames) => frames],
-  ['at 15 poses a second', (frames) => limitPoseRate(frames, 15, 1)],
+  ['as recorded', (frames: PoseFrame[]) => frames],
+  ['at 15 poses a second', (frames: PoseFrame[]) => limitPoseRate(frames, 15, 1)],
 ])('recorded movement %s', (_, prepareFrames) => {
-  async function replayEvent(eventId, frames) {
+  async function replayEvent<Game>(eventId: SportsShowId, frames: PoseFrame[]) {
     const { state, players } = await replayFrames(createSettings(eventId), prepareFrames(frames));
-    return { game: state.game, count: players[0].count, score: players[0].score };
+    return { game: (state as ShowState<Game>).game, count: players[0].count, score: players[0].score };
   }
 
   it.each(readLabeledTraces(/^basketball-shot$/))('$id shoots one ball', async ({ frames }) => {
@@ -33,15 +37,18 @@ describe.each([
   });
 
   it.each(readLabeledTraces(/^golf-swing$/))('$id plays one stroke', async ({ frames }) => {
-    expect((await replayEvent('golf', frames)).game.strokeCount).toBe(1);
+    expect((await replayEvent<GolfGame>('golf', frames)).game.strokeCount).toBe(1);
   });
 
   it.each(readLabeledTraces(/^golf-putt$/))('$id is a practice swing on the tee', async ({ frames }) => {
-    expect((await replayEvent('golf', frames)).game).toMatchObject({ hasPracticed: true, strokeCount: 0 });
+    expect((await replayEvent<GolfGame>('golf', frames)).game).toMatchObject({
+      hasPracticed: true,
+      strokeCount: 0,
+    });
   });
 
   it.each(readLabeledTraces(/^swim-freestyle$/))('$id swims', async ({ frames, expectedCounts }) => {
-    const { game, count } = await replayEvent('swimming', frames);
+    const { game, count } = await replayEvent<SwimmingGame>('swimming', frames);
     expect(Math.abs(count - expectedCounts[0])).toBeLessThanOrEqual(1);
     expect(game.race.distanceM).toBeGreaterThan(1);
   });
