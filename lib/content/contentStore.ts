@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Catalog, ContentType } from '@/core/content/contentTypes';
+import type { Catalog } from '@/core/content/contentTypes';
 import { parseCatalog } from '@/core/content/parseCatalog';
 import type { TimeRange } from '@/core/time/timeRange';
 
@@ -15,7 +15,3 @@ export const contentStore = createStore<ContentState>(() => ({
   catalog: parseCatalog({}).catalog,
   eventTimeRanges: {},
 }));
-
-export function getContent<Type extends ContentType>(type: Type): Catalog[Type] {
-  return contentStore.getState().catalog[type];
-}
