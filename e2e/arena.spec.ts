@@ -74,9 +74,11 @@ test(
     await getField(guest, 'Room code').fill(` ${codeText.toLowerCase()} `);
     await pressButton(guest, 'Join');
     await expectPhase(guest, 'setup');
-    await advanceTime(host, 1);
+    await setBehavior(guest, 'absent');
+    for (const page of pages) await advanceTime(page, 1);
     await expectRows(guest, 'lobby-player', ['Hana In frame', 'You Not in frame']);
     await captureScreen(guest, 'arena-lobby-guest');
+    await setBehavior(guest, 'standing');
     await advanceTime(guest, 1);
     await expectRows(host, 'lobby-player', ['You In frame', 'Gus In frame']);
     await expectAccessible(host);
