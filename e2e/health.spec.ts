@@ -190,6 +190,7 @@ test.describe('at 00:55 on 18 December in Kolkata', () => {
     const chart = health.getByTestId('activity-chart');
     await expect(health.getByTestId('period-total')).toHaveText('61 min');
     await expect(chart).toHaveAccessibleName(/Thu, Dec 17: 20 min; Fri, Dec 18: 1 min$/);
+    await chart.scrollIntoViewIfNeeded();
     await captureScreen(page, 'health');
     await expectAccessible(page);
     await chart.click({ position: { x: 55, y: 100 } });

@@ -94,7 +94,7 @@ export function ActivityChart({
               dashWidth: 5,
               dashGap: 4,
               thickness: 1.5,
-              width: plotWidth,
+              width: plotWidth - spacing / 2,
             }}
           />
         );
