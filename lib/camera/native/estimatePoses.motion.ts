@@ -6,7 +6,7 @@ import { DETECTORS } from '@/core/detectors/registry';
 import { replayDetector } from '@/core/detectors/replayDetector';
 import type { TrackerOptions } from '@/core/pose/inference/types';
 import type { PoseFrame } from '@/core/pose/types';
-import { type BufferLayout, createCameraFrame } from '@/dev/pose/createCameraFrame';
+import { createCameraFrame } from '@/dev/pose/createCameraFrame';
 import { createNodeRuntime } from '@/dev/pose/createNodeRuntime';
 import { readFrameSize, runFfmpegTool } from '@/scripts/posePage/ffmpeg';
 
@@ -17,12 +17,11 @@ const FRAME_RATE_HZ = 20;
 /** Each clip holds its first frame for 15 s. */
 const START_SEC = 12;
 const CHUNK_DURATION_SEC = 2;
-const IOS_LAYOUT: BufferLayout = { pixelFormat: 'rgb-bgra-8-bit', hasMirroredPixels: true, paddingPx: 16 };
 
 const runtime = createNodeRuntime();
 afterAll(runtime.terminate);
 
-async function trackClip(clipName: string, options: TrackerOptions, layout: BufferLayout) {
+async function trackClip(clipName: string, options: TrackerOptions) {
   const clipPath = join(process.env.MOTION_DATA_DIRECTORY ?? '', 'clips', clipName);
   const size = readFrameSize(clipPath);
   const pixelCount = size.width * size.height;
@@ -31,28 +30,29 @@ async function trackClip(clipName: string, options: TrackerOptions, layout: Buff
   globalThis.poseEstimationState = undefined;
   for (let startSec = START_SEC; ; startSec += CHUNK_DURATION_SEC) {
     const filter = `fps=${FRAME_RATE_HZ},trim=start=${startSec}:duration=${CHUNK_DURATION_SEC},setpts=PTS-STARTPTS`;
-    const bytes = runFfmpegTool('ffmpeg', clipPath, `-vf ${filter} -pix_fmt rgba -f rawvideo -`.split(' '));
+    const bytes = runFfmpegTool(
+      'ffmpeg',
+      clipPath,
+      `-vf ${filter} -s ${size.width}x${size.height} -pix_fmt rgba -f rawvideo -`.split(' '),
+    );
     if (bytes.length === 0) return frames;
     const pixels = new Uint32Array(new Uint8Array(bytes).buffer);
     for (let offset = 0; offset < pixels.length; offset += pixelCount) {
-      const frame = createCameraFrame(
-        { ...size, pixels: pixels.subarray(offset, offset + pixelCount) },
-        layout,
-      );
+      const frame = createCameraFrame({ ...size, pixels: pixels.subarray(offset, offset + pixelCount) });
       frames.push(estimatePoses(frame, (frames.length * 1000) / FRAME_RATE_HZ, models, options));
     }
   }
 }
 
 it.each([
-  ['rope-54.mp4', 'rope', 'full-body', {}, [54], 2],
-  ['two-players-13-20.mp4', 'rope', 'full-body', {}, [20, 13], 2],
-  ['sit-up-3.mp4', 'sit-up', 'floor', IOS_LAYOUT, [3], 0],
+  ['rope-54.mp4', 'rope', 'full-body', [54], 2],
+  ['two-players-13-20.mp4', 'rope', 'full-body', [20, 13], 2],
+  ['sit-up-3.mp4', 'sit-up', 'floor', [3], 0],
 ] as const)(
   "counts %s through the phone's pipeline and the real models",
-  async (clipName, detectorName, framing, layout, expectedCounts, tolerance) => {
+  async (clipName, detectorName, framing, expectedCounts, tolerance) => {
     const playerCount = expectedCounts.length;
-    const frames = await trackClip(clipName, { playerCount, framing }, layout);
+    const frames = await trackClip(clipName, { playerCount, framing });
     const events = replayDetector(() => DETECTORS[detectorName]({ heightCm: 170 }), frames, playerCount);
 
     expectedCounts.forEach((expectedCount, index) => {
