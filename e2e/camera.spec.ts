@@ -1,5 +1,6 @@
 import { getChromiumLaunchOptions } from '@/scripts/chromium';
 
+import { expectPhase, readResult } from './support/activity';
 import { expect, test } from './support/test';
 
 test.use({
@@ -47,4 +48,29 @@ test('recovers from a failed model download and from a lost camera, and releases
   await expect
     .poll(() => page.evaluate(() => [...new Set(window.cameraTracks.map((track) => track.readyState))]))
     .toEqual(['ended']);
+});
+
+test('revoking the camera in mid-session pauses it, and keeps its count and its video', async ({
+  page,
+  context,
+  account: _account,
+}) => {
+  await page.goto('/play/rope');
+  await page.getByRole('switch', { name: 'Record video' }).check();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await page.evaluate(async () => {
+    const { session, dispatchInput } = (await loadSimulator()).getController();
+    session.players[0].count = 4;
+    dispatchInput({ type: 'start', countdownMs: 0 });
+    while (session.elapsedMs < 1500) await new Promise((resolve) => setTimeout(resolve, 50));
+  });
+
+  await context.clearPermissions();
+  await expect(page.getByText('Hopcade needs the camera')).toBeVisible();
+  await expectPhase(page, 'paused');
+  await page.getByRole('button', { name: 'Back' }).click();
+  expect(await readResult(page, 'value')).toBe(4);
+  await expect(page.getByRole('button', { name: 'Save video' })).toBeEnabled();
+  await page.goto('/videos');
+  await expect(page.getByTestId('screen-Videos')).toContainText('Rope');
 });

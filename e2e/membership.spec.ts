@@ -89,7 +89,7 @@ test('an unverified purchase is restored on a second device, but not by another 
   const otherAccount = await createAccount();
   const otherDevice = await openDevice(otherAccount);
   await otherDevice.goto('/membership');
-  const panel = await openBillingPanel(otherDevice);
+  const panel = await openDevPanel(otherDevice, 'Billing');
   await getField(otherDevice, 'Store account').fill(account.uid);
   await pressButton(panel, 'Close');
   await pressButton(otherDevice, 'Restore purchases');

@@ -97,7 +97,10 @@ test('a child is onboarded in pounds, changes settings and exports the result', 
   ]);
   await captureScreen(page, 'settings-export');
   const exportedData = JSON.parse(await readFile(await download.path(), 'utf8'));
-  expect(exportedData).toMatchObject({ profile: await readServerProfile(), weights: [] });
+  expect(exportedData).toMatchObject({
+    profile: await readServerProfile(),
+    weights: [{ weightKg: 81.6466266 }],
+  });
   await pressButton(page.getByRole('dialog'), 'Close');
 
   await pressButton(settings, /Language/);

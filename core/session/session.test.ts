@@ -249,6 +249,23 @@ describe('held control poses', () => {
     expect(session.phase).toBe('paused');
   });
 
+  it('of a bystander neither pause a free session nor choose Again', () => {
+    const { session, playPoses, createPose, dispatchInput } = createRunningSession({
+      mode: 'free',
+      target: 0,
+    });
+    const playBystanderHold = () =>
+      playPoses(4000, (timeMs) => [
+        createPose(timeMs < 500 ? STANDING_POSTURE : CONTROL_POSTURE, 0, { x: 80 }),
+        createPose(STANDING_POSTURE),
+      ]);
+    playBystanderHold();
+    expect(session.pauseCount).toBe(0);
+    dispatchInput({ type: 'finish' });
+    playBystanderHold();
+    expect(getControlChoice(session.controlGesture)).toBeNull();
+  });
+
   it('are ignored when a bystander holds them', () => {
     const { session, playPoses, createPose } = createPausedSession();
     playPoses(4000, () => [

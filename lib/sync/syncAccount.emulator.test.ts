@@ -223,6 +223,18 @@ test('the server corrects startedAt by the clock offset, and decides the ranking
   ]);
 });
 
+test.each([
+  [79, 'lowConfidence'],
+  [80, null],
+])(
+  'with %i of 100 frames confident, a session is saved with unrankedReason %s',
+  async (confidentFrameCount, unrankedReason) => {
+    await saveSession(createSampleSession({ frameCount: 100, confidentFrameCount }), phone.database);
+    await syncAccount(phone);
+    expect(await readRemote('session')).toMatchObject([{ count: 50, unrankedReason }]);
+  },
+);
+
 test('the server refuses its own record types, and the records of another account', async () => {
   const changes = ['achievement', 'medal', 'eventProgress'].map((type) => ({
     type,
