@@ -6,17 +6,17 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { isApiError } from '@/core/api/errors';
-import { useUnsyncedCount } from '@/hooks/account/useUnsyncedCount';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { deleteCurrentAccount } from '@/lib/account/deleteCurrentAccount';
 import { signOutUser } from '@/lib/auth/signOutUser';
+import { countUnsyncedChanges } from '@/lib/db/countUnsyncedChanges';
+import { getDatabase } from '@/lib/db/currentDatabase';
 import { requestConfirmation } from '@/lib/ui/confirmation';
 import { showToast } from '@/lib/ui/toast';
 
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation();
   const user = useAuthUser();
-  const unsyncedCount = useUnsyncedCount();
   const deletion = useMutation({
     mutationFn: deleteCurrentAccount,
     onSuccess: () => showToast(t('settings.deleteAccount.done')),
@@ -32,6 +32,7 @@ export function AccountSettings(): ReactElement {
   });
 
   async function confirmSignOut(): Promise<void> {
+    const unsyncedCount = await getDatabase().read(countUnsyncedChanges);
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.title'),
       message: t(unsyncedCount > 0 ? 'settings.signOut.unsyncedMessage' : 'settings.signOut.message'),
