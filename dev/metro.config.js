@@ -2,10 +2,12 @@ const { join } = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-const { assetExts, sourceExts } = require('../metro.config').resolver;
+const { resolver, transformer } = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [join(__dirname, '..')];
-Object.assign(config.resolver, { assetExts, sourceExts });
+config.resolver.assetExts = resolver.assetExts;
+config.resolver.sourceExts = resolver.sourceExts;
+config.transformer.getTransformOptions = transformer.getTransformOptions;
 
 module.exports = config;

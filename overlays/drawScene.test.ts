@@ -21,10 +21,7 @@ describe.each(Object.entries(SKILLED_PLAYERS))('%s', (activityId, { createBot, s
   it.each(ACTIVITY_DEFINITIONS[activityId].playerModes)(
     'draws a %s game in both languages without changing its result',
     async (playerMode) => {
-      const [rules, overlay] = await Promise.all([
-        RULES_LOADERS[activityId](),
-        OVERLAY_LOADERS[activityId](),
-      ]);
+      const [rules, overlay] = [RULES_LOADERS[activityId](), OVERLAY_LOADERS[activityId]()];
       const settings = createSettings(activityId, { ...overrides, playerMode });
       const options = { settings, rules, createBot, maxDurationSec: 120 };
       const colorCounts = [];

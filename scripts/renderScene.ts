@@ -39,11 +39,8 @@ async function renderContactSheet(): Promise<void> {
     playerMode: playerModeSchema.parse(values.players),
     seed: Number(values.seed),
   });
-  const [rules, overlay, renderImage] = await Promise.all([
-    RULES_LOADERS[gameId](),
-    OVERLAY_LOADERS[gameId](),
-    createNodeRenderer(),
-  ]);
+  const [rules, overlay] = [RULES_LOADERS[gameId](), OVERLAY_LOADERS[gameId]()];
+  const renderImage = await createNodeRenderer();
   const translate = createTranslator(values.language);
   const setupSession = createSession(settings, rules);
   const timesSec = values.at.split(',').map(Number);

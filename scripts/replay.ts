@@ -56,7 +56,7 @@ function createActivityReplay(id: string, seedText: string): Replay {
       heightCm: subjectHeightCm,
       playerMode,
     });
-    const players = [...(await replayFrames(settings, frames)).players].reverse();
+    const players = [...replayFrames(settings, frames).players].reverse();
     return { counts: players.map(({ count }) => count), scores: players.map(({ score }) => score) };
   };
 }

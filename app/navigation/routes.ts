@@ -4,175 +4,115 @@ import { defineRoute, defineTab, type ParamList } from './defineRoute';
 
 /** Shown while signed out; the first entry is the initial screen. */
 export const AUTH_ROUTES = {
-  SignIn: defineRoute('sign-in', async () => (await import('@/app/auth/SignInScreen')).SignInScreen),
-  VerifyCode: defineRoute(
-    'sign-in/code',
-    async () => (await import('@/app/auth/VerifyCodeScreen')).VerifyCodeScreen,
-  ),
-  SignUp: defineRoute('sign-up', async () => (await import('@/app/auth/SignUpScreen')).SignUpScreen),
+  SignIn: defineRoute('sign-in', async () => (await import('./authScreens')).SignInScreen),
+  VerifyCode: defineRoute('sign-in/code', async () => (await import('./authScreens')).VerifyCodeScreen),
+  SignUp: defineRoute('sign-up', async () => (await import('./authScreens')).SignUpScreen),
   ResetPassword: defineRoute(
     'reset-password',
-    async () => (await import('@/app/auth/ResetPasswordScreen')).ResetPasswordScreen,
+    async () => (await import('./authScreens')).ResetPasswordScreen,
   ),
 };
 
 export const ONBOARDING_ROUTES = {
-  Onboarding: defineRoute(
-    'welcome',
-    async () => (await import('@/app/auth/OnboardingScreen')).OnboardingScreen,
-  ),
+  Onboarding: defineRoute('welcome', async () => (await import('./signedInScreens')).OnboardingScreen),
 };
 
 export const TAB_ROUTES = {
   Home: defineTab('', 'home', async () => (await import('@/app/tabs/HomeScreen')).HomeScreen),
-  Compete: defineTab(
-    'compete',
-    'trophy',
-    async () => (await import('@/app/tabs/CompeteScreen')).CompeteScreen,
-  ),
-  Health: defineTab(
-    'health',
-    'stats-chart',
-    async () => (await import('@/app/tabs/HealthScreen')).HealthScreen,
-  ),
-  Videos: defineTab('videos', 'videocam', async () => (await import('@/app/tabs/VideosScreen')).VideosScreen),
-  Account: defineTab(
-    'account',
-    'person',
-    async () => (await import('@/app/tabs/AccountScreen')).AccountScreen,
-  ),
+  Compete: defineTab('compete', 'trophy', async () => (await import('./signedInScreens')).CompeteScreen),
+  Health: defineTab('health', 'stats-chart', async () => (await import('./signedInScreens')).HealthScreen),
+  Videos: defineTab('videos', 'videocam', async () => (await import('./signedInScreens')).VideosScreen),
+  Account: defineTab('account', 'person', async () => (await import('./signedInScreens')).AccountScreen),
 };
 
 /** Pushed over the tabs. */
 export const STACK_ROUTES = {
-  Activity: defineRoute(
-    'play/:activityId',
-    async () => (await import('@/app/activity/ActivityScreen')).ActivityScreen,
-  ),
-  Avatar: defineRoute('avatar', async () => (await import('@/app/account/AvatarScreen')).AvatarScreen),
-  Party: defineRoute('party', async () => (await import('@/app/activity/PartyScreen')).PartyScreen),
-  PartyStage: defineRoute(
-    'party/:stageId',
-    async () => (await import('@/app/activity/PartyStageScreen')).PartyStageScreen,
-  ),
-  FunSports: defineRoute(
-    'fun-sports',
-    async () => (await import('@/app/activity/FunSportsScreen')).FunSportsScreen,
-  ),
-  SportsShow: defineRoute(
-    'sports-show',
-    async () => (await import('@/app/activity/SportsShowScreen')).SportsShowScreen,
-  ),
-  Event: defineRoute('events/:eventId', async () => (await import('@/app/events/EventScreen')).EventScreen),
-  Fitness: defineRoute('fitness', async () => (await import('@/app/fitness/FitnessScreen')).FitnessScreen),
-  Move: defineRoute('moves/:moveId', async () => (await import('@/app/fitness/MoveScreen')).MoveScreen),
+  Activity: defineRoute('play/:activityId', async () => (await import('./signedInScreens')).ActivityScreen),
+  Avatar: defineRoute('avatar', async () => (await import('./signedInScreens')).AvatarScreen),
+  Party: defineRoute('party', async () => (await import('./signedInScreens')).PartyScreen),
+  PartyStage: defineRoute('party/:stageId', async () => (await import('./signedInScreens')).PartyStageScreen),
+  FunSports: defineRoute('fun-sports', async () => (await import('./signedInScreens')).FunSportsScreen),
+  SportsShow: defineRoute('sports-show', async () => (await import('./signedInScreens')).SportsShowScreen),
+  Event: defineRoute('events/:eventId', async () => (await import('./signedInScreens')).EventScreen),
+  Fitness: defineRoute('fitness', async () => (await import('./signedInScreens')).FitnessScreen),
+  Move: defineRoute('moves/:moveId', async () => (await import('./signedInScreens')).MoveScreen),
   MoveWorkout: defineRoute(
     'moves/:moveId/workout/:seconds',
-    async () => (await import('@/app/fitness/MoveWorkoutScreen')).MoveWorkoutScreen,
+    async () => (await import('./signedInScreens')).MoveWorkoutScreen,
   ),
-  Routine: defineRoute(
-    'routines/:routineId',
-    async () => (await import('@/app/fitness/RoutineScreen')).RoutineScreen,
-  ),
+  Routine: defineRoute('routines/:routineId', async () => (await import('./signedInScreens')).RoutineScreen),
   Workout: defineRoute(
     'routines/:routineId/workout',
-    async () => (await import('@/app/fitness/WorkoutScreen')).WorkoutScreen,
+    async () => (await import('./signedInScreens')).WorkoutScreen,
   ),
   RoutineBuilder: defineRoute(
     'routine-builder',
-    async () => (await import('@/app/fitness/RoutineBuilderScreen')).RoutineBuilderScreen,
+    async () => (await import('./signedInScreens')).RoutineBuilderScreen,
   ),
-  Plan: defineRoute('plans/:planId', async () => (await import('@/app/fitness/PlanScreen')).PlanScreen),
-  Running: defineRoute('running', async () => (await import('@/app/running/RunningScreen')).RunningScreen),
+  Plan: defineRoute('plans/:planId', async () => (await import('./signedInScreens')).PlanScreen),
+  Running: defineRoute('running', async () => (await import('./signedInScreens')).RunningScreen),
   OutdoorRun: defineRoute(
     'running/outdoor',
-    async () => (await import('@/app/running/OutdoorRunScreen')).OutdoorRunScreen,
+    async () => (await import('./signedInScreens')).OutdoorRunScreen,
   ),
-  FitnessTest: defineRoute(
-    'fitness-test',
-    async () => (await import('@/app/fitnessTest/FitnessTestScreen')).FitnessTestScreen,
-  ),
+  FitnessTest: defineRoute('fitness-test', async () => (await import('./signedInScreens')).FitnessTestScreen),
   FitnessTestSession: defineRoute(
     'fitness-test/session',
-    async () => (await import('@/app/fitnessTest/FitnessTestSessionScreen')).FitnessTestSessionScreen,
+    async () => (await import('./signedInScreens')).FitnessTestSessionScreen,
   ),
   FitnessTestHistory: defineRoute(
     'fitness-test/history',
-    async () => (await import('@/app/fitnessTest/FitnessTestHistoryScreen')).FitnessTestHistoryScreen,
+    async () => (await import('./signedInScreens')).FitnessTestHistoryScreen,
   ),
   FitnessTestReport: defineRoute(
     'fitness-test/history/:testId',
-    async () => (await import('@/app/fitnessTest/FitnessTestReportScreen')).FitnessTestReportScreen,
+    async () => (await import('./signedInScreens')).FitnessTestReportScreen,
   ),
-  Friends: defineRoute('friends', async () => (await import('@/app/compete/FriendsScreen')).FriendsScreen),
+  Friends: defineRoute('friends', async () => (await import('./signedInScreens')).FriendsScreen),
   AddFriend: defineRoute(
     'friends/add/:code',
-    async () => (await import('@/app/compete/AddFriendScreen')).AddFriendScreen,
+    async () => (await import('./signedInScreens')).AddFriendScreen,
   ),
-  Pk: defineRoute('pk/:targetId', async () => (await import('@/app/compete/PkScreen')).PkScreen),
-  PkHistory: defineRoute(
-    'pk-history',
-    async () => (await import('@/app/compete/PkHistoryScreen')).PkHistoryScreen,
-  ),
-  ArenaRoom: defineRoute(
-    'arena/:code',
-    async () => (await import('@/app/compete/ArenaRoomScreen')).ArenaRoomScreen,
-  ),
-  CreateRoom: defineRoute(
-    'new-room',
-    async () => (await import('@/app/compete/CreateRoomScreen')).CreateRoomScreen,
-  ),
+  Pk: defineRoute('pk/:targetId', async () => (await import('./signedInScreens')).PkScreen),
+  PkHistory: defineRoute('pk-history', async () => (await import('./signedInScreens')).PkHistoryScreen),
+  ArenaRoom: defineRoute('arena/:code', async () => (await import('./signedInScreens')).ArenaRoomScreen),
+  CreateRoom: defineRoute('new-room', async () => (await import('./signedInScreens')).CreateRoomScreen),
   ArenaHistory: defineRoute(
     'arena-history',
-    async () => (await import('@/app/compete/ArenaHistoryScreen')).ArenaHistoryScreen,
+    async () => (await import('./signedInScreens')).ArenaHistoryScreen,
   ),
-  CreateTeam: defineRoute(
-    'teams/new',
-    async () => (await import('@/app/compete/CreateTeamScreen')).CreateTeamScreen,
-  ),
-  Team: defineRoute('teams/:teamId', async () => (await import('@/app/compete/TeamScreen')).TeamScreen),
+  CreateTeam: defineRoute('teams/new', async () => (await import('./signedInScreens')).CreateTeamScreen),
+  Team: defineRoute('teams/:teamId', async () => (await import('./signedInScreens')).TeamScreen),
   CreateTeamTask: defineRoute(
     'teams/:teamId/new-task',
-    async () => (await import('@/app/compete/CreateTeamTaskScreen')).CreateTeamTaskScreen,
+    async () => (await import('./signedInScreens')).CreateTeamTaskScreen,
   ),
-  FindTeam: defineRoute(
-    'teams/find',
-    async () => (await import('@/app/compete/FindTeamScreen')).FindTeamScreen,
-  ),
+  FindTeam: defineRoute('teams/find', async () => (await import('./signedInScreens')).FindTeamScreen),
   TeamInvitation: defineRoute(
     'teams/join/:code',
-    async () => (await import('@/app/compete/TeamInvitationScreen')).TeamInvitationScreen,
+    async () => (await import('./signedInScreens')).TeamInvitationScreen,
   ),
-  Membership: defineRoute(
-    'membership',
-    async () => (await import('@/app/account/MembershipScreen')).MembershipScreen,
-  ),
+  Membership: defineRoute('membership', async () => (await import('./signedInScreens')).MembershipScreen),
   Achievements: defineRoute(
     'achievements',
-    async () => (await import('@/app/account/AchievementsScreen')).AchievementsScreen,
+    async () => (await import('./signedInScreens')).AchievementsScreen,
   ),
-  Settings: defineRoute(
-    'settings',
-    async () => (await import('@/app/account/SettingsScreen')).SettingsScreen,
-  ),
+  Settings: defineRoute('settings', async () => (await import('./signedInScreens')).SettingsScreen),
   CameraCheck: defineRoute(
     'settings/camera',
-    async () => (await import('@/app/account/CameraCheckScreen')).CameraCheckScreen,
+    async () => (await import('./signedInScreens')).CameraCheckScreen,
   ),
-  EditProfile: defineRoute(
-    'profile',
-    async () => (await import('@/app/account/EditProfileScreen')).EditProfileScreen,
-  ),
-  Diet: defineRoute('diet', async () => (await import('@/app/health/DietScreen')).DietScreen),
-  Weight: defineRoute('weight', async () => (await import('@/app/health/WeightScreen')).WeightScreen),
+  EditProfile: defineRoute('profile', async () => (await import('./signedInScreens')).EditProfileScreen),
+  Diet: defineRoute('diet', async () => (await import('./signedInScreens')).DietScreen),
+  Weight: defineRoute('weight', async () => (await import('./signedInScreens')).WeightScreen),
   SessionHistory: defineRoute(
     'sessions',
-    async () => (await import('@/app/health/SessionHistoryScreen')).SessionHistoryScreen,
+    async () => (await import('./signedInScreens')).SessionHistoryScreen,
   ),
-  Video: defineRoute('videos/:videoId', async () => (await import('@/app/videos/VideoScreen')).VideoScreen),
+  Video: defineRoute('videos/:videoId', async () => (await import('./signedInScreens')).VideoScreen),
   SessionDetail: defineRoute(
     'sessions/:sessionId',
-    async () => (await import('@/app/activity/SessionDetailScreen')).SessionDetailScreen,
+    async () => (await import('./signedInScreens')).SessionDetailScreen,
   ),
 };
 

@@ -88,7 +88,7 @@ describe.each(ACTIVITY_IDS.filter((id) => ACTIVITY_DEFINITIONS[id].inputSource =
         settings:
           PARAMETERIZED_SETTINGS.find((settings) => settings.activityId === activityId) ??
           createSettings(activityId, { playerMode }),
-        rules: await RULES_LOADERS[activityId](),
+        rules: RULES_LOADERS[activityId](),
         createBot: TRAINING_BOTS[activityId] ?? SKILLED_PLAYERS[activityId as GameId].createBot,
         maxDurationSec: DURATION_SEC,
         transformFrame: createFaultInjector(),

@@ -12,7 +12,7 @@ import { AUTOMATIC_SERVE_DELAY_MS } from './rally/transitions';
 import type { RallyState } from './rally/types';
 
 async function replayState<State>(activityId: FunSportId, frames: readonly PoseFrame[]) {
-  return (await replayFrames(createSettings(activityId), frames)).state as State;
+  return replayFrames(createSettings(activityId), frames).state as State;
 }
 
 describe.each(['badminton', 'table-tennis'] as const)('%s', (activityId) => {

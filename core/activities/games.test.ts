@@ -27,7 +27,7 @@ describe.each(Object.entries(SKILLED_PLAYERS))('%s', (activityId, skilledPlayer)
     { createBot = skilledPlayer.createBot, posesPerSec = 30, ...overrides } = {},
   ) {
     const settings = createSettings(activityId, { ...skilledPlayer.settings, ...overrides, seed });
-    const rules = await RULES_LOADERS[activityId]();
+    const rules = RULES_LOADERS[activityId]();
     return simulateSession({ settings, rules, posesPerSec, createBot: () => createBot(seed) }).record;
   }
   const playSeeds = (options) => Promise.all(SEEDS.map((seed) => playGame(seed, options)));

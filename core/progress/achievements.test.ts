@@ -62,7 +62,7 @@ test('no target exceeds what its counter can hold', () => {
 test.each(Object.entries(SKILLED_PLAYERS))(
   'skilled %s games advance all of its achievements',
   async (activity, player) => {
-    const rules = await RULES_LOADERS[activity]();
+    const rules = RULES_LOADERS[activity]();
     const records = [11, 12].map((seed) => {
       const settings = createSettings(activity, { ...player.settings, seed });
       return simulateSession({ settings, rules, createBot: () => player.createBot(seed) }).record;

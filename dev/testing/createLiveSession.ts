@@ -25,7 +25,7 @@ export interface LiveSession extends Pick<SessionController, 'id' | 'session' | 
 
 /** A session in Setup, in front of skilled simulated players. */
 export async function createLiveSession(settings: SessionSettings): Promise<LiveSession> {
-  const session = createSession(settings, await RULES_LOADERS[settings.activityId]());
+  const session = createSession(settings, RULES_LOADERS[settings.activityId]());
   const { stage, players } = session;
   const createBot =
     TRAINING_BOTS[settings.activityId] ?? SKILLED_PLAYERS[settings.activityId as GameId].createBot;

@@ -19,9 +19,8 @@ export interface LoadedActivity {
 
 export async function loadActivity(activityId: ActivityId): Promise<LoadedActivity> {
   if (activityId === 'outdoor-run') throw new Error(`activityId ${activityId} is not a camera activity`);
-  const [rules, overlay, poseSource] = await Promise.all([
-    RULES_LOADERS[activityId](),
-    OVERLAY_LOADERS[activityId](),
+  const [rules, overlay] = [RULES_LOADERS[activityId](), OVERLAY_LOADERS[activityId]()];
+  const [poseSource] = await Promise.all([
     getServices().loadPoseSource(),
     setupOptionsStore.persist.rehydrate(),
   ]);

@@ -23,7 +23,7 @@ const readSessions = (database = getDatabase()) =>
 async function startSession(activityId: ActivityId, onFinish?: () => Promise<void>) {
   const controller = createSessionController(
     createSettings(activityId),
-    await RULES_LOADERS[activityId](),
+    RULES_LOADERS[activityId](),
     onFinish,
   );
   const disconnect = controller.connect(null);

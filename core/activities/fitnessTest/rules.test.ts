@@ -70,7 +70,7 @@ test('a lost body voids a timed item without pausing the test', async () => {
     maxDurationSec: 20,
     onFrame: (_, frame) => frames.push(frame.timestampMs < 15_000 ? frame : { ...frame, poses: [] }),
   });
-  const { phase, state } = await replayFrames(settings, frames);
+  const { phase, state } = replayFrames(settings, frames);
   expect([phase, state.failures, state.results]).toEqual(['running', ['bodyLost'], {}]);
 });
 

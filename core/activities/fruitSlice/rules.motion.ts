@@ -24,7 +24,7 @@ function extendFrames(frames: PoseFrame[]): PoseFrame[] {
 }
 
 async function playGame(frames: PoseFrame[]) {
-  return (await replayFrames(createSettings('fruit-slice'), frames)).players[0];
+  return replayFrames(createSettings('fruit-slice'), frames).players[0];
 }
 
 it.each(getTraces(/^(idle|negative-01)/))('the idle person in $id scores 0', async ({ frames }) => {

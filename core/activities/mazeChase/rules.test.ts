@@ -87,7 +87,7 @@ describe('movement', () => {
 
   it("moves to the screen's left when the player leans to their own left", async () => {
     const frames = createAnimationFrames(createAnimation(2000, { 0: {}, 700: STEERING_POSTURES.left }));
-    const session = await replayFrames(createSettings('maze-chase'), changePoses(frames, reflectPose));
+    const session = replayFrames(createSettings('maze-chase'), changePoses(frames, reflectPose));
     expect(getMoverPosition((session.state as MazeChaseState).runners[0])).toEqual({ x: 0, y: 6 });
   });
 });
@@ -134,7 +134,7 @@ describe('chasers', () => {
 
   it('end the game of a motionless player with a score of 0', async () => {
     const frames = createFrames(120_000, () => [createPose()], { poseRateHz: 10, noise: 0.002 });
-    const session = await replayFrames(createSettings('maze-chase', { mode: 'free', target: 0 }), frames);
+    const session = replayFrames(createSettings('maze-chase', { mode: 'free', target: 0 }), frames);
     expect(session.phase).toBe('finished');
     expect(session.players[0]).toMatchObject({ count: 0, score: 0, missCount: MAX_LIFE_COUNT });
   });

@@ -15,7 +15,7 @@ describe.each([
   ['at 15 poses a second', (frames: PoseFrame[]) => limitPoseRate(frames, 15, 1)],
 ])('recorded movement %s', (_, prepareFrames) => {
   async function replayEvent<Game>(eventId: SportsShowId, frames: PoseFrame[]) {
-    const { state, players } = await replayFrames(createSettings(eventId), prepareFrames(frames));
+    const { state, players } = replayFrames(createSettings(eventId), prepareFrames(frames));
     return { game: (state as ShowState<Game>).game, count: players[0].count, score: players[0].score };
   }
 

@@ -8,7 +8,7 @@ test.each(['sit-up', 'squat', 'jumping-jack', 'push-up'])(
   'a workout counts recorded %s sets within their labels',
   async (moveId) => {
     for (const { id, frames, expectedCounts } of readLabeledTraces(new RegExp(`^${moveId}$`))) {
-      const { players } = await replayFrames(createWorkoutSettings([[moveId, 600]]), frames);
+      const { players } = replayFrames(createWorkoutSettings([[moveId, 600]]), frames);
       // A trace can start or end in mid-movement, so its label is accurate to one repetition.
       expect.soft(Math.abs(players[0].count - expectedCounts[0]), id).toBeLessThanOrEqual(1);
     }

@@ -118,14 +118,12 @@ test.each([
     poses: [],
   }));
   expect(
-    (
-      await replayFrames(
-        createWorkoutSettings([
-          [moveId, 30],
-          ['punch', 30],
-        ]),
-        frames,
-      )
+    replayFrames(
+      createWorkoutSettings([
+        [moveId, 30],
+        ['punch', 30],
+      ]),
+      frames,
     ).phase,
   ).toBe(expectedPhase);
 });

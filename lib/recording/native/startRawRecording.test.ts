@@ -40,7 +40,7 @@ async function startRecordedSession(settings, deviceOverrides = {}) {
   const live = await createLiveSession(settings);
   const scene = {
     session: live.session,
-    overlay: await OVERLAY_LOADERS[settings.activityId](),
+    overlay: OVERLAY_LOADERS[settings.activityId](),
     appearance: { avatar: createTestProfile().avatar, hasCrown: true },
     translate: JSON.stringify,
   };
