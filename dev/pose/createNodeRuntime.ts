@@ -34,8 +34,11 @@ export function createNodeRuntime(): NodeRuntime {
       runSync(buffers) {
         Atomics.store(completionFlag, 0, 0);
         port.postMessage({ modelPath, buffers });
-        if (Atomics.wait(completionFlag, 0, 0, RUN_TIMEOUT_MS) === 'timed-out') {
-          throw new Error(`${modelPath} did not finish within ${RUN_TIMEOUT_MS} ms.`);
+        // The previous run's notification can arrive late.
+        while (Atomics.load(completionFlag, 0) === 0) {
+          if (Atomics.wait(completionFlag, 0, 0, RUN_TIMEOUT_MS) === 'timed-out') {
+            throw new Error(`${modelPath} did not finish within ${RUN_TIMEOUT_MS} ms.`);
+          }
         }
         const { outputs, error } = receiveMessageOnPort(port)!.message as {
           outputs: Float32Array[];

@@ -14,8 +14,9 @@ import { estimatePoses } from './estimatePoses';
 
 /** A phone's pose rate. */
 const FRAME_RATE_HZ = 20;
-/** Each clip holds its first frame for 15 s. */
+/** Each clip holds its first frame for 15 s, and its last frame from before `END_SEC`. */
 const START_SEC = 12;
+const END_SEC = 48;
 const CHUNK_DURATION_SEC = 2;
 
 const runtime = createNodeRuntime();
@@ -28,20 +29,20 @@ async function trackClip(clipName: string, options: TrackerOptions) {
   const models = await runtime.loadPoseModels();
   const frames: PoseFrame[] = [];
   globalThis.poseEstimationState = undefined;
-  for (let startSec = START_SEC; ; startSec += CHUNK_DURATION_SEC) {
+  for (let startSec = START_SEC; startSec < END_SEC; startSec += CHUNK_DURATION_SEC) {
     const filter = `fps=${FRAME_RATE_HZ},trim=start=${startSec}:duration=${CHUNK_DURATION_SEC},setpts=PTS-STARTPTS`;
     const bytes = runFfmpegTool(
       'ffmpeg',
       clipPath,
       `-vf ${filter} -s ${size.width}x${size.height} -pix_fmt rgba -f rawvideo -`.split(' '),
     );
-    if (bytes.length === 0) return frames;
     const pixels = new Uint32Array(new Uint8Array(bytes).buffer);
     for (let offset = 0; offset < pixels.length; offset += pixelCount) {
       const frame = createCameraFrame({ ...size, pixels: pixels.subarray(offset, offset + pixelCount) });
       frames.push(estimatePoses(frame, (frames.length * 1000) / FRAME_RATE_HZ, models, options));
     }
   }
+  return frames;
 }
 
 it.each([
