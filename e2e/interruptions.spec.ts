@@ -3,7 +3,6 @@ import { getRecordCollection } from '@/functions/sync/syncDocuments';
 
 import { getAdminFirestore } from './support/accounts';
 import { enableSimulator, playToResult, setBehavior, startSession } from './support/activity';
-import { pressButton } from './support/controls';
 import { expect, test } from './support/test';
 
 const isFunctionCall = (url: URL) => Number(url.port) === PORTS.functions;

@@ -16,7 +16,7 @@ interface ReplayResult {
   distanceCm?: number;
 }
 
-type Replay = (trace: Trace) => ReplayResult | Promise<ReplayResult>;
+type Replay = (trace: Trace) => ReplayResult;
 
 const USAGE =
   'Usage: npm run replay -- (--detector <name> | --activity <id> [--seed <integer>]) <trace.json>...';
@@ -48,7 +48,7 @@ function createActivityReplay(id: string, seedText: string): Replay {
     throw new Error(`--seed must be a non-negative integer, not "${seedText}"`);
   const { inputSource, playerModes } = ACTIVITY_DEFINITIONS[activityId];
   if (inputSource !== 'camera') throw new Error(`--activity ${id} does not use the camera`);
-  return async ({ frames, playerCount, subjectHeightCm }) => {
+  return ({ frames, playerCount, subjectHeightCm }) => {
     const playerMode = playerModes.findLast((mode) => getPlayerCount(mode) === playerCount);
     if (!playerMode) throw new Error(`--activity ${id} does not support playerCount ${playerCount}`);
     const settings = createSettings(activityId, {
@@ -73,7 +73,7 @@ async function replayTraces(): Promise<void> {
   const { detector = '', activity = '', seed } = values;
   if (paths.length === 0 || Boolean(detector) === Boolean(activity)) throw new Error(USAGE);
   const replay = detector ? createDetectorReplay(detector) : createActivityReplay(activity, seed);
-  for (const path of paths) console.log(JSON.stringify(await replay(readTrace(path))));
+  for (const path of paths) console.log(JSON.stringify(replay(readTrace(path))));
 }
 
 replayTraces().catch((error: Error) => {

@@ -48,13 +48,22 @@ beforeAll(async () => {
 beforeEach(async () => setDatabase(await openMemoryDatabase()));
 
 test('without a current event or a medal, there is no banner and an empty state', async () => {
-  await renderEvents([[FREE_EVENT, -48, -1], [PREMIUM_EVENT, 1, 48]]);
+  await renderEvents([
+    [FREE_EVENT, -48, -1],
+    [PREMIUM_EVENT, 1, 48],
+  ]);
   expect(screen.queryByTestId('event-card')).toBeNull();
   expect(screen.getByText('No medals yet')).toBeVisible();
 });
 
 test.each([
-  [[[PREMIUM_EVENT, -1, 9], [FREE_EVENT, -1, 25]], /1 day left1,000 Jump Sprint$/],
+  [
+    [
+      [PREMIUM_EVENT, -1, 9],
+      [FREE_EVENT, -1, 25],
+    ],
+    /1 day left1,000 Jump Sprint$/,
+  ],
   [[[PREMIUM_EVENT, -1, 5.5]], /5 hours leftOrchard Masters.*Premium$/],
   [[[FREE_EVENT, -1, 0.5]], /\d+ minutes left/],
 ])('the banner prefers an unlocked event, and shows its time left (%#)', async (schedules, expectedText) => {
@@ -63,7 +72,12 @@ test.each([
 });
 
 test('a medal outlives its event', async () => {
-  await saveRecord('medal', { id: 'withdrawn', eventName: FREE_EVENT.name, tier: 'silver', awardedAt: '2026-03-02T12:00:00.000Z' });
+  await saveRecord('medal', {
+    id: 'withdrawn',
+    eventName: FREE_EVENT.name,
+    tier: 'silver',
+    awardedAt: '2026-03-02T12:00:00.000Z',
+  });
   await renderEvents([]);
   expect(screen.getByTestId('medal-silver')).toHaveTextContent(/Silver1,000 Jump SprintMar \d, 2026/);
 });

@@ -17,9 +17,23 @@ beforeEach(() => jest.useFakeTimers());
 
 test('the activity chart scales to the goal and selects the pressed day', () => {
   const days = [{ localDate: '2027-01-05', sessionCount: 1, durationSec: 600, calories: 90, count: 800 }];
-  const { intervals } = summarizePeriod(getChartPeriod('week', '2027-01-07', 0), days, 'minutes', '2027-01-07');
+  const { intervals } = summarizePeriod(
+    getChartPeriod('week', '2027-01-07', 0),
+    days,
+    'minutes',
+    '2027-01-07',
+  );
   const onSelect = jest.fn();
-  render(<ActivityChart unit="week" metric="minutes" intervals={intervals} goal={40} description="Minutes" onSelect={onSelect} />);
+  render(
+    <ActivityChart
+      unit="week"
+      metric="minutes"
+      intervals={intervals}
+      goal={40}
+      description="Minutes"
+      onSelect={onSelect}
+    />,
+  );
   layOutChart('activity-chart');
   expect(screen.getByText('40')).toBeTruthy();
   fireEvent(screen.getByTestId('activity-chart'), 'responderRelease', { nativeEvent: { locationX: 100 } });
@@ -33,5 +47,11 @@ test('the axis of the weight chart starts just below the lowest weight', () => {
   ];
   render(<WeightChart points={points} trend={computeWeightTrend(points)} />);
   layOutChart('weight-chart');
-  expect(screen.getAllByText(/^\d+$/).map(({ props }) => props.children)).toEqual(['71', '70', '69', '68', '67']);
+  expect(screen.getAllByText(/^\d+$/).map(({ props }) => props.children)).toEqual([
+    '71',
+    '70',
+    '69',
+    '68',
+    '67',
+  ]);
 });

@@ -18,9 +18,9 @@ export function AchievementSections({ achievements }: { achievements: Achievemen
   const selected = achievements.find(({ id }) => id === selectedId);
   return (
     <>
-<LatestBadges achievements={achievements} onSelect={setSelectedId} />
-<NextAchievements achievements={achievements} />
-<MedalGrid />
+      <LatestBadges achievements={achievements} onSelect={setSelectedId} />
+      <NextAchievements achievements={achievements} />
+      <MedalGrid />
       {ACHIEVEMENT_GROUP_NAMES.map((groupName) => (
         <Fragment key={groupName}>
           <SectionHeader title={t(`progress.groups.${groupName}`)} />

@@ -34,7 +34,11 @@ export function LatestBadges({ achievements, onSelect }: LatestBadgesProps): Rea
       <Text variant="overline">{t('progress.latestBadges')}</Text>
       <Grid columnCount={BADGE_COUNT}>
         {latestAchievements.map((achievement) => (
-          <Touchable key={achievement.id} aria-label={t(`progress.achievements.${achievement.id}.title`)} onPress={() => onSelect(achievement.id)}>
+          <Touchable
+            key={achievement.id}
+            aria-label={t(`progress.achievements.${achievement.id}.title`)}
+            onPress={() => onSelect(achievement.id)}
+          >
             <AchievementBadge {...achievement} size={64} />
           </Touchable>
         ))}

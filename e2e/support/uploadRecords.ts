@@ -8,8 +8,14 @@ import { callOverHttp } from '@/dev/testing/httpClient';
 import type { TestAccount } from './accounts';
 
 /** Uploads at most 100 records as another device of `account` would. */
-export async function uploadRecords<Type extends RecordType>(account: TestAccount, type: Type, records: RecordOf<Type>[]): Promise<void> {
-  const { stsTokenManager } = JSON.parse(account.serializedUser) as { stsTokenManager: { accessToken: string } };
+export async function uploadRecords<Type extends RecordType>(
+  account: TestAccount,
+  type: Type,
+  records: RecordOf<Type>[],
+): Promise<void> {
+  const { stsTokenManager } = JSON.parse(account.serializedUser) as {
+    stsTokenManager: { accessToken: string };
+  };
   const input = {
     ownerId: account.uid,
     deviceId: randomUUID(),
