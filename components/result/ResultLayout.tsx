@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/Screen';
@@ -17,12 +17,18 @@ export function ResultLayout({ summary, figures, actions }: ResultLayoutProps): 
   const { width, height } = useScreenSize();
   const insets = useSafeAreaInsets();
   const isLandscape = width > height;
-  const minHeight = Math.min(height - insets.top - insets.bottom - SPACING.xl, LAYOUT.maxContentWidth);
+  const columnHeight = Math.min(height - insets.top - insets.bottom - SPACING.xl, LAYOUT.maxContentWidth);
 
   return (
     <Screen footer={!isLandscape && actions} contentStyle={isLandscape && styles.columns}>
-      <View style={[styles.section, isLandscape && [styles.summaryColumn, { minHeight }]]}>
-        {summary}
+      <View style={[styles.section, isLandscape && [styles.summaryColumn, { height: columnHeight }]]}>
+        <ScrollView
+          scrollEnabled={isLandscape}
+          nestedScrollEnabled
+          contentContainerStyle={[styles.section, isLandscape && styles.summary]}
+        >
+          {summary}
+        </ScrollView>
         {isLandscape && <View style={styles.actions}>{actions}</View>}
       </View>
       {figures && <View style={[styles.section, isLandscape && styles.figuresColumn]}>{figures}</View>}
@@ -38,7 +44,8 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     maxWidth: 1.7 * LAYOUT.maxContentWidth,
   },
-  summaryColumn: { flex: 1, gap: SPACING.sm, justifyContent: 'space-between' },
+  summaryColumn: { flex: 1, gap: SPACING.xs },
+  summary: { gap: SPACING.sm },
   figuresColumn: { flex: 1, paddingTop: SPACING.sm },
   actions: { gap: SPACING.sm },
 });
