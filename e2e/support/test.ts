@@ -20,10 +20,21 @@ function isHandledRequestFailure(message: ConsoleMessage, baseUrl: string): bool
   return message.text().startsWith('Failed to load resource') && !isMissingFile;
 }
 
+/** Only the workers open video frames. One that leaks in the page is Chromium's, from transferring the stream. */
+function isStreamTransferNotice(message: ConsoleMessage): boolean {
+  return (
+    message.text().startsWith('A VideoFrame was garbage collected') && !/worker/i.test(message.location().url)
+  );
+}
+
 async function prepareContext(context: BrowserContext, pageErrors: string[], baseUrl = ''): Promise<void> {
   context.on('weberror', (event) => pageErrors.push(event.error().stack || String(event.error())));
   context.on('console', (message) => {
-    if (message.type() === 'error' && !isHandledRequestFailure(message, baseUrl)) {
+    if (
+      message.type() === 'error' &&
+      !isHandledRequestFailure(message, baseUrl) &&
+      !isStreamTransferNotice(message)
+    ) {
       pageErrors.push(`${message.text()} (${message.location().url})`);
     }
   });
