@@ -15,6 +15,10 @@ function createProject(platform) {
     displayName: platform,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
+    // Metro uses this entry. The CommonJS build has worklets compiled for an old Reanimated.
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.ts'],
     transform: { [SCRIPT_PATTERN]: babelTransform, '\\.mjs$': babelTransform },

@@ -9,6 +9,7 @@ const { google, apple } = vi.hoisted(() => ({
 }));
 
 vi.mock('@react-native-google-signin/google-signin', () => ({ GoogleSignin: google }));
+vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 vi.mock('expo-apple-authentication', () => apple);
 vi.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
@@ -26,6 +27,12 @@ const getCredential = () => vi.mocked(signInWithCredential).mock.lastCall?.[1];
 beforeEach(() => {
   vi.resetAllMocks();
   vi.stubEnv('EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID', 'web-client');
+  vi.stubEnv('EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID', 'ios-client');
+});
+
+test('does not offer Google on iOS without its iOS client id', async () => {
+  vi.stubEnv('EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID', '');
+  expect((await createSocialAuthProvider()).providerIds).toEqual([]);
 });
 
 test('offers the providers that the device and the build support', async () => {
