@@ -1,9 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/Screen';
-import { LAYOUT, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useScreenSize } from '@/hooks/ui/useScreenSize';
 
 interface ResultLayoutProps {
@@ -12,40 +11,58 @@ interface ResultLayoutProps {
   actions: ReactNode;
 }
 
-/** One column above fixed actions in portrait; in landscape, the figures go beside the summary. */
+/**
+ * One column above the actions in portrait, and two that scroll separately in landscape. The element tree is
+ * the same in both, so a rotation keeps an open sheet and a running export.
+ */
 export function ResultLayout({ summary, figures, actions }: ResultLayoutProps): ReactElement {
   const { width, height } = useScreenSize();
-  const insets = useSafeAreaInsets();
+  const [actionsHeight, setActionsHeight] = useState(0);
   const isLandscape = width > height;
-  const columnHeight = Math.min(height - insets.top - insets.bottom - SPACING.xl, LAYOUT.maxContentWidth);
+  const columnProps = {
+    scrollEnabled: isLandscape,
+    nestedScrollEnabled: true,
+    tabIndex: isLandscape ? 0 : -1,
+    contentContainerStyle: styles.content,
+  } as const;
 
   return (
-    <Screen footer={!isLandscape && actions} contentStyle={isLandscape && styles.columns}>
-      <View style={[styles.section, isLandscape && [styles.summaryColumn, { height: columnHeight }]]}>
+    <Screen isScrollable={false} contentStyle={isLandscape && styles.wideScreen}>
+      <View style={styles.fill}>
         <ScrollView
-          scrollEnabled={isLandscape}
-          nestedScrollEnabled
-          contentContainerStyle={[styles.section, isLandscape && styles.summary]}
+          tabIndex={0}
+          scrollEnabled={!isLandscape}
+          contentContainerStyle={[styles.content, isLandscape && styles.columns]}
         >
-          {summary}
+          <ScrollView {...columnProps} style={isLandscape && [styles.fill, { marginBottom: actionsHeight }]}>
+            {summary}
+          </ScrollView>
+          <ScrollView {...columnProps} style={isLandscape && styles.fill}>
+            {figures}
+          </ScrollView>
         </ScrollView>
-        {isLandscape && <View style={styles.actions}>{actions}</View>}
+        <View
+          onLayout={({ nativeEvent }) => setActionsHeight(nativeEvent.layout.height)}
+          style={[styles.actions, isLandscape && styles.cornerActions]}
+        >
+          {actions}
+        </View>
       </View>
-      {figures && <View style={[styles.section, isLandscape && styles.figuresColumn]}>{figures}</View>}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.md },
-  columns: {
-    alignItems: 'flex-start',
-    flexDirection: 'row',
-    gap: SPACING.lg,
-    maxWidth: 1.7 * LAYOUT.maxContentWidth,
+  wideScreen: { maxHeight: 720, maxWidth: 960 },
+  fill: { flex: 1 },
+  content: { gap: SPACING.md },
+  columns: { flexDirection: 'row', gap: SPACING.lg, height: '100%' },
+  actions: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  cornerActions: {
+    bottom: 0,
+    paddingRight: SPACING.sm,
+    paddingTop: SPACING.xs,
+    position: 'absolute',
+    width: '50%',
   },
-  summaryColumn: { flex: 1, gap: SPACING.xs },
-  summary: { gap: SPACING.sm },
-  figuresColumn: { flex: 1, paddingTop: SPACING.sm },
-  actions: { gap: SPACING.sm },
 });
