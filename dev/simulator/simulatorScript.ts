@@ -1,6 +1,5 @@
 import type { SessionPhase } from '@/core/session/types';
 import { getDatabase } from '@/lib/db/currentDatabase';
-import { getPreferences, type LanguagePreference, updatePreferences } from '@/lib/preferences';
 import { getConnectedController } from '@/lib/session/sessionController';
 
 import { advanceDevClock, setDevClockFrozen } from './devClock';
@@ -16,19 +15,11 @@ function advanceTime(durationMs: number, stopPhase?: SessionPhase): void {
   }
 }
 
-/** Returns the previous preference. */
-function replaceLanguage(language: LanguagePreference): LanguagePreference {
-  const previousLanguage = getPreferences().language;
-  updatePreferences({ language });
-  return previousLanguage;
-}
-
 /** Controls the simulated player from the browser console and from tests. */
 export const SIMULATOR_SCRIPT = {
   setClockFrozen: setDevClockFrozen,
   setBehavior,
   advanceTime,
-  replaceLanguage,
   /** Resolves once every queued database write has been committed. */
   waitForDatabase: (): Promise<void> => getDatabase().write('silent', async () => undefined),
   getController: getConnectedController,

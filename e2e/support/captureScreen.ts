@@ -22,7 +22,7 @@ async function saveScreenshot(page: Page, path: string): Promise<void> {
 
 /** Returns the previous preference. */
 function replaceLanguage(page: Page, language: LanguagePreference): Promise<LanguagePreference> {
-  return page.evaluate(async (value) => (await loadSimulator()).replaceLanguage(value), language);
+  return page.evaluate((value) => globalThis.replaceLanguage(value), language);
 }
 
 async function captureVariants(page: Page, outputDirectory: string, fileName: string): Promise<void> {
