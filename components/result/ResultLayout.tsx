@@ -20,7 +20,8 @@ export function ResultLayout({ summary, figures, actions }: ResultLayoutProps): 
   const [actionsHeight, setActionsHeight] = useState(0);
   const isLandscape = width > height;
   const columnProps = {
-    scrollEnabled: isLandscape,
+    // `scrollEnabled: false` would also block a browser's touch scrolling of the outer view.
+    alwaysBounceVertical: false,
     nestedScrollEnabled: true,
     tabIndex: isLandscape ? 0 : -1,
     contentContainerStyle: styles.content,
