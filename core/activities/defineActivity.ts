@@ -15,7 +15,6 @@ export function defineActivity(fields: RequiredFields & Partial<ActivityDefiniti
     variants: [],
     standardMode: { mode: 'timed', target: 60, variant: '' },
     rankingField: 'score',
-    comboTimeoutMs: null,
     maxCountPerSec: 6,
     maxScorePerSec: 500,
     ...fields,

@@ -5,8 +5,7 @@ import type { Pose, PoseFrame } from '@/core/pose/types';
 import { type PlayerMode, sessionRecordSchema } from '@/core/schemas/session';
 import { createSettings } from '@/core/session/createSettings';
 import { getRankingValue, isWithinRateLimit } from '@/core/session/ranking';
-import { type GameId, SKILLED_PLAYERS } from '@/dev/bots/botRegistry';
-import { TRAINING_BOTS } from '@/dev/bots/trainingBots';
+import { createSkilledBot } from '@/dev/simulation/createSkilledBot';
 import { simulateSession } from '@/dev/simulation/simulateSession';
 import { createFitnessTestSettings } from '@/dev/testing/createFitnessTestSettings';
 import { createWorkoutSettings } from '@/dev/testing/createWorkoutSettings';
@@ -82,14 +81,14 @@ describe.each(ACTIVITY_IDS.filter((id) => ACTIVITY_DEFINITIONS[id].inputSource =
       (mode) => mode !== 'cooperative',
     );
 
-    test.each(playerModes)('%s play survives NaN, missing keypoints and time gaps', async (playerMode) => {
+    test.each(playerModes)('%s play survives NaN, missing keypoints and time gaps', (playerMode) => {
       let frameCountAtFaultEnd = 0;
       const { session, record } = simulateSession({
         settings:
           PARAMETERIZED_SETTINGS.find((settings) => settings.activityId === activityId) ??
           createSettings(activityId, { playerMode }),
         rules: RULES_LOADERS[activityId](),
-        createBot: TRAINING_BOTS[activityId] ?? SKILLED_PLAYERS[activityId as GameId].createBot,
+        createBot: () => createSkilledBot(activityId),
         maxDurationSec: DURATION_SEC,
         transformFrame: createFaultInjector(),
         onFrame({ confidentFrameCount, state, players, tickCount }, { timestampMs }) {

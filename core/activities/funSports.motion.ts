@@ -11,45 +11,45 @@ import type { FunSportId } from './ids';
 import { AUTOMATIC_SERVE_DELAY_MS } from './rally/transitions';
 import type { RallyState } from './rally/types';
 
-async function replayState<State>(activityId: FunSportId, frames: readonly PoseFrame[]) {
+function replayState<State>(activityId: FunSportId, frames: readonly PoseFrame[]) {
   return replayFrames(createSettings(activityId), frames).state as State;
 }
 
 describe.each(['badminton', 'table-tennis'] as const)('%s', (activityId) => {
-  async function hasServedBySwing(frames: readonly PoseFrame[]) {
+  function hasServedBySwing(frames: readonly PoseFrame[]) {
     const endMs = frames[0].timestampMs + AUTOMATIC_SERVE_DELAY_MS - 100;
-    const state = await replayState<RallyState>(
+    const state = replayState<RallyState>(
       activityId,
       frames.filter(({ timestampMs }) => timestampMs < endMs),
     );
     return state.shotCount > 0;
   }
 
-  it.each(readLabeledTraces(/^(bat-swing|sword-swing|throw)$/))('serves on $id', async ({ frames }) => {
-    expect(await hasServedBySwing(frames)).toBe(true);
+  it.each(readLabeledTraces(/^(bat-swing|sword-swing|throw)$/))('serves on $id', ({ frames }) => {
+    expect(hasServedBySwing(frames)).toBe(true);
   });
 
   it.each(readLabeledTraces(/^none$/).filter(({ id }) => /^(idle|walk)/.test(id)))(
     'does not serve on $id',
-    async ({ frames }) => {
-      expect(await hasServedBySwing(frames)).toBe(false);
+    ({ frames }) => {
+      expect(hasServedBySwing(frames)).toBe(false);
     },
   );
 });
 
 describe('hurdle-run', () => {
-  const replayRunner = async (frames: readonly PoseFrame[]) =>
-    (await replayState<HurdleRunState>('hurdle-run', frames)).runner;
+  const replayRunner = (frames: readonly PoseFrame[]) =>
+    replayState<HurdleRunState>('hurdle-run', frames).runner;
 
-  it.each(readLabeledTraces(/^(run-in-place|high-knees)$/))('runs on $id', async ({ frames }) => {
-    expect((await replayRunner(frames)).distanceM).toBeGreaterThan(3);
+  it.each(readLabeledTraces(/^(run-in-place|high-knees)$/))('runs on $id', ({ frames }) => {
+    expect(replayRunner(frames).distanceM).toBeGreaterThan(3);
   });
 
-  it.each(readLabeledTraces(/^(jump|jump-in-place)$/))('jumps on $id', async ({ frames }) => {
-    expect((await replayRunner(frames)).jumpMs).toBeGreaterThan(0);
+  it.each(readLabeledTraces(/^(jump|jump-in-place)$/))('jumps on $id', ({ frames }) => {
+    expect(replayRunner(frames).jumpMs).toBeGreaterThan(0);
   });
 
-  it.each(readLabeledTraces(/^side-step$/))('changes lane on $id', async ({ frames }) => {
-    expect((await replayRunner(frames)).laneIndex).not.toBe(CENTER_LANE_INDEX);
+  it.each(readLabeledTraces(/^side-step$/))('changes lane on $id', ({ frames }) => {
+    expect(replayRunner(frames).laneIndex).not.toBe(CENTER_LANE_INDEX);
   });
 });

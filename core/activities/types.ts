@@ -8,7 +8,7 @@ export type ModeSelection = Pick<SessionRecord, 'mode' | 'target' | 'variant'>;
 
 /** What the screens and the server know about an activity without loading its rules. */
 export interface ActivityDefinition {
-  /** Translation prefix of `title`, `howTo`, `unit` (of `rankingField`) and `variants.<variant>`. */
+  /** Translation prefix of `title`, `howTo`, `unit` (of the count) and `variants.<variant>`. */
   textKey: string;
   /** Increases whenever the same seed and poses would give a different result. */
   rulesVersion: number;
@@ -26,8 +26,6 @@ export interface ActivityDefinition {
   /** The mode that leaderboards and PK accept, or null when the activity has neither. */
   standardMode: ModeSelection | null;
   rankingField: 'count' | 'score';
-  /** A longer gap between two hits resets the combo and adds a miss; null disables the timeout. */
-  comboTimeoutMs: number | null;
   /** The highest plausible average count of one player over any 5 s. */
   maxCountPerSec: number;
   /** The highest plausible average score of one player over a whole session; 0 when there is no score. */
@@ -41,7 +39,7 @@ export interface ActivitySegment {
   pausesOnBodyLoss: boolean;
 }
 
-export interface ActivityResult {
+interface ActivityResult {
   measurement?: Measurement;
   statistics?: SessionRecord['statistics'];
   /** The activity reached its end with a part left out, so its record is not completed. */

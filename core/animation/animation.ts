@@ -2,7 +2,7 @@ import { easeInOut, getFraction } from '@/core/math/scalar';
 
 import { createPosture, interpolatePosture, mirrorPosture, type Posture } from './posture';
 
-export interface Keyframe {
+interface Keyframe {
   timeMs: number;
   posture: Posture;
 }

@@ -25,13 +25,13 @@ export const ARENA_ENDPOINTS = {
     input: roomKeySchema,
     output: z.object({ summary: roomSummarySchema, room: roomSchema.nullable() }),
   },
+  /** A repeated `requestId` returns the room that it created, while that is open. */
   createArenaRoom: {
-    input: roomOptionsSchema.refine(
-      ({ visibility, teamId }) => (visibility === 'team') === (teamId !== null),
-      {
+    input: roomOptionsSchema
+      .extend({ requestId: z.uuid().optional() })
+      .refine(({ visibility, teamId }) => (visibility === 'team') === (teamId !== null), {
         error: 'teamId must be set exactly when visibility is "team".',
-      },
-    ),
+      }),
     output: roomKeySchema,
   },
   joinArenaRoom: { input: entrySchema, output: roomKeySchema },

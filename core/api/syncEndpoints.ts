@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { profileSchema } from '@/core/schemas/profile';
 import { recordIdSchema } from '@/core/schemas/recordId';
 import { MAX_UPLOAD_CHANGE_COUNT } from '@/core/sync/batching';
 
@@ -53,7 +54,13 @@ export const SYNC_ENDPOINTS = {
   },
   downloadChanges: {
     input: z.object({ ownerId: documentIdSchema, cursor: z.int().min(0) }),
-    output: z.object({ changes: z.array(changeSchema), cursor: z.int(), hasMore: z.boolean() }),
+    output: z.object({
+      changes: z.array(changeSchema),
+      cursor: z.int(),
+      hasMore: z.boolean(),
+      /** Null until Onboarding has created it. */
+      profile: profileSchema.nullable(),
+    }),
   },
   /** Public, because Firebase signs a deleted account's other devices out before they can ask. */
   findDeletedAccounts: {

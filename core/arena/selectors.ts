@@ -1,6 +1,7 @@
 import { assignRanks } from '@/core/competition/assignRanks';
 
 import type { Participant, Room } from './room';
+import { REMATCH_WINDOW_MS } from './timing';
 
 export function findParticipant({ participants }: Room, userId: string): Participant | undefined {
   return participants.find(({ player }) => player?.userId === userId);
@@ -10,6 +11,11 @@ export function findParticipant({ participants }: Room, userId: string): Partici
 export function canPlayInRoom(room: Room, userId: string): boolean {
   if (room.matchTimeMs === null) return room.state === 'waiting';
   return room.matchTimeMs < room.durationSec * 1000 && findParticipant(room, userId)?.isFinal === false;
+}
+
+/** Whether the room's devices still poll it, and so can learn of a rematch. */
+export function isRematchOffered({ matchTimeMs }: Room): boolean {
+  return (matchTimeMs ?? 0) <= REMATCH_WINDOW_MS;
 }
 
 /**

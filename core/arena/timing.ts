@@ -10,6 +10,8 @@ export const PRESENCE_TIMEOUT_MS = 8000;
 /** A lobby expires this long after its host was last seen, and at the latest after `MAX_LOBBY_DURATION_MS`. */
 export const LOBBY_IDLE_TIMEOUT_MS = 5 * millisecondsInMinute;
 export const MAX_LOBBY_DURATION_MS = 30 * millisecondsInMinute;
+/** From the start of a match. */
+export const REMATCH_WINDOW_MS = 10 * millisecondsInMinute;
 
 /** Whether the timer and the window for final counts have both ended. */
 export function isCountingClosed(durationSec: number, matchTimeMs: number): boolean {

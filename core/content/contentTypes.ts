@@ -42,7 +42,7 @@ const DEFINITIONS = {
 
 export type ContentType = keyof typeof DEFINITIONS;
 type Entries = { [Type in ContentType]: z.infer<(typeof DEFINITIONS)[Type]['schema']> };
-export type ContentOf<Type extends ContentType> = Entries[Type];
+type ContentOf<Type extends ContentType> = Entries[Type];
 export type Catalog = { [Type in ContentType]: readonly ContentOf<Type>[] };
 /** Unvalidated entries by type name. */
 export type RawCatalog = Partial<Record<string, readonly unknown[]>>;

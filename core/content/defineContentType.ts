@@ -3,7 +3,7 @@ import type { z } from 'zod';
 export type FieldPath = readonly PropertyKey[];
 
 /** The field at `path` of an entry names the entry `id` of the content type `type`. */
-export interface ContentReference {
+interface ContentReference {
   path: FieldPath;
   type: string;
   id: string;

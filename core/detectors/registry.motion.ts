@@ -103,6 +103,15 @@ describe.each<[DetectorName, string]>([
   });
 });
 
+it.each(getTraces('throw'))(
+  'racket-swing follows the throwing arm of $id, and fires last within 100 ms of the release',
+  ({ frames, eventTimesMs }) => {
+    const { repetitions } = runDetector('racket-swing', frames);
+    expect(repetitions.filter(({ side }) => side === 'left')).toEqual([]);
+    expect(Math.abs(repetitions.at(-1)!.timestampMs - eventTimesMs[0])).toBeLessThanOrEqual(MAX_DELAY_MS);
+  },
+);
+
 it.each(traces.filter(({ id }) => id.startsWith('kick-10')))(
   'reports the kicking foot of $id, not the supporting one',
   ({ frames }) => {

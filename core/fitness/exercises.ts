@@ -1,7 +1,7 @@
 import type { DetectorName } from '@/core/detectors/registry';
 
 /** How the player starts. Every position except `facing` is side-on to the camera. */
-export type StartPosition = 'facing' | 'sideways' | 'supine' | 'prone' | 'plank' | 'kneeling' | 'seated';
+type StartPosition = 'facing' | 'sideways' | 'supine' | 'prone' | 'plank' | 'kneeling' | 'seated';
 
 /** What the app knows about a movement. Operator content gives it a name, a category and a MET value. */
 export interface Exercise {

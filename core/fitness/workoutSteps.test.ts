@@ -37,7 +37,7 @@ test('the estimate includes transitions, and sums calories per move', () => {
   expect(estimateWorkout(createWorkoutSteps(createSequence(['rope', 'sit-up']), moves), 72)).toEqual({
     durationSec: 70,
     transitionDurationSec: 10,
-    calories: expect.closeTo(10),
+    calories: expect.closeTo(((11 * 30 + 2 * 10 + 3.8 * 30) * 72) / 3600),
   });
 });
 
@@ -55,6 +55,17 @@ test('the catalogue has enough moves and plans, and no free plan needs a premium
   expect(
     routines.filter((routine) => freeRoutineIds.includes(routine.id) && hasPremiumMove(routine, moves)),
   ).toEqual([]);
+});
+
+test.each([
+  [2.3, ['seated-fold', 'quad-stretch']],
+  [2.8, ['plank']],
+  [3.8, ['push-up', 'sit-up', 'lunge']],
+  [4.8, ['run-in-place']],
+  [7.5, ['jumping-jack', 'burpee']],
+  [11, ['rope', 'mountain-climber', 'squat-jump']],
+])('the moves that the Compendium lists at %d MET have that value', (expectedMet, moveIds) => {
+  for (const moveId of moveIds) expect(moves.find(({ id }) => id === moveId).met, moveId).toBe(expectedMet);
 });
 
 test.each([10, 20])('the %d-minute rope intervals last that long', (durationMin) => {

@@ -52,7 +52,7 @@ test('a threshold belongs to the better grade, and the gap reaches the next one'
   expect(getNextGrade(gradeItem('rope', 116, BOY))).toBeNull();
 });
 
-test('the overall grade is the rounded mean of the completed items', () => {
+test('item grades average to the overall grade', () => {
   expect(['AB', 'AAD', 'CDD', 'D'].map((grades) => computeOverallGrade([...grades]))).toEqual([
     'A',
     'B',

@@ -12,19 +12,19 @@ const MIN_DISPLAYED_GAP = 0.1;
 export function getDisplayQuantity(
   item: TestItem,
   value: number,
-  unitSystem: UnitSystem,
+  unitSystem: UnitSystem = 'metric',
 ): { count: number; unit: string } {
   if (isTimedItem(item)) return { count: value, unit: item };
   const unit = getUnit('length', unitSystem);
   return { count: toDisplayValue(value, unit), unit: unit.symbol };
 }
 
-export function getValueMessage(item: TestItem, value: number, unitSystem: UnitSystem): Message {
+export function getValueMessage(item: TestItem, value: number, unitSystem?: UnitSystem): Message {
   const { count, unit } = getDisplayQuantity(item, value, unitSystem);
   return { key: `fitnessTest.values.${unit}`, values: { count } };
 }
 
-export function getNextGradeMessage(result: ItemResult, unitSystem: UnitSystem): Message {
+export function getNextGradeMessage(result: ItemResult, unitSystem?: UnitSystem): Message {
   const nextGrade = getNextGrade(result);
   if (!nextGrade) return { key: 'fitnessTest.topGrade' };
   const { count, unit } = getDisplayQuantity(result.item, nextGrade.gap, unitSystem);

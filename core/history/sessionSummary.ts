@@ -19,6 +19,11 @@ export interface SessionSummary
   recordValue: number | null;
 }
 
+/** A fitness test's count sums different items and their retakes, and holds and timed moves count nothing. */
+export function hasComparableResult({ activity, count }: Pick<SessionRecord, 'activity' | 'count'>): boolean {
+  return activity === 'workout' ? count > 0 : activity !== 'fitness-test';
+}
+
 /** In count mode the record is the shortest time to reach the target, so the value is the negated time. */
 function getRecordValue(session: SessionRecord): number | null {
   if (session.mode === 'count') {
@@ -26,7 +31,7 @@ function getRecordValue(session: SessionRecord): number | null {
     return session.isCompleted ? -timeSec : null;
   }
   const value = session[ACTIVITY_DEFINITIONS[session.activity].rankingField];
-  return value > 0 ? value : null;
+  return value > 0 && hasComparableResult(session) ? value : null;
 }
 
 export function summarizeSession(session: SessionRecord): SessionSummary {

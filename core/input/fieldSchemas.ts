@@ -6,14 +6,19 @@ import { toDisplayValue, toStoredValue, type Unit } from '@/core/units/units';
 import { normalizeText } from './normalizeText';
 import { parseNumberInput, type NumberRule } from './parseNumberInput';
 
-export type Translate = (key: string, values: Record<string, string | number>) => string;
+export type Translate = (key: string, values: Record<string, string | number | boolean>) => string;
+
+/** Smaller limits, which include years, are written without a thousands separator. */
+const MIN_GROUPED_LIMIT = 10_000;
 
 /** Parses a text field to a number, with a message that names the cause of a refusal. */
 export function createNumberField(rule: NumberRule, translate: Translate): z.ZodType<number, string> {
   return z.string().transform((text, context) => {
     const { value, error } = parseNumberInput(text, rule);
     if (error === undefined) return value;
-    context.addIssue(translate(`profile.input.${error}`, { minimum: rule.minimum, maximum: rule.maximum }));
+    const { minimum, maximum } = rule;
+    const useGrouping = maximum >= MIN_GROUPED_LIMIT;
+    context.addIssue(translate(`profile.input.${error}`, { minimum, maximum, useGrouping }));
     return z.NEVER;
   });
 }

@@ -4,7 +4,7 @@ export interface NumberRule {
   isInteger?: boolean;
 }
 
-export type NumberInputError = 'empty' | 'notNumber' | 'multipleSeparators' | 'notInteger' | 'outOfRange';
+type NumberInputError = 'empty' | 'notNumber' | 'multipleSeparators' | 'notInteger' | 'outOfRange';
 export type NumberInputResult =
   { value: number; error?: undefined } | { value?: undefined; error: NumberInputError };
 

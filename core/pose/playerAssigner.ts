@@ -83,8 +83,10 @@ export function createPlayerAssigner(playerCount: 1 | 2): PlayerAssigner {
     tracks.filter((track) => track.pose && !players.some((player) => player?.track === track));
 
   function selectFrom(candidates: readonly PoseTrack[], aspectRatio: number): (Player | undefined)[] {
-    const incumbents = players.map((player) => player?.track);
-    return selectPlayers(candidates, incumbents, aspectRatio).map((track) => track && createPlayer(track));
+    const selectedTracks = players.map((player) => player?.track);
+    return selectPlayers(candidates, selectedTracks, aspectRatio).map(
+      (track) => track && createPlayer(track),
+    );
   }
 
   const getCandidates = (player: Player): PoseTrack[] =>

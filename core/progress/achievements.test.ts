@@ -61,16 +61,16 @@ test('no target exceeds what its counter can hold', () => {
 
 test.each(Object.entries(SKILLED_PLAYERS))(
   'skilled %s games advance all of its achievements',
-  async (activity, player) => {
+  (activity, player) => {
     const rules = RULES_LOADERS[activity]();
-    const records = [11, 12].map((seed) => {
-      const settings = createSettings(activity, { ...player.settings, seed });
-      return simulateSession({ settings, rules, createBot: () => player.createBot(seed) }).record;
-    });
-    const measures = aggregateHistory(records);
-    expect(
-      getOwnAchievements(activity).filter(({ measure }) => getMeasureValue(measures, measure) === 0),
-    ).toEqual([]);
+    let remaining = getOwnAchievements(activity);
+    for (let seed = 11; seed <= 12 && remaining.length > 0; seed++) {
+      const settings = createSettings(activity, { seed });
+      const { record } = simulateSession({ settings, rules, createBot: () => player.createBot(seed) });
+      const measures = aggregateHistory([record]);
+      remaining = remaining.filter(({ measure }) => getMeasureValue(measures, measure) === 0);
+    }
+    expect(remaining).toEqual([]);
   },
 );
 
@@ -88,6 +88,16 @@ test("standing still, an impossible rate and a guest's jumps unlock nothing", ()
     'firstSession',
     'twoPlayerSession',
   ]);
+});
+
+test('a workout of timed stretches counts, although its count is 0', () => {
+  const workout = { activity: 'workout', mode: 'free', count: 0, durationSec: 3600 };
+  expect(getUnlockedIds({ ...workout, statistics: { moveCount: 5, finishedMoveCount: 5 } })).toEqual([
+    'firstSession',
+    'firstHour',
+    'firstWorkout',
+  ]);
+  expect(getUnlockedIds({ ...workout, statistics: { moveCount: 5, finishedMoveCount: 0 } })).toEqual([]);
 });
 
 test('an out-of-range statistic leaves no trace after its deletion', () => {

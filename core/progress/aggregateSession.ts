@@ -51,7 +51,9 @@ function aggregateDay(aggregates: AggregateSet, session: SessionRecord, sign: Si
  */
 export function aggregateSession(aggregates: AggregateSet, session: SessionRecord, sign: Sign): void {
   aggregateDay(aggregates, session, sign);
-  if (session.playerResults[0].count === 0 || !isWithinRateLimit(session)) return;
+  // A workout of holds and timed moves has no count.
+  const hasActivity = session.playerResults[0].count > 0 || session.statistics.finishedMoveCount > 0;
+  if (!hasActivity || !isWithinRateLimit(session)) return;
   for (const [name, measure] of Object.entries(MEASURES)) {
     const contribution = getContribution(session, measure);
     if (contribution === null) continue;

@@ -1,5 +1,5 @@
 /** Positive integer amounts by bucket. Additions commute and can be undone, so their order never matters. */
-export type Counter = Record<string, number>;
+type Counter = Record<string, number>;
 
 /** Counters by name, stored as one value on a device and as one document on the server. */
 export type Aggregate = Partial<Record<string, Counter>>;

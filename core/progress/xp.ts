@@ -13,12 +13,12 @@ export interface LevelProgress {
   fraction: number;
 }
 
-/** Whole minutes of all active time count, so two 30 s sessions earn 1 XP. */
+/** `totalDurationSec` is the sum over all sessions, so their partial minutes add up. */
 export function computeXp(totalDurationSec: number, achievementCount: number): number {
   return Math.floor(totalDurationSec / SECONDS_PER_XP) + achievementCount * XP_PER_ACHIEVEMENT;
 }
 
-/** Accounts start at level 1; level N is reached at 100 × N total XP. */
+/** The lowest level is 1, so it spans twice as much XP as the others. */
 export function computeLevel(xp: number): number {
   return Math.max(1, Math.floor(xp / XP_PER_LEVEL));
 }

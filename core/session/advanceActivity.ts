@@ -1,20 +1,10 @@
 import { MAX_SESSION_DURATION_SEC } from '@/core/schemas/session';
 
-import { addMiss } from './feedback';
 import { getSegment, getTargetProgress, getTimerSec, getTotal } from './selectors';
 import { announceRemainingTime } from './timeCues';
 import { convertTicksToMs, TICK_SEC, TICKS_PER_SEC } from './timing';
 import { finishSession } from './transitions';
 import type { Session } from './types';
-
-function expireCombos(session: Session): void {
-  const { comboTimeoutMs } = session.definition;
-  if (comboTimeoutMs === null) return;
-  for (const player of session.players) {
-    if (player.combo > 0 && session.elapsedMs - player.lastHitMs > comboTimeoutMs)
-      addMiss(session, player.index);
-  }
-}
 
 function completeSecond(session: Session): void {
   session.countTimeline.push(getTotal(session, 'count'));
@@ -36,7 +26,6 @@ export function advanceActivity(session: Session): void {
   session.metSeconds += getSegment(session).met * TICK_SEC;
   if (session.hint && session.elapsedMs >= session.hint.endMs) session.hint = null;
   rules.advanceState?.(state, session);
-  expireCombos(session);
   if (session.activeTickCount % TICKS_PER_SEC === 0) completeSecond(session);
 
   if (hasReachedTarget(session)) finishSession(session, true);

@@ -2,14 +2,18 @@ import { interpolate } from '@/core/math/scalar';
 
 import { advanceActivity } from './advanceActivity';
 import { advanceControlGesture, getControlChoice, getControlDirection } from './controlGesture';
-import { findMissingPlayer } from './selectors';
-import { BODY_LOSS_TIMEOUT_MS, convertTicksToMs, FRAMING_DURATION_MS, TICK_MS } from './timing';
+import { canPauseByPose, findMissingPlayer, isFramed } from './selectors';
+import {
+  BODY_LOSS_TIMEOUT_MS,
+  convertTicksToMs,
+  FRAMING_DURATION_MS,
+  POSE_TIMEOUT_MS,
+  TICK_MS,
+} from './timing';
 import { announceCountdown, finishSession, pauseSession, startCountdown, startRunning } from './transitions';
 import type { Session, SessionPhase, SessionPlayer } from './types';
 
 const DISPLAY_SMOOTHING = 0.5;
-/** A pose this old is dropped, so that a stalled camera neither starts nor controls a session. */
-const POSE_TIMEOUT_MS = 1000;
 /** Framing progress drains at this multiple of real time, so that one noisy frame does not restart it. */
 const FRAMING_DECAY_RATE = 6;
 
@@ -37,8 +41,7 @@ function advanceControl(session: Session): void {
 }
 
 function advanceFraming(session: Session): void {
-  const isFramed = session.players.every((player) => player.framingHint === null);
-  if (isFramed || session.framedDurationMs < 0) session.framedDurationMs += TICK_MS;
+  if (isFramed(session) || session.framedDurationMs < 0) session.framedDurationMs += TICK_MS;
   else session.framedDurationMs = Math.max(0, session.framedDurationMs - FRAMING_DECAY_RATE * TICK_MS);
   if (session.framedDurationMs >= FRAMING_DURATION_MS) startCountdown(session);
 }
@@ -57,8 +60,7 @@ function advanceCountdown(session: Session): void {
 function advanceRunning(session: Session): void {
   advanceActivity(session);
   if (findMissingPlayer(session, BODY_LOSS_TIMEOUT_MS)) pauseSession(session, 'bodyLost');
-  // These modes have no timer or course to end them, so the control pose opens the pause menu.
-  if (session.settings.mode === 'free' || session.settings.mode === 'count') {
+  if (canPauseByPose(session)) {
     advanceControl(session);
     if (getControlChoice(session.controlGesture)) pauseSession(session, 'user');
   }

@@ -4,7 +4,7 @@ import { getPoseConfidence } from '@/core/pose/measurements';
 
 import { MIN_FRAME_CONFIDENCE } from './ranking';
 import { getSegment } from './selectors';
-import { convertPoseToStage } from './stage';
+import { convertPoseToStage, cropToCameraImage } from './stage';
 import type { PosesInput, Session, SessionPlayer, TrackedPlayer } from './types';
 
 const FRAME_INTERVAL_SMOOTHING = 0.15;
@@ -37,6 +37,7 @@ export function applyPoses(session: Session, { poses, aspectRatio, captureClockM
 
   for (const player of session.players) {
     const pose = poses[player.index];
+    player.visibleArea = cropToCameraImage(player.area, session.stage, aspectRatio);
     player.framingHint = getFramingHint(pose, aspectRatio, framing);
     player.pose = pose && convertPoseToStage(pose, session.stage, aspectRatio);
     if (!player.pose) continue;

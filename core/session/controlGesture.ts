@@ -22,6 +22,8 @@ export interface ControlGesture {
 /** The pose that points right. */
 export const CONTROL_POSTURE = createPosture({ leftHand: [0, 0.33, 0], rightHand: [0.33, 0, 0] });
 
+/** Arms that only pass through the pose stay under this progress, and bring up no ring. */
+export const MIN_SHOWN_CONTROL_PROGRESS = 0.25;
 const HOLD_DURATION_MS = 1500;
 /** Progress drains at this multiple of real time, so that a single noisy frame does not restart a hold. */
 const DECAY_RATE = 3;
@@ -63,6 +65,8 @@ export function getControlDirection(pose: Pose | null): Side | null {
 export function advanceControlGesture(gesture: ControlGesture, direction: Side | null): void {
   gesture.isArmed ||= direction === null;
   if (!gesture.isArmed) return;
+  // Draining a complete hold would let one noisy frame repeat its choice.
+  if (getControlChoice(gesture) && direction !== gesture.direction) gesture.heldDurationMs = 0;
   if (gesture.heldDurationMs === 0) gesture.direction = direction;
   const isHeld = direction !== null && direction === gesture.direction;
   const heldDurationMs = gesture.heldDurationMs + (isHeld ? TICK_MS : -DECAY_RATE * TICK_MS);

@@ -1,7 +1,7 @@
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import type { ActivityRules } from '@/core/activities/types';
 import { createBodyTracker } from '@/core/detectors/bodyTracker';
-import type { Size } from '@/core/math/geometry';
+import type { Rect, Size } from '@/core/math/geometry';
 import { createRandom } from '@/core/math/random';
 
 import { createControlGesture } from './controlGesture';
@@ -10,9 +10,11 @@ import type { ActivityContext, Session, SessionPlayer, SessionSettings } from '.
 
 function createPlayers(stage: Size, playerCount: number): SessionPlayer[] {
   const width = stage.width / playerCount;
+  const getArea = (index: number): Rect => ({ x: index * width, y: 0, width, height: stage.height });
   return Array.from({ length: playerCount }, (_, index) => ({
     index,
-    area: { x: index * width, y: 0, width, height: stage.height },
+    area: getArea(index),
+    visibleArea: getArea(index),
     pose: null,
     body: null,
     displayPose: null,
@@ -46,6 +48,7 @@ export function createSession<State>(settings: SessionSettings, rules: ActivityR
     rules,
     state: rules.createState(context),
     phase: 'setup' as const,
+    phaseStartMs: 0,
     tickCount: 0,
     clockMs: 0,
     activeTickCount: 0,

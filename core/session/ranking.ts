@@ -14,7 +14,7 @@ export function getRankingValue(record: Pick<SessionRecord, 'activity' | 'count'
   return record[ACTIVITY_DEFINITIONS[record.activity].rankingField];
 }
 
-/** Leaderboards and PK take only ranked sessions in the activity's standard mode. */
+/** Returns whether the selection equals the definition's `standardMode`, which leaderboards and PK require. */
 export function isStandardMode({
   activity,
   mode,

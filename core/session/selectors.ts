@@ -1,6 +1,6 @@
 import type { ActivitySegment } from '@/core/activities/types';
 
-import { COUNTDOWN_DURATION_MS } from './timing';
+import { COUNTDOWN_DURATION_MS, POSE_TIMEOUT_MS } from './timing';
 import type { ActivityContext, Session, SessionPlayer } from './types';
 
 const SLOW_FRAME_INTERVAL_MS = 1000 / 8;
@@ -31,6 +31,16 @@ export function findMissingPlayer(session: Session, minAbsenceMs: number): Sessi
   return player && getSegment(session).pausesOnBodyLoss ? player : undefined;
 }
 
+/** Whether every player is in position. */
+export function isFramed({ players }: ActivityContext): boolean {
+  return players.every((player) => player.framingHint === null);
+}
+
+/** These modes have no timer or course to end them, so the control pose opens the pause menu. */
+export function canPauseByPose({ settings }: ActivityContext): boolean {
+  return settings.mode === 'free' || settings.mode === 'count';
+}
+
 /** A long countdown locks the players only near its end, because they walk into position during it. */
 export function isPlayerLocked({ phase, countdownRemainingMs }: Session): boolean {
   return phase === 'countdown' ? countdownRemainingMs <= COUNTDOWN_DURATION_MS : phase !== 'setup';
@@ -39,6 +49,10 @@ export function isPlayerLocked({ phase, countdownRemainingMs }: Session): boolea
 /** Whether the arena's live ranking covers the bottom of the screen. */
 export function isLiveRankingVisible({ phase, settings }: Session): boolean {
   return phase === 'running' && settings.arenaRoomId !== undefined;
+}
+
+export function isCameraActive({ lastFrameMs, clockMs }: Session): boolean {
+  return lastFrameMs !== null && clockMs - lastFrameMs <= POSE_TIMEOUT_MS;
 }
 
 export function isCameraSlow(session: Session): boolean {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { ROPE_RULES } from '@/core/activities/rope/rules';
 import { sampleAnimation } from '@/core/animation/animation';
 import { ROPE_ANIMATION } from '@/core/animation/movements/rope';
-import { createPosture, mirrorPosture, STANDING_POSTURE } from '@/core/animation/posture';
+import { createPosture, interpolatePosture, mirrorPosture, STANDING_POSTURE } from '@/core/animation/posture';
 import { createRandom } from '@/core/math/random';
 import { capturePose, getCameraAspectRatio, getPlacement } from '@/dev/simulation/simulatedCamera';
 import { SAMPLE_IDENTITY } from '@/dev/simulation/simulateSession';
@@ -52,8 +52,10 @@ function createTestSession(overrides = {}) {
     playPoses,
     holdPosture,
     dispatchInput: runner.dispatchInput,
-    playJumps: (jumpCount) =>
-      playPoses(jumpCount * JUMP_MS, (timeMs) => [createPose(getJumpPosture(timeMs))]),
+    playJumps: (jumpCount, heightRatio = 1) =>
+      playPoses(jumpCount * JUMP_MS, (timeMs) => [
+        createPose(interpolatePosture(STANDING_POSTURE, getJumpPosture(timeMs), heightRatio)),
+      ]),
     advanceWithoutFrames: (durationMs) => runner.advanceTo((nowMs += durationMs)),
     getRecord: () => createRecord(session, SAMPLE_IDENTITY),
   };
@@ -101,6 +103,14 @@ describe('Setup', () => {
     advanceWithoutFrames(4000);
     expect(session.phase).toBe('setup');
   });
+
+  it('does not start in the background', () => {
+    const { session, holdPosture, dispatchInput, advanceWithoutFrames } = createTestSession();
+    holdPosture(1800);
+    dispatchInput({ type: 'pause', reason: 'background' });
+    advanceWithoutFrames(60_000);
+    expect(session.phase).toBe('setup');
+  });
 });
 
 describe('counting', () => {
@@ -129,6 +139,27 @@ describe('counting', () => {
     holdPosture(2100);
     playJumps(3);
     expect(getRecord()).toMatchObject({ count: 11, maxCombo: 8, missCount: 1 });
+  });
+
+  it('keeps the combo across a 1.5 s gap between low jumps, which count only once they form a rhythm', () => {
+    const { holdPosture, playJumps, getRecord } = createRunningSession();
+    playJumps(10, 0.4);
+    holdPosture(1000);
+    playJumps(10, 0.4);
+    expect(getRecord()).toMatchObject({ count: 20, maxCombo: 20, missCount: 0 });
+  });
+
+  it.each([
+    [{ mode: 'free', target: 0 }, 0],
+    [{ mode: 'timed', target: 30 }, 1],
+  ])('takes the final stop of %o as %i miss(es)', (mode, missCount) => {
+    const { session, holdPosture, playJumps, dispatchInput, getRecord } = createRunningSession(mode);
+    playJumps(6);
+    holdPosture(2100);
+    expect(session.players[0].combo).toBe(0);
+    holdPosture(25_000);
+    dispatchInput({ type: 'finish' });
+    expect(getRecord()).toMatchObject({ count: 6, missCount });
   });
 
   it('lasts 60 s at 3 poses per second, with a slow-camera hint', () => {
@@ -241,6 +272,16 @@ describe('held control poses', () => {
     }
     holdPosture(1500, CONTROL_POSTURE);
     expect(getControlChoice(session.controlGesture)).toBe('right');
+  });
+
+  it('do not choose again after one noisy frame', () => {
+    const { session, holdPosture, dispatchInput } = createRunningSession();
+    dispatchInput({ type: 'finish' });
+    holdPosture(300);
+    holdPosture(1700, CONTROL_POSTURE);
+    holdPosture(33);
+    holdPosture(1000, CONTROL_POSTURE);
+    expect(getControlChoice(session.controlGesture)).toBeNull();
   });
 
   it('pause a free session without also making the next choice', () => {

@@ -23,6 +23,13 @@ export function getCameraImageRect(stage: Size, aspectRatio: number): Rect {
   return { x: (stage.width - width) / 2, y: 0, width, height: stage.height };
 }
 
+/** A 4:3 image leaves 120 units at each side of a landscape stage uncovered. */
+export function cropToCameraImage(area: Rect, stage: Size, aspectRatio: number): Rect {
+  const image = getCameraImageRect(stage, aspectRatio);
+  const x = Math.max(area.x, image.x);
+  return { ...area, x, width: Math.min(area.x + area.width, image.x + image.width) - x };
+}
+
 /** Converts a pose from the unmirrored camera image to the mirrored stage. */
 export function convertPoseToStage(pose: Pose, stage: Size, aspectRatio: number): Pose {
   const rightEdge = (stage.width + stage.height * aspectRatio) / 2;

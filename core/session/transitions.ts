@@ -8,6 +8,7 @@ import type { PauseReason, Session, SessionPhase } from './types';
 
 function enterPhase(session: Session, phase: SessionPhase): void {
   session.phase = phase;
+  session.phaseStartMs = session.clockMs;
   session.pauseReason = null;
   session.framedDurationMs = 0;
   session.controlGesture = createControlGesture();
@@ -42,6 +43,8 @@ export function startRunning(session: Session): void {
 }
 
 export function pauseSession(session: Session, reason: PauseReason): void {
+  // The last pose before the camera stops would otherwise complete the automatic start.
+  session.framedDurationMs = Math.min(0, session.framedDurationMs);
   const isActive = session.phase === 'running' || session.phase === 'countdown';
   if (!isActive || session.settings.arenaRoomId) return;
   if (session.phase === 'running') session.pauseCount += 1;

@@ -6,6 +6,7 @@ import type { Random } from '@/core/math/random';
 import type { FramingHint } from '@/core/pose/framingHint';
 import type { Pose } from '@/core/pose/types';
 import type { PlayerMode, PlayerResult } from '@/core/schemas/session';
+import type { UnitSystem } from '@/core/units/units';
 
 import type { ControlGesture } from './controlGesture';
 import type { SoundName } from './sounds';
@@ -20,6 +21,9 @@ export interface SessionSettings extends ModeSelection {
 
   /** The delay between playing a sound and hearing it. */
   audioOffsetMs: number;
+
+  /** For displayed and spoken distances; metric when absent. It never affects a result. */
+  unitSystem?: UnitSystem;
 
   /** A live match: it starts only on a `start` input and never pauses. */
   arenaRoomId?: string;
@@ -56,6 +60,9 @@ export interface SessionPlayer extends PlayerResult {
 
   /** The whole stage, or this player's half of it. */
   readonly area: Rect;
+
+  /** The part of `area` that the camera image covers. A target outside it cannot be hit. */
+  visibleArea: Rect;
 
   /** Null while the player is not visible. */
   pose: Pose | null;
@@ -106,6 +113,9 @@ export interface Session<State = unknown> extends ActivityContext {
   readonly rules: ActivityRules<State>;
   readonly state: State;
   phase: SessionPhase;
+
+  /** On the `clockMs` clock. */
+  phaseStartMs: number;
 
   /** Ticks since creation, in every phase; `clockMs` is the same quantity in milliseconds. */
   tickCount: number;

@@ -4,7 +4,7 @@ export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 /** Stored as kilograms, centimetres and metres respectively. */
 export type Quantity = 'weight' | 'length' | 'distance';
-export type UnitSymbol = 'kg' | 'lb' | 'cm' | 'in' | 'km' | 'mi';
+type UnitSymbol = 'kg' | 'lb' | 'cm' | 'in' | 'km' | 'mi';
 
 export interface Unit {
   symbol: UnitSymbol;

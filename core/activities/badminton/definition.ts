@@ -2,6 +2,7 @@ import { defineCourse } from '../defineActivity';
 
 export const BADMINTON_DEFINITION = defineCourse({
   textKey: 'funSports.badminton',
+  rulesVersion: 2,
   met: 5,
   orientation: 'landscape',
   cameraView: 'inset',

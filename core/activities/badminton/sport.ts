@@ -1,9 +1,9 @@
 import { clamp, interpolate } from '@/core/math/scalar';
 import type { Surface } from '@/core/physics/ballFlight';
 
-import { isStruggling, pickAim } from '../rally/opponent';
+import { hasLowEndurance, pickAim } from '../rally/opponent';
 import type { Court, Fault } from '../rally/trajectory';
-import type { RallySituation, RallySport, ReturnAttempt, ShotKind, ShotPlan } from '../rally/types';
+import type { RallyContext, RallySport, ReturnAttempt, ShotKind, ShotPlan } from '../rally/types';
 
 const FLOOR: Surface = { contactHeightM: 0.05, restitution: 0.05, horizontalRetention: 0.2 };
 
@@ -56,7 +56,7 @@ function planFault(fault: Fault, aim: number): ShotPlan {
 
 function planReturn(
   { stroke, intensity, timing, direction, leanDeg }: ReturnAttempt,
-  { incomingKind }: RallySituation,
+  { incomingKind }: RallyContext,
 ): ShotPlan {
   // An early swing sends the shuttle across the court and a late one down the line.
   const aim = clamp(direction * (0.5 - timing) + leanDeg / FULL_AIM_LEAN_DEG, -1, 1);
@@ -92,7 +92,7 @@ export const BADMINTON: RallySport = {
     const aim = pickAim(random) * spread;
     const isSmash = random.getNumber() < smashProbability && incomingKind === 'clear';
     const softKind = random.pickItem(['clear', 'drop'] as const);
-    const plan = planShot(isStruggling(opponent) ? 'clear' : isSmash ? 'smash' : softKind, aim);
+    const plan = planShot(hasLowEndurance(opponent) ? 'clear' : isSmash ? 'smash' : softKind, aim);
     const rallyFactor = Math.max(0.9, 1 - 0.01 * shotCount);
     return {
       ...plan,

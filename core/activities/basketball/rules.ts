@@ -148,6 +148,7 @@ export const BASKETBALL_RULES = createShowRules<BasketballGame>({
       if (ageMs >= OUTCOME_DURATION_MS) startNextShot(game, context);
     } else if (ageMs >= (game.phase === 'ready' ? SHOT_TIMEOUT_MS : MAX_FLIGHT_MS)) missShot(game, context);
   },
+  getDeadlineMs: ({ phase, phaseStartMs }) => (phase === 'ready' ? phaseStartMs + SHOT_TIMEOUT_MS : null),
   isOver: ({ phase }) => phase === 'over',
   getResults: ({ scorecard }) => getScorecardTotals(scorecard),
 });

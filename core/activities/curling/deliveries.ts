@@ -25,9 +25,9 @@ export function createDeliveries(seed: number): Stone[] {
       const straightStone = createStone(athleteIndex, 0, BUTTON.y, curlRadPerSec);
       if (athleteIndex === 0) return straightStone;
       const errorM = interpolate(2, 1.1, RIVAL_SKILLS[athleteIndex - 1]) * random.getNumber(0.6, 1.3);
-      const errorAngle = random.getNumber(0, 2 * Math.PI);
-      const aimXM = errorM * Math.cos(errorAngle) - predictPosition(straightStone).x;
-      return createStone(athleteIndex, aimXM, BUTTON.y + errorM * Math.sin(errorAngle), curlRadPerSec);
+      const errorAngleRad = random.getNumber(0, 2 * Math.PI);
+      const aimXM = errorM * Math.cos(errorAngleRad) - predictPosition(straightStone).x;
+      return createStone(athleteIndex, aimXM, BUTTON.y + errorM * Math.sin(errorAngleRad), curlRadPerSec);
     }),
   );
 }

@@ -108,6 +108,8 @@ export const CURLING_RULES = createShowRules<CurlingGame>({
     completeDelivery(game, context);
   },
 
+  getDeadlineMs: ({ phase, phaseStartMs }) =>
+    phase === 'aim' ? phaseStartMs + PHASE_DURATIONS_MS.aim : null,
   isOver: ({ phase }) => phase === 'over',
   getResults: ({ totals }) => totals,
 });

@@ -46,9 +46,9 @@ export function applyDistanceEvent(
   addCount(context, 0, 1);
   if (state.attemptsCm.length === ITEM_PROTOCOLS[item].attemptCount) return startRest(state, context);
 
-  const { count, unit } = getDisplayQuantity(item, event.distanceCm, state.unitSystem);
+  const { count, unit } = getDisplayQuantity(item, event.distanceCm, context.settings.unitSystem);
   playSound(context, 'perfect');
-  speakMessage(context, { key: 'fitnessTest.speech.attempt', values: { value: count, unit } });
+  speakMessage(context, { key: 'fitnessTest.speech.attempt', values: { count, unit } });
   showHint(context, { key: `fitnessTest.items.${item}.reset` }, RETURN_HINT_DURATION_MS);
 }
 

@@ -16,13 +16,13 @@ import { runAnimation } from '@/dev/testing/detectorRuns';
 import { FITNESS_TEST_RULES } from './rules';
 
 const settings = createFitnessTestSettings();
-const takeTest = (options) =>
+const simulateTest = (options) =>
   simulateSession({ settings, rules: FITNESS_TEST_RULES, createBot: createFitnessTestBot, ...options });
 const sendCommand = (session, name) => applyInput(session, { type: 'command', name, value: 0 });
 
 test('a player who copies the demonstrations completes all four items without touching the phone', () => {
   const attemptCounts = [];
-  const { record } = takeTest({
+  const { record } = simulateTest({
     onFrame({ state }) {
       if (state.phase === 'rest') attemptCounts[state.itemIndex] = state.attemptsCm.length;
     },
@@ -38,7 +38,7 @@ test('a player who copies the demonstrations completes all four items without to
 });
 
 test('a skipped item has no value, and leaves the test incomplete', () => {
-  const { record, session } = takeTest({
+  const { record, session } = simulateTest({
     onFrame: (current) => current.state.itemIndex !== 2 && sendCommand(current, 'advance'),
   });
   expect(session.phase).toBe('finished');
@@ -47,13 +47,13 @@ test('a skipped item has no value, and leaves the test incomplete', () => {
 });
 
 test('a minute without a repetition asks for another attempt instead of recording 0', () => {
-  const { session, record } = takeTest({ createBot: () => () => STANDING_POSTURE, maxDurationSec: 62 });
+  const { session, record } = simulateTest({ createBot: () => () => STANDING_POSTURE, maxDurationSec: 62 });
   expect(session.state).toMatchObject({ itemIndex: 0, phase: 'framing', failures: ['nothingMeasured'] });
   expect(record.statistics).toEqual({});
 });
 
 test('a pause voids a timed item', () => {
-  const { session } = takeTest({
+  const { session } = simulateTest({
     maxDurationSec: 20,
     onFrame(current) {
       if (current.elapsedMs < 10_000 || current.pauseCount > 0) return;
@@ -66,7 +66,7 @@ test('a pause voids a timed item', () => {
 
 test('a lost body voids a timed item without pausing the test', async () => {
   const frames = [];
-  takeTest({
+  simulateTest({
     maxDurationSec: 20,
     onFrame: (_, frame) => frames.push(frame.timestampMs < 15_000 ? frame : { ...frame, poses: [] }),
   });
@@ -77,7 +77,7 @@ test('a lost body voids a timed item without pausing the test', async () => {
 test('a retake that measures nothing keeps the earlier result', () => {
   const skilledBot = createFitnessTestBot();
   let firstValue;
-  const { session, record } = takeTest({
+  const { session, record } = simulateTest({
     maxDurationSec: 140,
     createBot: () => (view) => (firstValue ? STANDING_POSTURE : skilledBot(view)),
     onFrame(current) {
@@ -95,5 +95,5 @@ test('one long hold of the control pose skips one item', () => {
     () =>
     ({ actionTimeMs }) =>
       actionTimeMs > 1000 ? CONTROL_POSTURE : STANDING_POSTURE;
-  expect(takeTest({ createBot, maxDurationSec: 10 }).session.state.itemIndex).toBe(1);
+  expect(simulateTest({ createBot, maxDurationSec: 10 }).session.state.itemIndex).toBe(1);
 });

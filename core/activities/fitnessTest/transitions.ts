@@ -59,11 +59,11 @@ export function startRest(state: FitnessTestState, context: ActivityContext): vo
   enterPhase(state, context, 'rest');
   const result = state.results[getCurrentItem(state)];
   if (!result) return;
-  const { count, unit } = getDisplayQuantity(result.item, result.value, state.unitSystem);
+  const { count, unit } = getDisplayQuantity(result.item, result.value, context.settings.unitSystem);
   playSound(context, 'milestone');
   speakMessage(context, {
     key: 'fitnessTest.speech.result',
-    values: { value: count, unit, grade: result.grade },
+    values: { count, unit, grade: result.grade },
   });
 }
 

@@ -3,12 +3,8 @@ import { z } from 'zod';
 import type { Detector } from '@/core/detectors/types';
 import { testSubjectSchema, type ItemResult, type TestItem } from '@/core/schemas/fitnessTest';
 import type { ControlGesture } from '@/core/session/controlGesture';
-import { UNIT_SYSTEMS } from '@/core/units/units';
 
-export const testParametersSchema = z.object({
-  subject: testSubjectSchema,
-  unitSystem: z.enum(UNIT_SYSTEMS),
-});
+export const testParametersSchema = z.object({ subject: testSubjectSchema });
 
 export type TestParameters = z.infer<typeof testParametersSchema>;
 

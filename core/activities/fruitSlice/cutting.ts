@@ -23,7 +23,7 @@ const MIN_CUT_INTERVAL_MS = 180;
 /** In stage units: keeps a swipe's label clear of the points of its first fruit. */
 const SWIPE_LABEL_OFFSET = 44;
 
-function getMultiplier(player: SessionPlayer): number {
+export function getMultiplier(player: SessionPlayer): number {
   return getComboMultiplier(player.combo, FRUIT_PER_MULTIPLIER);
 }
 

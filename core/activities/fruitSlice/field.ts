@@ -53,7 +53,7 @@ export function removeProjectile(
 
 function launchProjectiles(
   field: Field,
-  { body, area }: SessionPlayer,
+  { body, visibleArea }: SessionPlayer,
   { elapsedMs, players }: ActivityContext,
 ): void {
   const dueLaunches = field.pendingLaunches.filter(({ timeMs }) => timeMs <= elapsedMs);
@@ -61,7 +61,7 @@ function launchProjectiles(
   field.pendingLaunches = field.pendingLaunches.filter(({ timeMs }) => timeMs > elapsedMs);
   const hasBonus = isBonusActive(field, 'freeze', elapsedMs) || isBonusActive(field, 'frenzy', elapsedMs);
   const margin = players.length === 2 ? TWO_PLAYER_MARGIN : 0;
-  const flightArea = { ...area, x: area.x + margin, width: area.width - 2 * margin };
+  const flightArea = { ...visibleArea, x: visibleArea.x + margin, width: visibleArea.width - 2 * margin };
   for (const launch of dueLaunches) {
     if (body && !(hasBonus && launch.kind === 'bomb'))
       field.projectiles.push(createProjectile(launch, body, flightArea));

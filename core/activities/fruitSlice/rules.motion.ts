@@ -23,19 +23,19 @@ function extendFrames(frames: PoseFrame[]): PoseFrame[] {
   ).flat();
 }
 
-async function playGame(frames: PoseFrame[]) {
+function playGame(frames: PoseFrame[]) {
   return replayFrames(createSettings('fruit-slice'), frames).players[0];
 }
 
-it.each(getTraces(/^(idle|negative-01)/))('the idle person in $id scores 0', async ({ frames }) => {
-  expect(await playGame(extendFrames(frames))).toMatchObject({ count: 0, score: 0 });
+it.each(getTraces(/^(idle|negative-01)/))('the idle person in $id scores 0', ({ frames }) => {
+  expect(playGame(extendFrames(frames))).toMatchObject({ count: 0, score: 0 });
 });
 
 it.each(getTraces(/^(sword-swing|jumping-jack)/))(
   'the strokes of $id cut fruit, within 20% at 15 poses per second',
-  async ({ frames }) => {
-    const { count } = await playGame(extendFrames(frames));
-    const { count: lowRateCount } = await playGame(limitPoseRate(extendFrames(frames), 15, 1));
+  ({ frames }) => {
+    const { count } = playGame(extendFrames(frames));
+    const { count: lowRateCount } = playGame(limitPoseRate(extendFrames(frames), 15, 1));
     expect(count).toBeGreaterThanOrEqual(10);
     expect(Math.abs(lowRateCount - count) / count).toBeLessThanOrEqual(0.2);
   },

@@ -32,7 +32,7 @@ function createGame(playerMode: PlayerMode = 'solo', { hasWaves = false, seed = 
   const [host] = players;
   if (!hasWaves) state.nextWaveMs = Infinity;
 
-  function placePlayer(index: number, x: number, bodyHeight = 0.6 * stage.height) {
+  function setPlayerPosition(index: number, x: number, bodyHeight = 0.6 * stage.height) {
     const pose = createPose(STANDING_POSTURE, { x, floorY: 0.95 * stage.height, bodyHeight });
     Object.assign(players[index], { pose, body: createBodyTracker().processPose(pose, 0, true) });
   }
@@ -88,13 +88,13 @@ function createGame(playerMode: PlayerMode = 'solo', { hasWaves = false, seed = 
     return [...projectiles];
   }
 
-  for (const { index, area } of players) placePlayer(index, area.x + area.width / 2);
+  for (const { index, area } of players) setPlayerPosition(index, area.x + area.width / 2);
   const cutNewProjectile = (kind: ProjectileKind) => swipeAcross(getProjectilePosition(addProjectile(kind)));
   return {
     session,
     state,
     host,
-    placePlayer,
+    setPlayerPosition,
     advanceTime,
     addProjectile,
     moveKeypoints,
@@ -278,8 +278,8 @@ describe('waves', () => {
     ({ centerDistance, bodyHeight }) => {
       const centerX = STAGE_SIZES.landscape.width / 2;
       [-1, 1].forEach((sign, playerIndex) => {
-        const { placePlayer, collectProjectiles } = createGame('competitive', { hasWaves: true });
-        placePlayer(playerIndex, centerX + sign * centerDistance, bodyHeight);
+        const { setPlayerPosition, collectProjectiles } = createGame('competitive', { hasWaves: true });
+        setPlayerPosition(playerIndex, centerX + sign * centerDistance, bodyHeight);
         const clearances = collectProjectiles(1000, playerIndex).flatMap(({ startX, endX, radius }) =>
           [startX, endX].map((x) => sign * (x - centerX) - radius),
         );
@@ -291,8 +291,8 @@ describe('waves', () => {
   it.each([300, 850])(
     'stay on the stage and within reach of an off-centre body of height %i',
     (bodyHeight) => {
-      const { host, placePlayer, collectProjectiles } = createGame('solo', { hasWaves: true });
-      placePlayer(0, 150, bodyHeight);
+      const { host, setPlayerPosition, collectProjectiles } = createGame('solo', { hasWaves: true });
+      setPlayerPosition(0, 150, bodyHeight);
       const { origin } = host.body!;
       for (const { startX, endX, apexY, radius } of collectProjectiles(200)) {
         expect(Math.min(startX, endX, STAGE_WIDTH - startX, STAGE_WIDTH - endX, apexY)).toBeGreaterThan(

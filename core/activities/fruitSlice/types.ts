@@ -14,7 +14,7 @@ export const FRUIT_KINDS = [
   'dragonFruit',
 ] as const;
 
-export type FruitKind = (typeof FRUIT_KINDS)[number];
+type FruitKind = (typeof FRUIT_KINDS)[number];
 export type BonusKind = 'freeze' | 'frenzy';
 export type ProjectileKind = FruitKind | BonusKind | 'giantMelon' | 'bomb';
 

@@ -83,8 +83,8 @@ export const HOLE_COUNT = LAYOUTS.length;
 export function createHoles(seed: number): Hole[] {
   const random = createRandom(seed);
   const createVector = (length: number): Point => {
-    const angle = random.getNumber(0, 2 * Math.PI);
-    return { x: length * Math.sin(angle), y: length * Math.cos(angle) };
+    const angleRad = random.getNumber(0, 2 * Math.PI);
+    return { x: length * Math.sin(angleRad), y: length * Math.cos(angleRad) };
   };
   return LAYOUTS.map(({ windSpeedMPerSec, slopeMPerSec2, ...layout }) => ({
     ...layout,

@@ -115,6 +115,8 @@ export const GOLF_RULES = createShowRules<GolfGame>({
     else startNextHole(game, context);
   },
 
+  getDeadlineMs: ({ phase, phaseStartMs }) =>
+    phase === 'address' ? phaseStartMs + PHASE_DURATIONS_MS.address : null,
   isOver: ({ phase }) => phase === 'over',
   getResults: ({ scorecard }) => getScorecardTotals(scorecard),
 });

@@ -7,7 +7,7 @@ import type { TrackedPlayer } from '@/core/session/types';
 import { detectRepetition, getLeanSteering } from '../sportsShow/inputs';
 import { createSlidingMaximum } from '../sportsShow/slidingMaximum';
 
-export interface SwingReading {
+interface SwingReading {
   /** The furthest recent backswing, in [0, 1]. */
   backswing: number;
   steering: number;

@@ -13,7 +13,7 @@ export interface ObstacleRow {
   outcome: 'cleared' | 'crashed' | null;
 }
 
-export interface Coin {
+interface Coin {
   distanceM: number;
   laneIndex: number;
 }

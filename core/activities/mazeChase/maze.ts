@@ -19,7 +19,7 @@ export const OPPOSITE_DIRECTIONS: Record<Direction, Direction> = {
 };
 
 export type PowerUpKind = 'star' | 'freeze' | 'magnet';
-export type ItemKind = 'dot' | PowerUpKind;
+type ItemKind = 'dot' | PowerUpKind;
 
 const ITEM_SYMBOLS: Partial<Record<string, ItemKind>> = { '.': 'dot', o: 'star', f: 'freeze', m: 'magnet' };
 
@@ -76,10 +76,12 @@ export function createMaze(level: number, isLandscape: boolean): Maze {
 }
 
 export function getExits(tile: Tile): { direction: Direction; tile: Tile }[] {
-  return DIRECTIONS.flatMap((direction) => {
+  const exits = [];
+  for (const direction of DIRECTIONS) {
     const neighbor = tile.exits[direction];
-    return neighbor ? [{ direction, tile: neighbor }] : [];
-  });
+    if (neighbor) exits.push({ direction, tile: neighbor });
+  }
+  return exits;
 }
 
 /** Returns the number of steps from each tile to the nearest of `sources`, by tile index. */

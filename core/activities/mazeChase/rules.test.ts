@@ -85,7 +85,7 @@ describe('movement', () => {
     expect(getMoverPosition(runner).y).toBeCloseTo(4.7);
   });
 
-  it("moves to the screen's left when the player leans to their own left", async () => {
+  it("moves to the screen's left when the player leans to their own left", () => {
     const frames = createAnimationFrames(createAnimation(2000, { 0: {}, 700: STEERING_POSTURES.left }));
     const session = replayFrames(createSettings('maze-chase'), changePoses(frames, reflectPose));
     expect(getMoverPosition((session.state as MazeChaseState).runners[0])).toEqual({ x: 0, y: 6 });
@@ -132,7 +132,7 @@ describe('chasers', () => {
     expect(runner.direction).toBe('up');
   });
 
-  it('end the game of a motionless player with a score of 0', async () => {
+  it('end the game of a motionless player with a score of 0', () => {
     const frames = createFrames(120_000, () => [createPose()], { poseRateHz: 10, noise: 0.002 });
     const session = replayFrames(createSettings('maze-chase', { mode: 'free', target: 0 }), frames);
     expect(session.phase).toBe('finished');

@@ -9,7 +9,6 @@ import { createChaser, moveChasers } from './chasers';
 import { collectItems, resolveChaserContacts } from './collisions';
 import { getChaserStrategies, getDifficulty } from './difficulty';
 import { computeDistances, createMaze, getDotTiles, getExits } from './maze';
-import { getMoverPosition } from './mover';
 import { createRunner, DIZZY_DURATION_MS, getActiveRunners, moveRunner, steerRunner } from './runner';
 import { createSteeringReader } from './steering';
 import type { LevelState, MazeChaseState, Runner } from './types';
@@ -59,11 +58,9 @@ function coachPlayer({ maze, level, runners }: MazeChaseState, context: Activity
 
 /** A cleared maze gives back one life, which also revives a rival who was out. */
 function clearLevel(state: MazeChaseState, context: ActivityContext): void {
-  const board = getBoard(state.maze, context.stage);
-  for (const runner of getActiveRunners(state.runners)) {
-    const position = getEffectPosition(board, getMoverPosition(runner));
+  const position = getEffectPosition(getBoard(state.maze, context.stage), state.maze.den);
+  for (const runner of getActiveRunners(state.runners))
     addBonus(context, runner.playerIndex, { points: LEVEL_POINTS, position, sound: null });
-  }
   for (const lives of new Set(state.runners.map((runner) => runner.lives)))
     lives.count = Math.min(MAX_LIFE_COUNT, lives.count + 1);
   startScene(state, context, 'cleared');

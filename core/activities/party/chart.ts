@@ -11,9 +11,9 @@ function createSectionNotes(phrase: string, section: Section, beatMs: number): N
     if (token === '.') return [];
     const name = token.replace(/[<>]$/, '');
     if (!isMoveName(name)) throw new Error(`Unknown move "${token}" in phrase "${phrase}".`);
-    const isAnswer = Math.floor(beat / tokens.length) % 2 === 1;
+    const isMirroredPhrase = Math.floor(beat / tokens.length) % 2 === 1;
     const timeMs = (section.startBar * BEATS_PER_BAR + beat) * beatMs;
-    return [{ timeMs, section, move: createMove(name, token.endsWith('<') !== isAnswer) }];
+    return [{ timeMs, section, move: createMove(name, token.endsWith('<') !== isMirroredPhrase) }];
   }).flat();
 }
 

@@ -54,12 +54,12 @@ export function measurePoseFit(move: Move, pose: Pose, bodyHeight: number): Fit 
   return move.kind === 'bodyPose' ? fit : { ...fit, leftLeg: 0, rightLeg: 0 };
 }
 
-function measureReach({ pose, body, area }: TrackedPlayer, side: Side, target?: Point): number {
+function measureReach({ pose, body, visibleArea }: TrackedPlayer, side: Side, target?: Point): number {
   if (!target) return 0;
   const { isVisible, previousPosition, position } = body.hands[side];
   const wrist = pose[JOINTS[side].wrist];
   // In a small room a hand overshoots a target at the edge and leaves the image; it counts as at the edge.
-  const edgePoint = clampPoint(wrist, area, 0);
+  const edgePoint = clampPoint(wrist, visibleArea, 0);
   return Math.min(
     getDistance(wrist, edgePoint) > 0 ? getDistance(edgePoint, target) : Infinity,
     isVisible ? getDistanceToSegment(target, previousPosition, position) : Infinity,
@@ -71,7 +71,7 @@ export function measureMoveError(move: Move, player: TrackedPlayer, anchor: Poin
   const { bodyHeight } = player.body;
   if (move.kind !== 'targets')
     return Math.max(...Object.values(measurePoseFit(move, player.pose, bodyHeight)));
-  const [first, second] = computeTargetPositions(move, anchor, bodyHeight, player.area);
+  const [first, second] = computeTargetPositions(move, anchor, bodyHeight, player.visibleArea);
   const distance = Math.min(
     Math.max(measureReach(player, 'left', first), measureReach(player, 'right', second)),
     Math.max(measureReach(player, 'right', first), measureReach(player, 'left', second)),

@@ -12,7 +12,7 @@ import { JOINTS, SIDES } from '@/core/pose/keypoints';
 import type { Pose, Side } from '@/core/pose/types';
 
 /** `targets` are touched with the hands; `armPose` judges the arms and trunk, and `bodyPose` the legs too. */
-export type MoveKind = 'targets' | 'armPose' | 'bodyPose';
+type MoveKind = 'targets' | 'armPose' | 'bodyPose';
 
 export interface Move {
   name: MoveName;

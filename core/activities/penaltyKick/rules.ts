@@ -158,6 +158,7 @@ export const PENALTY_KICK_RULES = createShowRules<PenaltyKickGame>({
       if (ageMs >= OUTCOME_DURATION_MS) startNextKick(game, context);
     }
   },
+  getDeadlineMs: ({ phase, phaseStartMs }) => (phase === 'ready' ? phaseStartMs + KICK_TIMEOUT_MS : null),
   isOver: ({ phase }) => phase === 'over',
   getResults: ({ scorecard }) => getScorecardTotals(scorecard),
 });

@@ -25,7 +25,7 @@ function createPose(posture: Posture) {
 }
 
 /** Returns the worst part that exceeds its tolerance, or null when `pose` fits `shape`. */
-function findMisfit(pose: Pose, shape: Posture, sideOffset = 0) {
+function findMismatchedPart(pose: Pose, shape: Posture, sideOffset = 0) {
   const figurePose = projectPosture(shape, { x: 0, floorY: 0, bodyHeight: 1 });
   const fit = measureFit(
     pose,
@@ -57,26 +57,28 @@ function playGame(...bots: Bot<PoseWallState>[]) {
 describe('measureFit', () => {
   it('accepts each shape itself and rejects a standing player', () => {
     for (const shape of SHAPES) {
-      expect(findMisfit(createPose(shape), shape)).toBeNull();
-      expect(findMisfit(createPose(STANDING_POSTURE), shape)).not.toBeNull();
+      expect(findMismatchedPart(createPose(shape), shape)).toBeNull();
+      expect(findMismatchedPart(createPose(STANDING_POSTURE), shape)).not.toBeNull();
     }
   });
 
   it('identifies the part that does not fit', () => {
-    expect(findMisfit(createPose({ ...T_SHAPE, leftHand: STANDING_POSTURE.leftHand }), T_SHAPE)).toBe(
+    expect(findMismatchedPart(createPose({ ...T_SHAPE, leftHand: STANDING_POSTURE.leftHand }), T_SHAPE)).toBe(
       'leftArm',
     );
-    expect(findMisfit(createPose({ ...T_SHAPE, rightFoot: [0.35, 0.2, 0] }), T_SHAPE)).toBe('rightLeg');
-    expect(findMisfit(createPose({ ...T_SHAPE, rollDeg: 25 }), T_SHAPE)).toBe('trunk');
-    expect(findMisfit(createPose(T_SHAPE), T_SHAPE, 0.2)).toBe('position');
+    expect(findMismatchedPart(createPose({ ...T_SHAPE, rightFoot: [0.35, 0.2, 0] }), T_SHAPE)).toBe(
+      'rightLeg',
+    );
+    expect(findMismatchedPart(createPose({ ...T_SHAPE, rollDeg: 25 }), T_SHAPE)).toBe('trunk');
+    expect(findMismatchedPart(createPose(T_SHAPE), T_SHAPE, 0.2)).toBe('position');
   });
 
   it('judges an arm by its elbow when the wrist is outside the image', () => {
     const hideWrist = (pose: Pose) =>
       pose.map((keypoint, index) => (index === KEYPOINT.leftWrist ? { x: 0, y: 0, score: 0.1 } : keypoint));
     const loweredArm = { ...T_SHAPE, leftHand: STANDING_POSTURE.leftHand };
-    expect(findMisfit(hideWrist(createPose(T_SHAPE)), T_SHAPE)).toBeNull();
-    expect(findMisfit(hideWrist(createPose(loweredArm)), T_SHAPE)).toBe('leftArm');
+    expect(findMismatchedPart(hideWrist(createPose(T_SHAPE)), T_SHAPE)).toBeNull();
+    expect(findMismatchedPart(hideWrist(createPose(loweredArm)), T_SHAPE)).toBe('leftArm');
   });
 });
 

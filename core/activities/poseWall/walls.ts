@@ -39,7 +39,7 @@ export function getLevel(wallIndex: number): number {
   return 1 + Math.floor(wallIndex / WALLS_PER_LEVEL);
 }
 
-function projectShape(posture: Posture): Pose {
+export function projectShape(posture: Posture): Pose {
   return projectPosture(posture, { x: 0, floorY: 0, bodyHeight: 1 });
 }
 

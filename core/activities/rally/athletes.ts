@@ -16,6 +16,7 @@ export function createAthlete(sport: RallySport): Athlete {
     stanceXM: 0,
     racketHand: 'right',
     lastCaptureTimeMs: 0,
+    emptySwingTimesMs: [],
     swing: null,
   };
 }

@@ -75,7 +75,8 @@ export function hitOpponentReturn(
   state.athletes[OPPONENT_INDEX].stanceXM /= 2;
 }
 
-function getMishitReason({ timing }: ReturnAttempt): MissReason {
+function getMishitReason({ timing, isWaving }: ReturnAttempt): MissReason {
+  if (isWaving) return 'waving';
   if (Math.abs(timing) < POOR_TIMING) return 'wrongSide';
   return timing < 0 ? 'tooEarly' : 'tooLate';
 }

@@ -31,7 +31,7 @@ const OPPONENT_LEVELS: Record<string, OpponentLevel> = {
 const RUN_PRESSURE = 0.5;
 const OVERHEAD_HEIGHT_M = 2;
 /** Below this endurance the opponent only manages high returns, which invite a smash. */
-const STRUGGLING_ENDURANCE = 0.7;
+const LOW_ENDURANCE = 0.7;
 const MIN_AIM = 0.45;
 
 export function getOpponentLevel(variant: string): OpponentLevel {
@@ -42,8 +42,8 @@ export function createOpponent(variant: string): Opponent {
   return { level: getOpponentLevel(variant), endurance: 0, isInReach: true };
 }
 
-export function isStruggling(opponent: Opponent): boolean {
-  return opponent.endurance < STRUGGLING_ENDURANCE;
+export function hasLowEndurance(opponent: Opponent): boolean {
+  return opponent.endurance < LOW_ENDURANCE;
 }
 
 /** Returns a position across the court in [-1, 1] that is clearly on one side. */

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { STANDING_POSTURE } from '@/core/animation/posture';
+import { createPosture, STANDING_POSTURE } from '@/core/animation/posture';
 import { addScaled } from '@/core/animation/vector3';
 import { createSettings } from '@/core/session/createSettings';
 import type { SessionSettings } from '@/core/session/types';
@@ -102,6 +102,24 @@ describe('table tennis', () => {
     ['mishit', { ballOffsetM: -0.4, timing: 0.6 }, 'serve'],
   ] as const)('plays a %s for %j after a %s', (expectedKind, attempt, incomingKind) => {
     expect(planReturn(TABLE_TENNIS, attempt, incomingKind).kind).toBe(expectedKind);
+  });
+
+  it('beats a hand that waves without pause, and says why', () => {
+    const hintKeys = new Set<string | undefined>();
+    const { record } = simulateSession({
+      settings: createSettings('table-tennis', { seed: 11 }),
+      rules: createRallyRules(TABLE_TENNIS),
+      createBot:
+        () =>
+        ({ actionTimeMs }) =>
+          createPosture({
+            rightHand: [0.28 * Math.sin((2 * Math.PI * 2.2 * actionTimeMs) / 1000), -0.1, 0.12],
+          }),
+      posesPerSec: 20,
+      onFrame: ({ hint }) => hintKeys.add(hint?.message.key),
+    });
+    expect(record.statistics.pointsWon).toBeLessThanOrEqual(2);
+    expect(hintKeys).toContain('funSports.rally.advice.waving');
   });
 
   it('changes the server after two points, and after each point from 10-10', () => {

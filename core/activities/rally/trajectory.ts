@@ -22,7 +22,7 @@ export interface Court {
 export type Fault = 'net' | 'out';
 
 /** Free flight from a hit or from an impact. */
-export interface Arc {
+interface Arc {
   startMs: number;
   ball: Ball;
   impact: Fault | 'in' | null;

@@ -10,7 +10,7 @@ import type { Court, Fault, Trajectory } from './trajectory';
 // Each athlete has a frame of their own, in metres: the net is at z = 0 and the athlete is at a negative z.
 
 export type ShotKind = 'serve' | 'clear' | 'drop' | 'smash' | 'forehand' | 'backhand' | 'lob' | 'mishit';
-export type MissReason = 'noSwing' | 'tooEarly' | 'tooLate' | 'tooFar' | 'wrongSide';
+export type MissReason = 'noSwing' | 'tooEarly' | 'tooLate' | 'tooFar' | 'wrongSide' | 'waving';
 
 export interface ShotPlan {
   kind: ShotKind;
@@ -46,9 +46,11 @@ export interface ReturnAttempt {
   /** From the athlete's stance to the contact, along x. */
   ballOffsetM: number;
   leanDeg: number;
+  /** The swing is one of many in quick succession, and `timing` includes the penalty for that. */
+  isWaving?: boolean;
 }
 
-export interface RallySituation {
+export interface RallyContext {
   incomingKind: ShotKind;
   shotCount: number;
 }
@@ -59,6 +61,8 @@ export interface Athlete {
   stanceXM: number;
   racketHand: Side;
   lastCaptureTimeMs: number;
+  /** The capture times of the recent swings that hit nothing. */
+  emptySwingTimesMs: number[];
   /** The computer's animated stroke. */
   swing: { stroke: RacketStroke; contactMs: number } | null;
 }
@@ -104,9 +108,9 @@ export interface RallySport {
   getServerIndex(points: readonly number[], pointWinnerIndex: number): number;
   isContactPoint(ball: Ball, hasLanded: boolean, kind: ShotKind): boolean;
   planServe(origin: Vector3, aim: number): ShotPlan;
-  planReturn(attempt: ReturnAttempt, situation: RallySituation): ShotPlan;
+  planReturn(attempt: ReturnAttempt, rally: RallyContext): ShotPlan;
   planFault(fault: Fault, aim: number): ShotPlan;
-  planOpponentReturn(opponent: Opponent, situation: RallySituation, random: Random): ShotPlan;
+  planOpponentReturn(opponent: Opponent, rally: RallyContext, random: Random): ShotPlan;
 }
 
 export interface RallyState {

@@ -2,6 +2,7 @@ import { createRunInPlaceDetector } from '@/core/detectors/exercises/runInPlace'
 import type { Detector } from '@/core/detectors/types';
 import { interpolate } from '@/core/math/scalar';
 import { getSmoothingWeight } from '@/core/math/smoothing';
+import { getCourseUnit } from '@/core/running/courseUnit';
 import {
   addStepSample,
   createOdometer,
@@ -38,7 +39,8 @@ export interface RunInPlaceState {
   milestoneMs: number;
 }
 
-export const MILESTONE_INTERVAL_M = 100;
+/** In the course's unit. */
+export const MILESTONE_INTERVAL = 100;
 const CADENCE_TIMEOUT_MS = 1500;
 const FOLLOW_WEIGHT = getSmoothingWeight(TICK_MS, 220);
 
@@ -98,12 +100,13 @@ export const RUN_IN_PLACE_RULES: ActivityRules<RunInPlaceState> = {
     advanceFollower(state.position, state.odometer.distanceM);
     advanceFollower(state.stride, state.odometer.latest.stepCount);
     advanceChase(state, context);
-    const nextMilestoneM = (state.milestoneCount + 1) * MILESTONE_INTERVAL_M;
-    if (state.position.value < nextMilestoneM) return;
+    const { symbol, lengthM } = getCourseUnit(context.settings);
+    const distance = (state.milestoneCount + 1) * MILESTONE_INTERVAL;
+    if (state.position.value < distance * lengthM) return;
     state.milestoneCount += 1;
     state.milestoneMs = context.elapsedMs;
     playSound(context, 'milestone');
-    speakMessage(context, { key: 'running.runInPlace.milestone', values: { meters: nextMilestoneM } });
+    speakMessage(context, { key: `running.runInPlace.${symbol}.milestone`, values: { distance } });
   },
 
   getResult: ({ odometer, overtakeCount }) => ({

@@ -12,7 +12,7 @@ import type { ActivityContext } from '@/core/session/types';
 
 import { createShowRules } from '../sportsShow/createShowRules';
 import { advanceRace, createRace, RACE_EVENT, type Race } from '../sportsShow/race';
-import { countAction, createCallout } from '../sportsShow/showFeedback';
+import { countAction, createCallout, getLeanKey } from '../sportsShow/showFeedback';
 import { createStrideDetector, type Stride, type StrideDetector } from './strideDetector';
 import { findBend, SKATING_COURSE, TRACK_HALF_WIDTH_M, type Bend } from './track';
 
@@ -120,16 +120,12 @@ function updateCornering(game: SpeedSkatingGame, context: ActivityContext): void
     game.cornering = null;
   }
   if (!bend) return;
-  if (!game.cornering) speakMessage(context, { key: getLeanKey(bend) });
+  if (!game.cornering) speakMessage(context, { key: getLeanKey(bend.direction) });
   game.cornering ??= { bend, grip: 0, carvedM: 0, hasCrashed: false };
   const requiredLeanDeg = BASE_LEAN_DEG + (LEAN_DEG_PER_M_PER_SEC2 * game.speedMPerSec ** 2) / bend.radiusM;
   game.cornering.grip = getFraction(game.leanDeg * bend.direction, MIN_LEAN_DEG, requiredLeanDeg);
   // Leaning interrupts the strides, which must not break the combo.
   game.detector.resetTempo();
-}
-
-export function getLeanKey({ direction }: Bend): string {
-  return `sportsShow.${direction < 0 ? 'leanLeft' : 'leanRight'}`;
 }
 
 export const SPEED_SKATING_RULES = createShowRules<SpeedSkatingGame>({

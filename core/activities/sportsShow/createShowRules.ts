@@ -1,4 +1,4 @@
-import { addBonus, speakMessage } from '@/core/session/feedback';
+import { addBonus, playSound, speakMessage } from '@/core/session/feedback';
 import { convertTicksToMs } from '@/core/session/timing';
 import type { ActivityContext } from '@/core/session/types';
 
@@ -10,6 +10,18 @@ import type { Ceremony, ShowEvent, ShowState } from './types';
 const CEREMONY_DURATION_MS = 4800;
 /** By rank. */
 const MEDAL_POINTS = [300, 200, 100, 0];
+const TIMEOUT_WARNING_SEC = 5;
+
+function updateTimeoutWarning(
+  state: ShowState<unknown>,
+  context: ActivityContext,
+  deadlineMs: number | null,
+): void {
+  const remainingSec = Math.ceil(((deadlineMs ?? Infinity) - context.elapsedMs) / 1000);
+  const warningSec = remainingSec > 0 && remainingSec <= TIMEOUT_WARNING_SEC ? remainingSec : null;
+  if (warningSec !== null && warningSec !== state.warningSec) playSound(context, 'countdown');
+  state.warningSec = warningSec;
+}
 
 function startCeremony<Game>(event: ShowEvent<Game>, game: Game, context: ActivityContext): Ceremony {
   const [ownResult, ...rivalResults] = event.getResults(game);
@@ -25,7 +37,11 @@ function startCeremony<Game>(event: ShowEvent<Game>, game: Game, context: Activi
 
 export function createShowRules<Game>(event: ShowEvent<Game>): ActivityRules<ShowState<Game>> {
   return {
-    createState: ({ settings }) => ({ game: event.createGame(settings.seed), ceremony: null }),
+    createState: ({ settings }) => ({
+      game: event.createGame(settings.seed),
+      warningSec: null,
+      ceremony: null,
+    }),
 
     applyPose({ game, ceremony }, context, player, captureTimeMs) {
       if (!ceremony) event.applyPose(game, context, player, captureTimeMs);
@@ -35,6 +51,7 @@ export function createShowRules<Game>(event: ShowEvent<Game>): ActivityRules<Sho
       if (state.ceremony) return;
       if (context.elapsedMs === convertTicksToMs(1)) speakMessage(context, { key: event.openingKey });
       event.advanceGame(state.game, context);
+      updateTimeoutWarning(state, context, event.getDeadlineMs(state.game));
       if (event.isOver(state.game, context)) state.ceremony = startCeremony(event, state.game, context);
     },
 

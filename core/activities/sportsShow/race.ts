@@ -77,8 +77,12 @@ export function advanceRace(race: Race, context: ActivityContext, speedMPerSec: 
 }
 
 /** The parts of `ShowEvent` that all races share. */
-export const RACE_EVENT: Pick<ShowEvent<{ race: Race }>, 'unit' | 'isOver' | 'getResults'> = {
+export const RACE_EVENT: Pick<
+  ShowEvent<{ race: Race }>,
+  'unit' | 'getDeadlineMs' | 'isOver' | 'getResults'
+> = {
   unit: 'seconds',
+  getDeadlineMs: ({ race }) => (race.finishMs === null ? race.course.timeLimitSec * 1000 : null),
   isOver: ({ race }, { elapsedMs }) =>
     elapsedMs >=
     (race.finishMs === null ? race.course.timeLimitSec * 1000 : race.finishMs + RUN_OUT_DURATION_MS),

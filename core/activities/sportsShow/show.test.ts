@@ -4,7 +4,9 @@ import { STANDING_POSTURE } from '@/core/animation/posture';
 import { createSession } from '@/core/session/createSession';
 import { createSettings } from '@/core/session/createSettings';
 import { simulateEvent } from '@/dev/simulation/simulateEvent';
+import { simulateSession } from '@/dev/simulation/simulateSession';
 
+import { RULES_LOADERS } from '../rulesRegistry';
 import { createShowRules } from './createShowRules';
 import { advanceRace, createRace, getRaceRank, getRivalDistanceM, RACE_EVENT } from './race';
 import { createScorecard, getScorecardTotals } from './scorecard';
@@ -83,6 +85,28 @@ describe('a race', () => {
     const race = { ...createRace(COURSE, 1), distanceM: 60 };
     expect([getRaceRank(race, 6000), getRaceRank({ ...race, penaltySec: 10 }, 6000)]).toEqual([1, 4]);
   });
+});
+
+it.each([
+  ['basketball', 12],
+  ['penalty-kick', 12],
+  ['curling', 20],
+  ['golf', 40],
+  ['swimming', 150],
+])('%s counts down the last 5 s before its timeout of %i s', (eventId, timeoutSec) => {
+  const warnings = [];
+  simulateSession({
+    settings: createSettings(eventId),
+    rules: RULES_LOADERS[eventId](),
+    createBot: () => () => STANDING_POSTURE,
+    posesPerSec: 10,
+    maxDurationSec: timeoutSec + 1,
+    onFrame({ audioCues, elapsedMs, state }) {
+      if (audioCues.splice(0).some(({ sound }) => sound === 'countdown') && elapsedMs > 0)
+        warnings.push([state.warningSec, Math.round(elapsedMs / 1000)]);
+    },
+  });
+  expect(warnings).toEqual([5, 4, 3, 2, 1].map((remainingSec) => [remainingSec, timeoutSec - remainingSec]));
 });
 
 it('keeps a maximum for the length of its window', () => {

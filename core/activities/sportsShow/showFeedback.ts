@@ -14,6 +14,11 @@ export function createCallout(
   return { position: CALLOUT_POSITION, label: { key, values }, sound };
 }
 
+/** Returns the translation key that asks for a lean; a negative `direction` is left. */
+export function getLeanKey(direction: number): string {
+  return direction < 0 ? 'sportsShow.leanLeft' : 'sportsShow.leanRight';
+}
+
 /** Counts a movement at once. Its outcome is not known yet, so the combo does not change. */
 export function countAction(context: ActivityContext, sound: SoundName, points = 10): void {
   context.players[0].count += 1;

@@ -19,6 +19,8 @@ export interface Ceremony {
 
 export interface ShowState<Game> {
   game: Game;
+  /** The whole seconds left before a turn or race times out, or null until the last few. */
+  warningSec: number | null;
   ceremony: Ceremony | null;
 }
 
@@ -30,6 +32,8 @@ export interface ShowEvent<Game> {
   createGame(seed: number): Game;
   applyPose(game: Game, context: ActivityContext, player: TrackedPlayer, captureTimeMs: number): void;
   advanceGame(game: Game, context: ActivityContext): void;
+  /** Returns the `elapsedMs` at which the player's turn or race times out, or null if none is running. */
+  getDeadlineMs(game: Game): number | null;
   isOver(game: Game, context: ActivityContext): boolean;
   getResults(game: Game): AthleteResults;
 }

@@ -2,13 +2,14 @@ import { expect, it } from 'vitest';
 
 import { sampleAnimation } from '@/core/animation/animation';
 import { turnAnimation } from '@/core/animation/keyframeHelpers';
+import { SQUAT_POSTURE } from '@/core/animation/movements/squat';
 import { SWIM_FREESTYLE_ANIMATION } from '@/core/animation/movements/swimFreestyle';
 import { createPosture, STANDING_POSTURE } from '@/core/animation/posture';
 import { SWIMMING_PLAYER } from '@/dev/bots/swimming';
 import { simulateEvent } from '@/dev/simulation/simulateEvent';
 
 import { STREAMLINE_POSTURE } from '../sportsShow/movements';
-import { SWIMMING_RULES } from './rules';
+import { isTuckDue, SWIMMING_RULES } from './rules';
 
 const STROKE_ANIMATION = turnAnimation(SWIM_FREESTYLE_ANIMATION, 0);
 
@@ -37,6 +38,22 @@ it('is faster with alternating arms than with one', () => {
   );
   expect(alternating.game.race.distanceM).toBeGreaterThan(1.3 * oneArmed.game.race.distanceM);
   expect(oneArmed.record.missCount).toBeGreaterThan(alternating.record.missCount);
+});
+
+it.each([
+  ['on the cue', isTuckDue, 0],
+  ['as soon as the ring appears', ({ phase }) => phase !== 'swim', 1],
+])('judges a squat %s', (_, shouldSquat, expectedMissCount) => {
+  const squatPosture = createPosture({ ...SQUAT_POSTURE, yawDeg: 0 });
+  const { game, record } = runRace(
+    startWithDive((view) => {
+      const { game: seenGame } = view.session.state;
+      if (seenGame.lengthIndex > 0) return STANDING_POSTURE;
+      return shouldSquat(seenGame) ? squatPosture : getStrokePosture(view);
+    }),
+    16,
+  );
+  expect([game.lengthIndex, record.missCount]).toEqual([1, expectedMissCount]);
 });
 
 it('finishes without turning, but loses time at each of the three walls', () => {

@@ -43,6 +43,8 @@ const PERFECT_REACTION_MS = 600;
 const SLOW_REACTION_MS = 1800;
 const PERFECT_TURN_ERROR_MS = 220;
 const MAX_TURN_ERROR_MS = 900;
+/** About the time that a person needs to react and squat. */
+const TUCK_LEAD_MS = 500;
 const APPROACH_DURATION_SEC = 1.5;
 const MIN_APPROACH_SPEED_M_PER_SEC = 0.8;
 
@@ -63,6 +65,11 @@ const STROKES_PER_MULTIPLIER = 8;
 export function getTimeToWallMs({ race, lengthIndex, speedMPerSec }: SwimmingGame): number {
   const remainingM = (lengthIndex + 1) * POOL_LENGTH_M - race.distanceM;
   return (1000 * remainingM) / Math.max(speedMPerSec, MIN_APPROACH_SPEED_M_PER_SEC);
+}
+
+/** Returns whether a player who starts to squat now turns on time. */
+export function isTuckDue(game: SwimmingGame): boolean {
+  return game.phase === 'wall' || (game.phase === 'approach' && getTimeToWallMs(game) <= TUCK_LEAD_MS);
 }
 
 /** Pushes off from the block or the wall; `quality` in [0, 1] is the accuracy of the timing. */

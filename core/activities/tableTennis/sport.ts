@@ -1,9 +1,9 @@
 import type { Vector3 } from '@/core/animation/vector3';
 import { clamp, interpolate } from '@/core/math/scalar';
 
-import { isStruggling, pickAim } from '../rally/opponent';
+import { hasLowEndurance, pickAim } from '../rally/opponent';
 import type { Court, Fault } from '../rally/trajectory';
-import type { GameFormat, RallySituation, RallySport, ReturnAttempt, ShotPlan } from '../rally/types';
+import type { GameFormat, RallyContext, RallySport, ReturnAttempt, ShotPlan } from '../rally/types';
 
 export const TABLE_HEIGHT_M = 0.76;
 const BOUNCE_HEIGHT_M = TABLE_HEIGHT_M + 0.04;
@@ -67,7 +67,7 @@ function planServe([originXM]: Vector3, aim: number): ShotPlan {
   return { kind: 'serve', target: [bounceXM, BOUNCE_HEIGHT_M, -0.68], durationSec: 0.42, pressure: 0 };
 }
 
-function planReturn(attempt: ReturnAttempt, { incomingKind, shotCount }: RallySituation): ShotPlan {
+function planReturn(attempt: ReturnAttempt, { incomingKind, shotCount }: RallyContext): ShotPlan {
   const { stroke, intensity, timing, direction, ballOffsetM, leanDeg } = attempt;
   // An early swing sends the ball across the table and a late one down the line.
   const aim = clamp(direction * (0.6 - timing) + leanDeg / FULL_AIM_LEAN_DEG, -1, 1);
@@ -112,7 +112,7 @@ export const TABLE_TENNIS: RallySport = {
     const { spread, smashProbability, durationFactor } = opponent.level;
     const aim = pickAim(random) * spread;
     const isSmash = random.getNumber() < 2 * smashProbability && incomingKind === 'lob';
-    if (isStruggling(opponent) && incomingKind !== 'serve') return planShot('lob', aim, 0);
+    if (hasLowEndurance(opponent) && incomingKind !== 'serve') return planShot('lob', aim, 0);
     const plan = planShot(isSmash ? 'smash' : 'forehand', aim, shotCount);
     return {
       ...plan,

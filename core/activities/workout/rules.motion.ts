@@ -9,7 +9,7 @@ test.each(['sit-up', 'squat', 'jumping-jack', 'push-up'])(
   async (moveId) => {
     for (const { id, frames, expectedCounts } of readLabeledTraces(new RegExp(`^${moveId}$`))) {
       const { players } = replayFrames(createWorkoutSettings([[moveId, 600]]), frames);
-      // A trace can start or end in mid-movement, so its label is accurate to one repetition.
+      // A label can be off by one where the recording cuts a repetition short.
       expect.soft(Math.abs(players[0].count - expectedCounts[0]), id).toBeLessThanOrEqual(1);
     }
   },

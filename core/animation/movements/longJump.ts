@@ -4,11 +4,11 @@ import { ANKLE_HEIGHT, HIP_HEIGHT, type Posture } from '../posture';
 
 const [START_Z, LANDING_Z] = [-0.5, 0.5];
 
-function standAt(z: number): Partial<Posture> {
+function createStance(z: number): Partial<Posture> {
   return { hip: [0, HIP_HEIGHT, z], ...setFeet(0.06, ANKLE_HEIGHT, z) };
 }
 
-function stepBetween(leftZ: number, rightZ: number): Partial<Posture> {
+function createSplitStance(leftZ: number, rightZ: number): Partial<Posture> {
   return {
     hip: [0, 0.49, (leftZ + rightZ) / 2],
     leftFoot: [-0.06, ANKLE_HEIGHT, leftZ],
@@ -21,12 +21,12 @@ export const LONG_JUMP_ANIMATION = turnAnimation(
   createAnimation(
     5600,
     {
-      0: standAt(START_Z),
-      500: standAt(START_Z),
-      900: { ...standAt(START_Z), ...setHands(0.03, -0.1, 0.31) },
-      1150: { ...standAt(START_Z), hip: [0, 0.45, -0.55], pitchDeg: 25 },
-      1400: { ...standAt(START_Z), hip: [0, 0.37, -0.58], pitchDeg: 52, ...setHands(0.03, -0.12, -0.3) },
-      1520: { ...standAt(START_Z), hip: [0, 0.41, -0.46], pitchDeg: 45, ...setHands(0.03, -0.31, 0.08) },
+      0: createStance(START_Z),
+      500: createStance(START_Z),
+      900: { ...createStance(START_Z), ...setHands(0.03, -0.1, 0.31) },
+      1150: { ...createStance(START_Z), hip: [0, 0.45, -0.55], pitchDeg: 25 },
+      1400: { ...createStance(START_Z), hip: [0, 0.37, -0.58], pitchDeg: 52, ...setHands(0.03, -0.12, -0.3) },
+      1520: { ...createStance(START_Z), hip: [0, 0.41, -0.46], pitchDeg: 45, ...setHands(0.03, -0.31, 0.08) },
       1640: {
         hip: [0, 0.52, -0.28],
         pitchDeg: 28,
@@ -40,14 +40,19 @@ export const LONG_JUMP_ANIMATION = turnAnimation(
         ...setHands(0.03, 0.26, 0.19),
       },
       1940: { hip: [0, 0.58, 0.18], pitchDeg: 28, ...setFeet(0.06, 0.27, 0.27), ...setHands(0.03, 0, 0.32) },
-      2080: { ...standAt(LANDING_Z), hip: [0, 0.42, 0.32], pitchDeg: 34, ...setHands(0.03, -0.22, 0.23) },
-      2300: { ...standAt(LANDING_Z), hip: [0, 0.32, 0.39], pitchDeg: 42, ...setHands(0.03, -0.1, 0.3) },
-      2800: standAt(LANDING_Z),
-      3400: standAt(LANDING_Z),
-      3850: stepBetween(LANDING_Z, 0.17),
-      4400: stepBetween(-0.17, 0.17),
-      4950: stepBetween(-0.17, START_Z),
-      5400: standAt(START_Z),
+      2080: {
+        ...createStance(LANDING_Z),
+        hip: [0, 0.42, 0.32],
+        pitchDeg: 34,
+        ...setHands(0.03, -0.22, 0.23),
+      },
+      2300: { ...createStance(LANDING_Z), hip: [0, 0.32, 0.39], pitchDeg: 42, ...setHands(0.03, -0.1, 0.3) },
+      2800: createStance(LANDING_Z),
+      3400: createStance(LANDING_Z),
+      3850: createSplitStance(LANDING_Z, 0.17),
+      4400: createSplitStance(-0.17, 0.17),
+      4950: createSplitStance(-0.17, START_Z),
+      5400: createStance(START_Z),
     },
     'linear',
   ),

@@ -30,29 +30,27 @@ function expectDistance({ repetitions }: DetectorRun, expectedCm: number, tolera
 }
 
 describe('long jump', () => {
-  // The animation moves the ankles by one body height. Its feet tilt with the shins, so the tests omit them.
-  const createJumpFrames = (animation = LONG_JUMP_ANIMATION, options = {}) =>
-    changePoses(createAnimationFrames(animation, options), (pose) => pose.slice(0, COCO_KEYPOINT_COUNT));
-  const frames = createJumpFrames();
+  // The animation moves the ankles by one body height.
+  const frames = createAnimationFrames(LONG_JUMP_ANIMATION, { placement: { bodyHeight: 1 } });
 
   it.each([110, 170, 190])('measures from toe to heel for a stature of %i cm', (heightCm) => {
     expectDistance(runDetector('long-jump', frames, heightCm), (1 - FOOT_LENGTH) * heightCm, 2);
   });
 
-  it('uses the toes and heels when the pose has them', () => {
-    const footOffsets = [-0.05, -0.05, 0.15, 0.15];
-    const framesWithFeet = changePoses(
-      createJumpFrames(LONG_JUMP_ANIMATION, { placement: { bodyHeight: 1 } }),
-      (pose) => {
-        const ankle = pose[KEYPOINT.leftAnkle];
-        return [...pose, ...footOffsets.map((offset) => ({ ...ankle, x: ankle.x + offset }))];
-      },
-    );
-    expectDistance(runDetector('long-jump', framesWithFeet), 0.8 * 170, 2);
+  it.each([
+    ['without heels and toes', []],
+    ['with heels and toes inside the shoe, where the model places them', [0, 0, 0.1, 0.1]],
+  ])('measures the same %s', (_description, footOffsets) => {
+    const changedFrames = changePoses(frames, (pose) => {
+      const ankle = pose[KEYPOINT.leftAnkle];
+      const footKeypoints = footOffsets.map((offset) => ({ ...ankle, x: ankle.x + offset }));
+      return [...pose.slice(0, COCO_KEYPOINT_COUNT), ...footKeypoints];
+    });
+    expectDistance(runDetector('long-jump', changedFrames), (1 - FOOT_LENGTH) * 170, 2);
   });
 
   it('measures in the other direction, with noise, at 10 poses per second', () => {
-    const noisyFrames = createJumpFrames(turnAnimation(LONG_JUMP_ANIMATION, -90), {
+    const noisyFrames = createAnimationFrames(turnAnimation(LONG_JUMP_ANIMATION, -90), {
       poseRateHz: 10,
       noise: 0.003,
     });
@@ -66,7 +64,7 @@ describe('long jump', () => {
       leftFoot: shortenTravel(leftFoot),
       rightFoot: shortenTravel(rightFoot),
     }));
-    expectDistance(runDetector('long-jump', createJumpFrames(animation)), (0.6 - FOOT_LENGTH) * 170, 2);
+    expectDistance(runDetector('long-jump', createAnimationFrames(animation)), (0.6 - FOOT_LENGTH) * 170, 2);
   });
 
   it.each([

@@ -10,9 +10,11 @@ import {
 } from '../skeleton/signals';
 import { createSkeletonTracker, type Skeleton } from '../skeleton/skeleton';
 import type { Detector, DetectorEvent, DetectorOptions, RejectionReason } from '../types';
-import { findStance, getFootEdgeX, type Stance } from './stance';
+import { findStance, getFootCenterX, type Stance } from './stance';
 
 // Lengths are in body heights.
+/** The model's heel and toe keypoints lie inside the shoe, only about 0.11 apart, so they cannot supply this. */
+const FOOT_LENGTH = 0.152;
 const MIN_FLIGHT_LIFT = 0.04;
 /** A lower flight that cannot be measured may be a step or a heel raise, and is not reported. */
 const MIN_REPORTED_LIFT = 0.09;
@@ -53,10 +55,8 @@ function measureJump(takeOff: Stance, landing: Stance): number | RejectionReason
   const ankleTravel = (getAnkleCenter(landing[0].pose).x - getAnkleCenter(takeOff[0].pose).x) / bodyHeight;
   if (Math.abs(ankleTravel) < MIN_ANKLE_TRAVEL) return 'jumpForward';
   const direction = Math.sign(ankleTravel);
-  return (
-    (direction * (getFootEdgeX(landing, 'heel', direction) - getFootEdgeX(takeOff, 'toe', direction))) /
-    bodyHeight
-  );
+  const footTravel = getFootCenterX(landing, direction) - getFootCenterX(takeOff, direction);
+  return (direction * footTravel) / bodyHeight - FOOT_LENGTH;
 }
 
 /** Measures standing long jumps in side view, in either direction. Walking back emits nothing. */

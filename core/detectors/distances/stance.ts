@@ -1,17 +1,16 @@
-import { getDistance, getMidpoint } from '@/core/math/geometry';
-import { computeMedian } from '@/core/math/scalar';
-import { JOINTS } from '@/core/pose/keypoints';
+import { getDistance } from '@/core/math/geometry';
+import { computeMedian, computeSum } from '@/core/math/scalar';
+import { KEYPOINT } from '@/core/pose/keypoints';
 import { getAnkleCenter } from '@/core/pose/measurements';
+import { MIN_KEYPOINT_SCORE } from '@/core/pose/plausibility';
 
 import type { Skeleton } from '../skeleton/skeleton';
 
 /** Consecutive skeletons in which the feet do not move, oldest first. */
 export type Stance = readonly Skeleton[];
 
-/** In body heights ahead of the ankle; a foot is 0.152 long. */
-const FOOT_OFFSETS = { toe: 0.115, heel: -0.037 };
-const MIN_FOOT_SCORE = 0.5;
-/** In body heights. */
+// In body heights.
+const ANKLE_TO_FOOT_CENTER = 0.039;
 const MAX_STANCE_DRIFT = 0.035;
 
 /** Returns the stance at the end of `skeletons`, or `null` if it has lasted less than `minDurationMs`. */
@@ -26,17 +25,16 @@ export function findStance(skeletons: readonly Skeleton[], minDurationMs: number
 }
 
 /**
- * Returns the x of the toes or heels of a body that faces `direction`, in the units of the pose.
+ * Returns the x midway between the heels and the toes of a body that faces `direction`, in the units of the pose.
  * Both feet are averaged, because perspective separates two feet that are side by side.
  */
-export function getFootEdgeX(stance: Stance, edge: 'toe' | 'heel', direction: number): number {
+export function getFootCenterX(stance: Stance, direction: number): number {
   return computeMedian(
-    stance.map((skeleton) => {
-      const left = skeleton.pose.at(JOINTS.left[edge]);
-      const right = skeleton.pose.at(JOINTS.right[edge]);
-      return left && right && Math.min(left.score, right.score) >= MIN_FOOT_SCORE
-        ? getMidpoint(left, right).x
-        : getAnkleCenter(skeleton.pose).x + direction * FOOT_OFFSETS[edge] * skeleton.bodyHeight;
+    stance.map(({ pose, bodyHeight }) => {
+      const keypoints = pose.slice(KEYPOINT.leftHeel, KEYPOINT.rightToe + 1);
+      return keypoints.length > 0 && keypoints.every(({ score }) => score >= MIN_KEYPOINT_SCORE)
+        ? computeSum(keypoints.map(({ x }) => x)) / keypoints.length
+        : getAnkleCenter(pose).x + direction * ANKLE_TO_FOOT_CENTER * bodyHeight;
     }),
   );
 }

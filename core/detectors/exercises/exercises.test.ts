@@ -10,9 +10,11 @@ import { PROPORTIONS } from '@/core/animation/projectPosture';
 import { toDegrees, toRadians } from '@/core/math/geometry';
 import { getFraction, interpolate } from '@/core/math/scalar';
 import {
+  changePoses,
   changePostures,
   changeRange,
   changeSpeed,
+  createAnimationFrames,
   runAnimation,
   runDetector,
 } from '@/dev/testing/detectorRuns';
@@ -159,6 +161,15 @@ describe('squat', () => {
     expect(runDetector('squat', frames).repetitions).toEqual([]);
   });
 });
+
+it.each<DetectorName>(['squat', 'sit-up', 'push-up', 'knee-to-elbow'])(
+  '%s keeps its count when every seventh pose jumps to the starting position',
+  (name) => {
+    const frames = createAnimationFrames(getAnimation(name), { loopCount: 4 });
+    const faultyFrames = changePoses(frames, (pose, index) => (index % 7 === 0 ? frames[0].poses[0] : pose));
+    expect(runDetector(name, faultyFrames).repetitions).toHaveLength(4 * MOVEMENTS[name].repetitionCount);
+  },
+);
 
 it.each<DetectorName>(['sit-up', 'squat', 'glute-bridge', 'leg-raise', 'push-up'])(
   '%s counts nothing for lying down',

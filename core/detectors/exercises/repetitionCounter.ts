@@ -40,8 +40,8 @@ interface Attempt {
 const REST_PROGRESS = 0.35;
 const MIN_ATTEMPT_PROGRESS = 0.6;
 const FULL_INTENSITY_PROGRESS = 2;
-/** Anything shorter is a tracking outlier. */
-const DEFAULT_MIN_ATTEMPT_MS = 150;
+/** A shorter attempt, or a shorter return between two, is a tracking outlier. */
+const MIN_PHASE_MS = 150;
 const OUT_OF_POSITION_TIMEOUT_MS = 300;
 
 /** Maps `value` to progress: 0 at `startValue` and 1 at `targetValue`. */
@@ -55,6 +55,8 @@ export function createRepetitionCounter(rule: RepetitionRule): SkeletonHandler {
   let attempt: Attempt | null = null;
   let previousProgress: number | null = null;
   let inPositionTimestampMs = -Infinity;
+  /** The latest stay beyond `MIN_ATTEMPT_PROGRESS`. */
+  const excursion = { endMs: -Infinity, isCounted: false };
 
   function advanceAttempt(current: Attempt, skeleton: Skeleton, progress: number): DetectorEvent | null {
     const isAdvancing = progress > current.peakProgress;
@@ -66,7 +68,7 @@ export function createRepetitionCounter(rule: RepetitionRule): SkeletonHandler {
 
     const { timestampMs } = skeleton;
     const hasReturned = progress <= REST_PROGRESS;
-    if (timestampMs - current.departureMs < (rule.minAttemptMs ?? DEFAULT_MIN_ATTEMPT_MS)) return null;
+    if (timestampMs - current.departureMs < (rule.minAttemptMs ?? MIN_PHASE_MS)) return null;
     if (current.fault) {
       const isRejected = hasReturned && current.peakProgress >= MIN_ATTEMPT_PROGRESS;
       return isRejected ? { type: 'rejection', timestampMs, reason: current.fault } : null;
@@ -89,12 +91,18 @@ export function createRepetitionCounter(rule: RepetitionRule): SkeletonHandler {
     }
     inPositionTimestampMs = timestampMs;
 
+    if (progress >= MIN_ATTEMPT_PROGRESS) {
+      excursion.isCounted &&= timestampMs - excursion.endMs < MIN_PHASE_MS;
+      excursion.endMs = timestampMs;
+      if (excursion.isCounted) start = attempt = null;
+    }
     if (start && !attempt && progress > REST_PROGRESS) {
       const departureMs = timestampMs - elapsedMs;
       attempt = { start, departureMs, apex: skeleton, peakProgress: 0, fault: rule.shortfallReason };
     }
     const event = attempt && advanceAttempt(attempt, skeleton, progress);
     if (event) start = attempt = null;
+    excursion.isCounted ||= event?.type === 'repetition';
 
     // A player who anticipates the start signal has already left the starting position in the first pose.
     if (progress <= (previousProgress === null ? MIN_ATTEMPT_PROGRESS : REST_PROGRESS)) {

@@ -5,7 +5,7 @@ import { SIDES } from '@/core/pose/keypoints';
 import type { Side } from '@/core/pose/types';
 
 import { createSkeletonDetector } from '../skeleton/createSkeletonDetector';
-import { getLimbPosition } from '../skeleton/signals';
+import { getLimbPosition, getOppositeSide } from '../skeleton/signals';
 import { MIN_VISIBLE_SCORE } from '../skeleton/skeleton';
 import type { Detector, RacketStroke } from '../types';
 import { getRise, type LimbContext } from './createLimbGestureDetector';
@@ -35,7 +35,9 @@ const MAX_UNDERARM_OFFSET = 0.25;
 const MIN_FOREHAND_BACKSWING = 0.2;
 const MIN_BACKHAND_BACKSWING = -0.02;
 const MIN_OVERHEAD_BACKSWING = 0.15;
+const MIN_FAST_OVERHEAD_BACKSWING = 0.05;
 const SHOULDER_OFFSET = 0.1;
+const MAX_WIND_UP_DEPTH = 0.1;
 const FACING_TIME_MS = 1000;
 
 const MIN_SWING_INTERVAL_MS = 200;
@@ -51,7 +53,7 @@ function classifyStroke(context: LimbContext, velocity: Point, outwardSign: numb
   const position = selectLimb(skeleton);
   if (velocity.y > Math.abs(velocity.x) / 2) {
     const height = history.getMaximum((sample) => -selectLimb(sample).y, SWING_MS);
-    if (height >= MIN_OVERHEAD_BACKSWING)
+    if (height >= (velocity.y >= UNAMBIGUOUS_SPEED ? MIN_FAST_OVERHEAD_BACKSWING : MIN_OVERHEAD_BACKSWING))
       return height + position.y >= MIN_DOWNWARD_TRAVEL ? 'overhead' : null;
   }
   const direction = Math.sign(velocity.x);
@@ -61,19 +63,37 @@ function classifyStroke(context: LimbContext, velocity: Point, outwardSign: numb
   }
   const backswing = history.getMaximum((sample) => -direction * selectLimb(sample).x, SWING_MS);
   if (backswing + direction * position.x < MIN_SIDEWAYS_TRAVEL) return null;
-  if (direction === outwardSign) return backswing >= MIN_BACKHAND_BACKSWING ? 'backhand' : null;
+  if (direction === outwardSign) {
+    const isOverheadWindUp = -position.y >= MIN_OVERHEAD_BACKSWING && -velocity.y < Math.abs(velocity.x);
+    return backswing >= MIN_BACKHAND_BACKSWING && !isOverheadWindUp ? 'backhand' : null;
+  }
   // An arm that is raised or dropped sideways also moves inwards, but stays outside its shoulder.
   const hasPassedShoulder = outwardSign * position.x <= SHOULDER_OFFSET;
   const isDeliberate = backswing >= MIN_FOREHAND_BACKSWING || Math.abs(velocity.x) >= UNAMBIGUOUS_SPEED;
   return isDeliberate && hasPassedShoulder ? 'forehand' : null;
 }
 
-/** A hand that sweeps inwards has met the ball by the body's centre line, even if it is still gaining speed. */
+/**
+ * A hand has met the ball once it sweeps inwards across the body's centre line, or downwards across the
+ * shoulders' level, even if it is still gaining speed.
+ */
 function isAtContact({ skeleton, history, selectLimb }: LimbContext, outwardSign: number): boolean {
   const { velocity, speed } = history.getMotion(selectLimb);
   const isSweepingInwards = -outwardSign * velocity.x >= Math.max(MIN_SPEED, 2 * Math.abs(velocity.y));
   if (isSweepingInwards && outwardSign * selectLimb(skeleton).x <= 0) return true;
+  if (velocity.y >= UNAMBIGUOUS_SPEED && selectLimb(skeleton).y >= 0) return true;
   return speed <= history.getMotion(selectLimb, 1).speed * PEAK_SPEED_GAIN;
+}
+
+/** Before an overhead stroke the free arm points at the ball, and falls aside while the other hand winds up. */
+function isPointingArm({ skeleton, side, history, selectLimb }: LimbContext, velocity: Point): boolean {
+  const selectOtherHand: PointSelector = (sample) => getLimbPosition(sample, getOppositeSide(side), 'wrist');
+  return (
+    velocity.y > Math.abs(velocity.x) &&
+    Math.abs(selectLimb(skeleton).x) > SHOULDER_OFFSET &&
+    selectOtherHand(skeleton).y <= MAX_WIND_UP_DEPTH &&
+    history.getMotion(selectOtherHand).velocity.y < 0
+  );
 }
 
 function findSwing(context: LimbContext, outwardSign: number): Swing | null {
@@ -81,6 +101,7 @@ function findSwing(context: LimbContext, outwardSign: number): Swing | null {
   if (skeleton[side].wrist.score < MIN_VISIBLE_SCORE) return null;
   const motion = history.getPeakMotion(selectLimb, PEAK_SPEED_WINDOW_MS);
   if (motion.speed < MIN_SPEED || !isAtContact(context, outwardSign)) return null;
+  if (isPointingArm(context, motion.velocity)) return null;
   const stroke = classifyStroke(context, motion.velocity, outwardSign);
   return (
     stroke && { ...motion, timestampMs: skeleton.timestampMs, side, stroke, position: selectLimb(skeleton) }
@@ -117,7 +138,13 @@ export function createRacketSwingDetector(): Detector {
           findSwing({ skeleton, side, history, selectLimb }, side === 'right' ? rightSign : -rightSign) ?? []
         );
       }).sort((first, second) => second.speed - first.speed);
-      if (!swing || (previousSwing && !isNewSwing(swing, previousSwing))) return [];
+      if (!swing) return [];
+      if (previousSwing && !isNewSwing(swing, previousSwing)) {
+        // A swing can fire before its peak speed, by which its follow-through must be judged.
+        if (swing.side === previousSwing.side)
+          previousSwing.speed = Math.max(previousSwing.speed, swing.speed);
+        return [];
+      }
 
       previousSwing = swing;
       const { speed, ...details } = swing;

@@ -72,6 +72,8 @@ export const BOUNCE_RULES: RhythmRules<Bounce> = {
   minPeriodMs: 160,
   maxPeriodMs: 1300,
   beatsPerCycle: 1,
+  // A bounce of twice the period is a double-under, which counts once.
+  maxDropoutMs: 0,
   isJump,
   isSufficient,
 };

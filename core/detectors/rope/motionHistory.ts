@@ -1,5 +1,5 @@
 import { getDirectionDeg } from '@/core/math/geometry';
-import { interpolate } from '@/core/math/scalar';
+import { computeMedian, interpolate } from '@/core/math/scalar';
 import { smoothValue } from '@/core/math/smoothing';
 import { JOINTS, KEYPOINT } from '@/core/pose/keypoints';
 import {
@@ -33,9 +33,10 @@ export interface MotionSample {
   ankleSeparation: number;
   ankleScore: number;
   isUpright: boolean;
+  isFrontView: boolean;
 }
 
-export type Signal = Exclude<keyof MotionSample, 'isUpright'>;
+export type Signal = Exclude<keyof MotionSample, 'isUpright' | 'isFrontView'>;
 
 const HISTORY_DURATION_MS = 2500;
 const HEIGHT_TIME_CONSTANT_MS = 750;
@@ -48,15 +49,16 @@ const MAX_SCALE_CHANGE = 0.1;
 /** In torso lengths. */
 const MIN_FRONT_VIEW_SHOULDER_WIDTH = 0.55;
 
+/** Returns the left x minus the right x. */
+function getWidth(pose: Pose, joint: 'shoulder' | 'knee' | 'ankle'): number {
+  return pose[JOINTS.left[joint]].x - pose[JOINTS.right[joint]].x;
+}
+
 /** Returns the left and the right ankle, undoing the model's occasional exchange of the legs in front view. */
-function getAnkles(pose: Pose): [Keypoint, Keypoint] {
-  const getWidth = (joint: 'shoulder' | 'knee' | 'ankle'): number =>
-    pose[JOINTS.left[joint]].x - pose[JOINTS.right[joint]].x;
-  const shoulderWidth = getWidth('shoulder');
+function getAnkles(pose: Pose, isFrontView: boolean): [Keypoint, Keypoint] {
+  const shoulderWidth = getWidth(pose, 'shoulder');
   const isExchanged =
-    shoulderWidth * getWidth('knee') < 0 &&
-    shoulderWidth * getWidth('ankle') < 0 &&
-    Math.abs(shoulderWidth) >= MIN_FRONT_VIEW_SHOULDER_WIDTH * getTorsoLength(pose);
+    isFrontView && shoulderWidth * getWidth(pose, 'knee') < 0 && shoulderWidth * getWidth(pose, 'ankle') < 0;
   const { leftAnkle, rightAnkle } = KEYPOINT;
   return isExchanged ? [pose[rightAnkle], pose[leftAnkle]] : [pose[leftAnkle], pose[rightAnkle]];
 }
@@ -69,7 +71,9 @@ export function appendSample(history: MotionSample[], pose: Pose, timestampMs: n
     smoothValue(previous?.[signal] ?? value, value, intervalMs, timeConstantMs);
   const shoulderCenter = getShoulderCenter(pose);
   const hipCenter = getHipCenter(pose);
-  const [leftAnkle, rightAnkle] = getAnkles(pose);
+  const isFrontView =
+    Math.abs(getWidth(pose, 'shoulder')) >= MIN_FRONT_VIEW_SHOULDER_WIDTH * getTorsoLength(pose);
+  const [leftAnkle, rightAnkle] = getAnkles(pose, isFrontView);
   const bodyHeight = estimateBodyHeight(pose);
   const hipTilt = pose[KEYPOINT.leftHip].y - pose[KEYPOINT.rightHip].y;
 
@@ -94,6 +98,7 @@ export function appendSample(history: MotionSample[], pose: Pose, timestampMs: n
     ankleSeparation: leftAnkle.x - rightAnkle.x,
     ankleScore: Math.max(leftAnkle.score, rightAnkle.score),
     isUpright: Math.abs(getDirectionDeg(hipCenter, shoulderCenter)) <= MAX_UPRIGHT_TILT_DEG,
+    isFrontView,
   });
   while (timestampMs - history[0].timestampMs > HISTORY_DURATION_MS) history.shift();
 }
@@ -119,4 +124,9 @@ export function getRange(samples: readonly MotionSample[], signal: Signal): numb
 /** Returns whether the player is moving towards or away from the camera. */
 export function isChangingDistance({ bodyHeight, recentBodyHeight }: MotionSample): boolean {
   return Math.abs(recentBodyHeight / bodyHeight - 1) > MAX_SCALE_CHANGE;
+}
+
+/** Returns the median interval between poses. */
+export function getPoseIntervalMs(history: readonly MotionSample[]): number {
+  return computeMedian(history.map(({ intervalMs }) => intervalMs));
 }

@@ -97,6 +97,23 @@ it('follows a change from high to low jumps', () => {
   expect(countJumps(13_000, getPose)).toBe(20);
 });
 
+it('counts the low jumps before an early stumble', () => {
+  const getPose = (timeMs: number) =>
+    createJumpingPose(timeMs, {
+      height: 0.025,
+      periodMs: 400,
+      ...(timeMs < 2400 ? { count: 3 } : { count: 10, startMs: 2550 }),
+    });
+  expect(countJumps(8000, getPose)).toBe(13);
+});
+
+it('counts 100 ± 1 steps while the camera stalls for 300 ms every 1.9 s', () => {
+  const frames = createFrames(22_500, (timeMs) => [createPose(createSteppingPosture(timeMs, 100, 5))], {
+    poseRateHz: 15,
+  }).filter(({ timestampMs }) => timestampMs < 3000 || timestampMs % 1900 >= 300);
+  expect(Math.abs(runDetector('rope', frames).repetitions.length - 100)).toBeLessThanOrEqual(1);
+});
+
 it('ignores one-frame tracking glitches', () => {
   expect(
     countJumps(10_000, (_timeMs, frameIndex) =>

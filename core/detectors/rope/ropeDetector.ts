@@ -1,6 +1,6 @@
 import type { Detector, RepetitionEvent } from '../types';
 import { createBounceCounter } from './bounceCounter';
-import { appendSample, type MotionSample } from './motionHistory';
+import { appendSample, getPoseIntervalMs, type MotionSample } from './motionHistory';
 import type { JumpCounter } from './rhythm';
 import { createStepCounter } from './stepCounter';
 
@@ -8,6 +8,11 @@ interface Jump {
   timestampMs: number;
   counter: JumpCounter;
 }
+
+/** Steps that are this much quicker than the trunk's bounce contradict it. */
+const MIN_CONFLICTING_TEMPO_RATIO = 1.1;
+/** With longer intervals between poses, the bounce of fast steps aliases to a slower one. */
+const MAX_UNALIASED_INTERVAL_MS = 75;
 
 /**
  * Counts rope jumps from two signals: the trunk's bounce and the feet's alternation. The clearer one leads.
@@ -22,10 +27,16 @@ export function createRopeDetector(): Detector {
   let lastJump: Jump = { timestampMs: -Infinity, counter: bounceCounter };
   let stepPeriodMs = 0;
 
-  function selectLeader(timestampMs: number): JumpCounter {
+  function selectLeader({ timestampMs, isFrontView }: MotionSample): JumpCounter {
     if (stepCounter.getPeriodMs(timestampMs) === undefined) return bounceCounter;
-    const isBouncing = bounceCounter.getPeriodMs(timestampMs) !== undefined;
-    return isBouncing && !stepCounter.hasDistinctSteps() ? bounceCounter : stepCounter;
+    const bouncePeriodMs = bounceCounter.getPeriodMs(timestampMs);
+    if (bouncePeriodMs === undefined) return stepCounter;
+    // In side view the model exchanges the legs now and then, which looks like additional steps.
+    const hasFalseSteps =
+      !isFrontView &&
+      bouncePeriodMs >= MIN_CONFLICTING_TEMPO_RATIO * stepPeriodMs &&
+      getPoseIntervalMs(history) <= MAX_UNALIASED_INTERVAL_MS;
+    return stepCounter.hasDistinctSteps() && !hasFalseSteps ? stepCounter : bounceCounter;
   }
 
   /** Both counters report the same jump within half a period of each other. */
@@ -43,7 +54,7 @@ export function createRopeDetector(): Detector {
       }
       stepPeriodMs = stepCounter.getPeriodMs(timestampMs) ?? stepPeriodMs;
 
-      const leader = selectLeader(timestampMs);
+      const leader = selectLeader(history[history.length - 1]);
       const jumps = pendingJumps.filter((jump) => jump.counter === leader && isUncounted(jump));
       lastJump = jumps.at(-1) ?? lastJump;
       pendingJumps = pendingJumps.filter(

@@ -39,6 +39,8 @@ const STEP_RULES: RhythmRules<Step> = {
   // Three steps a second is faster than anyone walks.
   maxPeriodMs: 330,
   beatsPerCycle: 2,
+  // Nobody stops a rope and has it back at speed this soon.
+  maxDropoutMs: 600,
   isJump: ({ isInPlace, ankleSwing }) => isInPlace && ankleSwing >= MIN_ANKLE_SWING,
   isSufficient: (steps) =>
     steps.length >= MIN_RUN_LENGTH &&
@@ -91,7 +93,10 @@ export function createStepCounter(): StepCounter {
       previousEnd = extremum.sample;
       const step = measureStep(history, start, extremum);
       recentExchanges = [...recentExchanges, step.exchange].slice(-RECENT_STEP_COUNT);
-      return rhythm.addBeat(step, history);
+      const extremumTimesMs = rhythm.addBeat(step, history);
+      // The feet pass each other at the trunk's apex, which is the time that the bounce counter reports.
+      const halfPeriodMs = (rhythm.getPeriodMs(step.timestampMs) ?? 0) / 2;
+      return extremumTimesMs.map((timeMs) => timeMs - halfPeriodMs);
     },
   };
 }

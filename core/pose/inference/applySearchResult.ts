@@ -1,4 +1,5 @@
 import { getAnchorMismatch } from './anchor';
+import { getAppearanceDistance } from './appearance';
 import { isPlausibleBody, isSameBodyRoi } from './plausibility';
 import { getProminence, getSearchRange } from './searchRange';
 import { releaseTrack, updateTrack } from './tracker';
@@ -26,6 +27,12 @@ const MIN_BODY_SEPARATION = 0.14;
 /** A body replaces a motionless one after this long at a clearly higher prominence. */
 const TAKEOVER_DURATION_MS = 1000;
 const TAKEOVER_PROMINENCE_RATIO = 1.4;
+
+/** One person's colours vary by about 0.01, and two people in dark clothes can differ by only 0.04. */
+const MAX_SAME_CLOTHES_DISTANCE = 0.03;
+/** In ROI sizes, about 45 cm. */
+const MAX_RETURN_OFFSET = 0.2;
+const MIN_LYING_TILT_RAD = 1;
 
 function isTracked(tracker: Tracker, roi: Roi): boolean {
   'worklet';
@@ -65,6 +72,22 @@ function refineCandidate(tracker: Tracker, job: TrackerJob, body: Body): Candida
     : null;
 }
 
+/**
+ * Returns whether `body` must not take the track of a locked player who is missing. The player is known by
+ * their colours, by lying down for a floor exercise, or by standing where they were or in the middle.
+ */
+function isSpectator(tracker: Tracker, trackIndex: number, body: Body): boolean {
+  'worklet';
+  const { anchor } = tracker.tracks[trackIndex];
+  if (!tracker.isPlayerLocked || !anchor) return false;
+  if (getAppearanceDistance(anchor.appearance, body.appearance) <= MAX_SAME_CLOTHES_DISTANCE) return false;
+  if (tracker.framing === 'floor' && Math.abs(body.roi.rotationRad) >= MIN_LYING_TILT_RAD) return false;
+  const { minX, maxX } = getSearchRange(tracker, trackIndex);
+  return [anchor.roi.x, (minX + maxX) / 2].every(
+    (x) => Math.abs(body.roi.x - x) > MAX_RETURN_OFFSET * body.roi.size,
+  );
+}
+
 /** Decides between a confirmed `body` and the one that the track follows now. */
 function judgeCandidate(
   tracker: Tracker,
@@ -76,7 +99,7 @@ function judgeCandidate(
   const { body: trackedBody, anchor, lastMovement } = tracker.tracks[job.trackIndex];
   const mismatch = anchor ? getAnchorMismatch(anchor, body) : Infinity;
   if (mismatch >= 1 && candidate.confirmationCount < REQUIRED_CONFIRMATION_COUNT) return 'wait';
-  if (!trackedBody || !anchor) return 'accept';
+  if (!trackedBody || !anchor) return isSpectator(tracker, job.trackIndex, body) ? 'reject' : 'accept';
 
   const trackedMismatch = getAnchorMismatch(anchor, trackedBody);
   if (trackedMismatch >= 1) return mismatch < trackedMismatch ? 'accept' : 'reject';

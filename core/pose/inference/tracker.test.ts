@@ -85,6 +85,18 @@ it('waits for a hidden player instead of taking a spectator', () => {
   expect(getTrackedNames(frames, 2100)).toEqual(['player']);
 });
 
+it.each([
+  ['at the side', createPerson('player', 0.35)],
+  ['to the middle in other clothes', createPerson('player', 0.8, { brightness: 0.1 })],
+])('leaves a spectator alone until a locked player returns %s', (_description, returnedPlayer) => {
+  const spectator = createPerson('spectator', 1.35, { brightness: 0.9 });
+  const getPeople = (timeMs) =>
+    timeMs < 1000 ? [spectator, PLAYER] : timeMs < 9000 ? [spectator] : [spectator, returnedPlayer];
+  const frames = trackScene(12_000, getPeople, { isPlayerLocked: true });
+  expect(getTrackedNames(frames, 0)).toEqual(['', 'player']);
+  expect(getTrackedNames(frames, 11_000)).toEqual(['player']);
+});
+
 it('returns to the player after a passer-by has dragged the track away', () => {
   const getPeople = (timeMs) => {
     const passerBy = createPerson('passer-by', timeMs / 2000, { brightness: 0.9 });
