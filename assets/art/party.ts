@@ -110,6 +110,6 @@ export const TARGET_STYLES = [
 export const POSE_COLOR = '#c4b5fd';
 
 export const EMPTY_STAR_ART: VectorArt = [
-  { path: STAR_ART[0].path, stroke: '#71717a', strokeWidth: 13 },
+  { path: STAR_ART[0].path, stroke: '#a1a1aa', strokeWidth: 13 },
   { path: STAR_ART[0].path, fill: '#27272a', stroke: '#27272a', strokeWidth: 4 },
 ];

@@ -36,10 +36,10 @@ function getHeadTiltDeg(pose: Pose): number {
 
 /** Returns how far the face is turned in [-1, 1]; positive is the screen's right for an upright head. */
 export function getHeadTurn(pose: Pose, bodyHeight: number): number {
-  const tilt = toRadians(getHeadTiltDeg(pose));
+  const tiltRad = toRadians(getHeadTiltDeg(pose));
   const earCenter = getEarCenter(pose);
   const nose = pose[KEYPOINT.nose];
-  const noseOffset = (nose.x - earCenter.x) * Math.cos(tilt) + (nose.y - earCenter.y) * Math.sin(tilt);
+  const noseOffset = (nose.x - earCenter.x) * Math.cos(tiltRad) + (nose.y - earCenter.y) * Math.sin(tiltRad);
   return clamp(noseOffset / (NOSE_DISTANCE * bodyHeight), -1, 1);
 }
 

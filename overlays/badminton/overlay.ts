@@ -9,7 +9,7 @@ export const BADMINTON_OVERLAY = createRallyOverlay({
   sport: BADMINTON,
   athleteHeightM: 1.95,
   racketArt: RACKET_ART,
-  racketSize: 0.46,
+  racketSize: 0.56,
   ballArt: SHUTTLE_ART,
   ballSizeM: 0.55,
   hasStepMarker: true,

@@ -35,8 +35,8 @@ const projectToStage = (position: Vector3): ProjectedPoint => projectPoint(COURT
 /** Returns the half of a circle on the floor that faces away from the baseline. */
 function getFloorArc(centerXM: number, radiusM: number): Point[] {
   return Array.from({ length: ARC_POINT_COUNT }, (_, index) => {
-    const angle = (Math.PI * index) / (ARC_POINT_COUNT - 1);
-    return projectToStage([centerXM - radiusM * Math.sin(angle), 0, radiusM * Math.cos(angle)]);
+    const angleRad = (Math.PI * index) / (ARC_POINT_COUNT - 1);
+    return projectToStage([centerXM - radiusM * Math.sin(angleRad), 0, radiusM * Math.cos(angleRad)]);
   });
 }
 

@@ -122,11 +122,11 @@ export const BASKETBALL_OVERLAY = createShowOverlay<BasketballGame>({
   drawVenue: ({ painter, bounds }) =>
     painter.drawLayer('basketball-court', bounds, () => drawCourt(painter, bounds)),
   drawAction,
-  getHudTexts: (scene, { shotIndex, scorecard }) => [
-    scene.translate({
+  getProgressText: ({ translate }, { shotIndex }) =>
+    translate({
       key: 'sportsShow.basketball.progress',
       values: { number: shotIndex + 1, total: SHOTS.length },
     }),
+  getMeasurementText: (scene, { scorecard }) =>
     getResultText(scene, getScorecardTotals(scorecard)[0], 'points'),
-  ],
 });

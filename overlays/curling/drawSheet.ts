@@ -11,7 +11,7 @@ import { getPhaseAgeMs } from '@/core/activities/sportsShow/phase';
 import { easeInOut, getFraction, interpolate } from '@/core/math/scalar';
 import { projectPoint, projectRectangle, type PerspectiveCamera } from '@/core/physics/perspective';
 
-import { drawStands } from '../scenery/drawStands';
+import { drawStandsAndFloor } from '../scenery/drawStandsAndFloor';
 import type { Scene } from '../types';
 
 export const RING_COLORS = ['#2f7df0', '#f1f9ff', COLORS.accent, '#f1f9ff'];
@@ -54,7 +54,9 @@ function drawBackWall({ painter, bounds }: Scene, camera: PerspectiveCamera): vo
   const stands = { x: -width / 2, y: -height, width, height };
   painter.drawRect({ ...bounds, y: y - 1 }, CARPET_COLOR);
   painter.withTransform({ x, y, scale: scale / STANDS_SCALE }, () =>
-    painter.drawLayer('curling-stands', stands, () => drawStands(painter, stands)),
+    painter.drawLayer('curling-stands', stands, () =>
+      drawStandsAndFloor(painter, stands, -1, [CARPET_COLOR, CARPET_COLOR]),
+    ),
   );
 }
 
@@ -91,11 +93,11 @@ export function drawSheet(scene: Scene, game: CurlingGame): void {
     );
     RING_RADII_M.forEach((radiusM, ringIndex) => {
       const outline = Array.from({ length: RING_POINT_COUNT }, (_, index) => {
-        const angle = (2 * Math.PI * index) / RING_POINT_COUNT;
+        const angleRad = (2 * Math.PI * index) / RING_POINT_COUNT;
         return projectPoint(camera, [
-          centerXM + radiusM * Math.cos(angle),
+          centerXM + radiusM * Math.cos(angleRad),
           0,
-          BUTTON.y + radiusM * Math.sin(angle),
+          BUTTON.y + radiusM * Math.sin(angleRad),
         ]);
       });
       painter.drawPolygon(outline, { fill: RING_COLORS[ringIndex], opacity: centerXM === 0 ? 1 : 0.45 });

@@ -1,5 +1,5 @@
 import { createStoneArt } from '@/assets/art/sportsShow/equipment';
-import { COLORS } from '@/constants/theme';
+import { COLORS, TINTS } from '@/constants/theme';
 import { END_COUNT, STONES_PER_END } from '@/core/activities/curling/deliveries';
 import {
   BUTTON,
@@ -14,8 +14,7 @@ import {
 import { getProvisionalTotals } from '@/core/activities/curling/turns';
 import type { CurlingGame } from '@/core/activities/curling/types';
 import { SWEEPING_ANIMATION } from '@/core/activities/sportsShow/movements';
-import { sampleAnimation } from '@/core/animation/animation';
-import { LEAN_ANIMATION } from '@/core/animation/movements/lean';
+import { createAnimation, sampleAnimation } from '@/core/animation/animation';
 import { LUNGE_ANIMATION } from '@/core/animation/movements/lunge';
 import { projectPosture } from '@/core/animation/projectPosture';
 import type { Point } from '@/core/math/geometry';
@@ -26,14 +25,18 @@ import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
 import { drawPill } from '../hud/drawPill';
 import { drawArt } from '../painter/drawArt';
+import { drawBurst } from '../painter/drawBurst';
 import { getAthleteAppearance, getAthleteColor, getAthleteName } from '../sportsShow/athletes';
 import { createShowOverlay } from '../sportsShow/createShowOverlay';
 import { drawCornerCue } from '../sportsShow/drawCornerCue';
+import { drawLeanCue } from '../sportsShow/drawLeanCue';
 import { drawPlayer, getGripCenter } from '../sportsShow/drawPlayer';
 import { drawStandings } from '../sportsShow/drawStandings';
+import { getResultText } from '../sportsShow/showTexts';
 import type { Scene } from '../types';
 import { drawHouseMap, getMarkerColor } from './drawHouseMap';
 import { drawSheet, getSheetCamera } from './drawSheet';
+import { CURLING_ANIMATION, drawCurlingProps } from './howTo';
 
 const CURLER_HEIGHT_M = 1.7;
 const CURLER_OFFSET_M = 0.95;
@@ -43,9 +46,11 @@ const BROOM_COLOR = '#1e293b';
 const PATH_DOT_COUNT = 16;
 const AIMED_TOLERANCE_M = 0.35;
 const SWEEPING_MARGIN_M = 0.3;
-const STOP_CUE_CENTER = { x: 180, y: 476 };
+const CAPTION_CENTER = { x: 480, y: 178 };
+const SPRAY_DURATION_MS = 260;
+const RESTING_ANIMATION = createAnimation(1000, { 0: {} });
 
-function drawCurler(scene: Scene, { stone, phase }: CurlingGame, camera: PerspectiveCamera): void {
+function drawCurler(scene: Scene, { stone, phase, sweeping }: CurlingGame, camera: PerspectiveCamera): void {
   const { painter, session } = scene;
   const { athleteIndex, position } = stone;
   const stepAsideM = Math.max(0, position.y - MAX_CURLER_TRAVEL_M + 1.5) * 0.4;
@@ -72,6 +77,15 @@ function drawCurler(scene: Scene, { stone, phase }: CurlingGame, camera: Perspec
     fill: getAthleteColor(scene, athleteIndex),
     stroke: BROOM_COLOR,
     strokeWidth: 3,
+  });
+  if (sweeping === 0) return;
+  const sprayCount = session.elapsedMs / SPRAY_DURATION_MS;
+  drawBurst(painter, {
+    center: head,
+    progress: sprayCount % 1,
+    radius: 30 + 40 * sweeping,
+    colors: [TINTS.blue, COLORS.secondPlayer],
+    seed: Math.floor(sprayCount),
   });
 }
 
@@ -104,14 +118,10 @@ function drawCue(scene: Scene, { phase }: CurlingGame, stop: Point): void {
   if (phase === 'aim') {
     if (Math.abs(stop.x) <= AIMED_TOLERANCE_M)
       drawCornerCue(scene, LUNGE_ANIMATION, 'sportsShow.curling.lunge');
-    else drawCornerCue(scene, LEAN_ANIMATION, `sportsShow.${stop.x > 0 ? 'leanLeft' : 'leanRight'}`);
+    else drawLeanCue(scene, -stop.x);
   } else if (stop.y < BUTTON.y - SWEEPING_MARGIN_M)
     drawCornerCue(scene, SWEEPING_ANIMATION, 'sportsShow.curling.sweep');
-  else
-    drawPill(scene.painter, scene.translate({ key: 'sportsShow.curling.stop' }), STOP_CUE_CENTER, {
-      size: 44,
-      color: COLORS.highlight,
-    });
+  else drawCornerCue(scene, RESTING_ANIMATION, 'sportsShow.curling.stop');
 }
 
 function getGuidedStone({ phase, stone, aimXM }: CurlingGame): Stone | null {
@@ -120,7 +130,8 @@ function getGuidedStone({ phase, stone, aimXM }: CurlingGame): Stone | null {
 }
 
 export const CURLING_OVERLAY = createShowOverlay<CurlingGame>({
-  howToAnimation: LUNGE_ANIMATION,
+  howToAnimation: CURLING_ANIMATION,
+  drawHowToProps: drawCurlingProps,
   drawVenue: drawSheet,
   drawAction(scene, game) {
     const { phase, stone, stones } = game;
@@ -133,18 +144,23 @@ export const CURLING_OVERLAY = createShowOverlay<CurlingGame>({
       drawStone(scene, camera, visibleStone, phase === 'endScore');
     if (phase !== 'endScore' && isInView(stone)) drawCurler(scene, game, camera);
     drawStandings(scene, getProvisionalTotals(game), 'points');
+    if (phase === 'slide' && stone.athleteIndex !== 0) {
+      const values = { name: getAthleteName(scene, stone.athleteIndex) };
+      drawPill(
+        scene.painter,
+        scene.translate({ key: 'sportsShow.curling.rivalTurn', values }),
+        CAPTION_CENTER,
+        { size: 36 },
+      );
+    }
     if (!guidedStone) return;
     drawHouseMap(scene, stones, predictPosition(guidedStone));
     drawCue(scene, game, predictPosition(guidedStone));
   },
-  getHudTexts: (scene, { deliveryIndex, stone: { athleteIndex } }) => [
-    scene.translate({
+  getProgressText: ({ translate }, { deliveryIndex }) =>
+    translate({
       key: 'sportsShow.curling.progress',
       values: { number: Math.floor(deliveryIndex / STONES_PER_END) + 1, total: END_COUNT },
     }),
-    scene.translate({
-      key: `sportsShow.curling.${athleteIndex === 0 ? 'ownTurn' : 'rivalTurn'}`,
-      values: { name: getAthleteName(scene, athleteIndex) },
-    }),
-  ],
+  getMeasurementText: (scene, game) => getResultText(scene, getProvisionalTotals(game)[0], 'points'),
 });

@@ -13,7 +13,8 @@ const PADDING = 12;
 
 /** Lists the measured attempts, with the best one highlighted and a dash for each one that remains. */
 export function drawAttemptsCard({ painter, session, safeArea, translate }: Scene<FitnessTestState>): void {
-  const { attemptsCm, unitSystem } = session.state;
+  const { attemptsCm } = session.state;
+  const { unitSystem } = session.settings;
   const item = getCurrentItem(session.state);
   const { attemptCount } = ITEM_PROTOCOLS[item];
   const card = { ...getCounterCard(safeArea), height: attemptCount * ROW_HEIGHT + PADDING };

@@ -19,7 +19,7 @@ const CONFETTI_DURATION_MS = 900;
 
 /** Shows the grade of the item just taken, between the two side cards. */
 export function drawItemResult({ painter, session, safeArea, translate }: Scene<FitnessTestState>): void {
-  const { state } = session;
+  const { state, settings } = session;
   const leftCard = getDemonstrationCard(safeArea);
   const left = leftCard.x + leftCard.width + GAP;
   const card = { ...leftCard, x: left, width: getCounterCard(safeArea).x - GAP - left };
@@ -55,12 +55,12 @@ export function drawItemResult({ painter, session, safeArea, translate }: Scene<
     },
   );
   painter.drawText(
-    translate(getValueMessage(result.item, result.value, state.unitSystem)),
+    translate(getValueMessage(result.item, result.value, settings.unitSystem)),
     { x, y: card.y + 204 },
     { size: 76, maxWidth },
   );
   painter.drawText(
-    translate(getNextGradeMessage(result, state.unitSystem)),
+    translate(getNextGradeMessage(result, settings.unitSystem)),
     { x, y: card.y + 276 },
     { size: 44, maxWidth, color },
   );

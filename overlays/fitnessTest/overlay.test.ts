@@ -16,6 +16,7 @@ test.each([
     settings: createFitnessTestSettings(unitSystem),
     rules: FITNESS_TEST_RULES,
     createBot: createFitnessTestBot,
+    posesPerSec: 15,
   };
   const texts = await collectSceneTexts(options, FITNESS_TEST_OVERLAY, language);
   expect(texts).toContain(createTranslator(language)({ key: 'fitnessTest.items.sit-and-reach.prompt' }));

@@ -74,7 +74,8 @@ function drawMeasurement(scene: TestScene): void {
   if (state.controlGesture.heldDurationMs > MIN_SHOWN_HOLD_MS) return drawChoices(scene);
   if (!isTimedItem(item)) return drawAttemptsCard(scene);
   const remainingSec = getRemainingSec(state);
-  drawCountCard(scene, state.repetitionCount, scene.translate({ key: `fitnessTest.unitNames.${item}` }), {
+  const count = state.repetitionCount;
+  drawCountCard(scene, count, scene.translate({ key: `fitnessTest.unitNames.${item}`, values: { count } }), {
     remainingSec: Math.ceil(remainingSec),
     remainingFraction: remainingSec / TIMED_ITEM_DURATION_SEC,
     color: remainingSec <= URGENT_REMAINING_SEC ? COLORS.warning : COLORS.success,

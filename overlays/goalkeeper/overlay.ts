@@ -8,8 +8,10 @@ import { createAnimation } from '@/core/animation/animation';
 import { alternateSides, setFeet, setHands } from '@/core/animation/keyframeHelpers';
 import { ANKLE_HEIGHT, type Posture } from '@/core/animation/posture';
 import { getDisplaySideOffset, getPlayerPose } from '@/core/avatar/retargetPose';
+import { getMidpoint } from '@/core/math/geometry';
+import { getFraction } from '@/core/math/scalar';
 import { type ProjectedPoint, projectPlacement, projectPoint } from '@/core/physics/perspective';
-import { SIDES } from '@/core/pose/keypoints';
+import { KEYPOINT, SIDES } from '@/core/pose/keypoints';
 import type { Pose } from '@/core/pose/types';
 
 import { drawAvatar } from '../avatar/drawAvatar';
@@ -17,7 +19,7 @@ import { drawGroundShadow } from '../avatar/drawGroundShadow';
 import { drawHeldArt } from '../avatar/drawHeldArt';
 import { drawTimingRing } from '../guides/drawTimingRing';
 import { drawTrail } from '../guides/drawTrail';
-import { getScoreTexts } from '../hud/getScoreTexts';
+import { drawTopScore, getCompactHudTexts } from '../hud/compactHud';
 import { drawArt } from '../painter/drawArt';
 import type { Painter } from '../painter/types';
 import type { ActivityOverlay, Scene } from '../types';
@@ -32,7 +34,7 @@ const TRAIL_COLORS: Record<ShotKind, string> = {
 };
 /** In body heights. */
 const GLOVE_SIZE = 0.18;
-const TARGET_RADIUS = 36;
+const TARGET_RADIUS = 44;
 const SPIN_DEG_PER_MS = 0.6;
 const READY: Partial<Posture> = {
   hip: [0, 0.47, 0],
@@ -48,8 +50,14 @@ const REACHING: Partial<Posture> = {
   leftHand: [0.16, 0.27, 0],
 };
 
+const HOW_TO_SHOT = { durationMs: 1400, arrivalMs: 650, endMs: 950 };
 const HOW_TO_ANIMATION = alternateSides(
-  createAnimation(1400, { 0: READY, 300: READY, 650: REACHING, 950: REACHING }),
+  createAnimation(HOW_TO_SHOT.durationMs, {
+    0: READY,
+    300: READY,
+    [HOW_TO_SHOT.arrivalMs]: REACHING,
+    [HOW_TO_SHOT.endMs]: REACHING,
+  }),
 );
 
 function drawGloves(painter: Painter, pose: Pose, bodyHeight: number): void {
@@ -87,6 +95,7 @@ export const GOALKEEPER_OVERLAY: ActivityOverlay<GoalkeeperState> = {
     const { painter, bounds, session } = scene;
     const { shot, isKicked, isCovered, outcome } = session.state.attempt;
     painter.drawLayer('goalkeeper-pitch', bounds, () => drawPitch(painter, bounds));
+    drawTopScore(scene);
     drawStriker(scene);
     if (outcome !== 'goal') drawBall(scene);
     drawKeeper(scene);
@@ -101,7 +110,15 @@ export const GOALKEEPER_OVERLAY: ActivityOverlay<GoalkeeperState> = {
       color,
     );
   },
-  getHudTexts: getScoreTexts,
+  getHudTexts: getCompactHudTexts,
   getHowToAnimation: () => HOW_TO_ANIMATION,
-  drawHowToProps: drawGloves,
+  drawHowToProps(painter, pose, bodyHeight, timeMs) {
+    const { durationMs, arrivalMs, endMs } = HOW_TO_SHOT;
+    const shotTimeMs = timeMs % durationMs;
+    const feet = getMidpoint(pose[KEYPOINT.leftAnkle], pose[KEYPOINT.rightAnkle]);
+    const x = feet.x + (timeMs < durationMs ? 0.5 : -0.5) * bodyHeight;
+    const size = 0.34 * bodyHeight * getFraction(shotTimeMs, 0, arrivalMs);
+    if (shotTimeMs < endMs) drawArt(painter, FOOTBALL_ART, size, { x, y: feet.y - 1.08 * bodyHeight });
+    drawGloves(painter, pose, bodyHeight);
+  },
 };

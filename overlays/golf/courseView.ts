@@ -14,8 +14,8 @@ const SETBACK_PER_HEIGHT = 2.85;
 /** The camera rises with the length of the shot, so that the target never collapses into the horizon. */
 const HEIGHT_PER_DISTANCE = 0.17;
 const HEIGHT_RANGE_M = { minimum: 2.2, maximum: 26 };
-/** From so high a camera, a true flight would look flat. */
-const HEIGHT_EXAGGERATION = 2.3;
+/** From so high a camera, a true flight would look flat. A larger factor lifts the ball behind the HUD. */
+const HEIGHT_EXAGGERATION = 1.4;
 const FOLLOW = { startMs: 500, endMs: 2600, share: 0.86 };
 
 export interface CourseView {

@@ -40,22 +40,22 @@ const PIN_RING_RADII_M = [7, 3.5, 1];
 const TREE_COUNT = 24;
 const FLAG_HEIGHT_M = 2.3;
 
-/** Returns the point at `angle` on the rim of the circle that lies `fraction` of the way along `area`. */
-function getRimPoint({ from, to, radiusM }: Area, fraction: number, angle: number): Point {
+/** Returns the point at `angleRad` on the rim of the circle that lies `fraction` of the way along `area`. */
+function getRimPoint({ from, to, radiusM }: Area, fraction: number, angleRad: number): Point {
   const { x, y } = interpolatePoint(from, to, fraction);
-  const direction = Math.atan2(to.y - from.y, to.x - from.x) + angle;
+  const direction = Math.atan2(to.y - from.y, to.x - from.x) + angleRad;
   return { x: x + radiusM * Math.cos(direction), y: y + radiusM * Math.sin(direction) };
 }
 
 function getOutline(area: Area): Point[] {
   return [0, 1].flatMap((end) => {
-    const startAngle = Math.PI * (0.5 + end);
+    const startAngleRad = Math.PI * (0.5 + end);
     return [
       ...Array.from({ length: CAP_POINT_COUNT }, (_, index) =>
-        getRimPoint(area, end, startAngle + (Math.PI * index) / CAP_POINT_COUNT),
+        getRimPoint(area, end, startAngleRad + (Math.PI * index) / CAP_POINT_COUNT),
       ),
       ...Array.from({ length: SIDE_POINT_COUNT }, (_, index) =>
-        getRimPoint(area, Math.abs(end - index / SIDE_POINT_COUNT), startAngle + Math.PI),
+        getRimPoint(area, Math.abs(end - index / SIDE_POINT_COUNT), startAngleRad + Math.PI),
       ),
     ];
   });

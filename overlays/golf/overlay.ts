@@ -14,6 +14,7 @@ import { advanceBall } from '@/core/physics/ballFlight';
 import { getShoulderCenter } from '@/core/pose/measurements';
 import type { Pose } from '@/core/pose/types';
 
+import { drawPill } from '../hud/drawPill';
 import { drawArt } from '../painter/drawArt';
 import { drawBurst } from '../painter/drawBurst';
 import type { Painter } from '../painter/types';
@@ -23,19 +24,21 @@ import { drawPlayer, getHoldingPoint } from '../sportsShow/drawPlayer';
 import { drawPowerGauge } from '../sportsShow/drawPowerGauge';
 import { drawRivalBench } from '../sportsShow/drawRivalBench';
 import { drawStandings } from '../sportsShow/drawStandings';
+import { getDistanceText } from '../sportsShow/showTexts';
 import type { Scene } from '../types';
 import { createCourseView, type CourseView } from './courseView';
 import { drawConditions } from './drawConditions';
 import { drawCourse, TERRAIN_COLORS } from './drawCourse';
 
-// People keep one size on the screen however high the camera is; offsets are from the ball at address.
+// Athletes keep one size on the screen however high the camera is; offsets are from the ball at address.
 const GOLFER = { offsetX: -72, offsetY: 6, bodyHeight: 200 };
 const BENCH = { offsetX: 215, offsetY: -6, bodyHeight: 104 };
-const MAX_PEOPLE_ZOOM = 2.6;
+const MAX_ATHLETE_ZOOM = 2.6;
 /** In body heights. */
 const CLUB_LENGTH = 0.56;
 /** Turns the club from the line of the arms towards the ball. */
 const CLUB_ANGLE_DEG = -32;
+const CAPTION_CENTER = { x: 480, y: 158 };
 const GUIDE_DOT_COUNT = 14;
 const POWER_TOLERANCES = { swing: 0.1, putt: 0.16 };
 const BURST_DURATION_MS = 900;
@@ -73,10 +76,10 @@ function drawAimGuide({ painter }: Scene, { shot }: GolfGame, view: CourseView):
   painter.drawEllipse(view.projectToStage(target), 24, 8, { stroke: COLORS.highlight, strokeWidth: 5 });
 }
 
-function drawPeople(scene: Scene, { shot, phase }: GolfGame, view: CourseView): void {
+function drawAthletes(scene: Scene, { shot, phase }: GolfGame, view: CourseView): void {
   const origin = view.projectToStage(shot.origin);
   const zoom = origin.scale / view.addressScale;
-  if (zoom > MAX_PEOPLE_ZOOM) return;
+  if (zoom > MAX_ATHLETE_ZOOM) return;
   const [golfer, bench] = [GOLFER, BENCH].map(({ offsetX, offsetY, bodyHeight }) => ({
     x: origin.x + offsetX * zoom,
     floorY: origin.y + offsetY * zoom,
@@ -131,30 +134,30 @@ export const GOLF_OVERLAY = createShowOverlay<GolfGame>({
     const view = createCourseView(scene, game);
     const stroke = shot.club === 'putter' ? 'putt' : 'swing';
     if (phase === 'address') drawAimGuide(scene, game, view);
-    drawPeople(scene, game, view);
+    drawAthletes(scene, game, view);
     drawBall(scene, game, view);
     drawStandings(scene, getScorecardTotals(game.scorecard), 'strokes');
     drawConditions(scene, game);
     drawPowerGauge(scene, game.power, shot.idealPower, POWER_TOLERANCES[stroke]);
-    if (phase === 'address')
-      drawCornerCue(
-        scene,
-        stroke === 'putt' ? GOLF_PUTT_ANIMATION : GOLF_SWING_ANIMATION,
-        `sportsShow.golf.${stroke}`,
-      );
+    if (phase !== 'address') return;
+    const values = { number: game.strokeCount + 1 };
+    drawPill(
+      scene.painter,
+      scene.translate({ key: `sportsShow.golf.clubs.${shot.club}`, values }),
+      CAPTION_CENTER,
+      { size: 36 },
+    );
+    drawCornerCue(
+      scene,
+      stroke === 'putt' ? GOLF_PUTT_ANIMATION : GOLF_SWING_ANIMATION,
+      `sportsShow.golf.${stroke}`,
+    );
   },
-  getHudTexts: ({ translate }, { holes, holeIndex, shot, ball, strokeCount, phase }) => [
+  getProgressText: ({ translate }, { holes, holeIndex }) =>
     translate({
       key: 'sportsShow.golf.progress',
       values: { number: holeIndex + 1, par: holes[holeIndex].par },
     }),
-    translate({
-      key: `sportsShow.golf.clubs.${shot.club}`,
-      values: { distance: Math.round(getDistance(getGroundPosition(ball), holes[holeIndex].pin)) },
-    }),
-    translate({
-      key: 'sportsShow.golf.stroke',
-      values: { number: strokeCount + (phase === 'address' ? 1 : 0) },
-    }),
-  ],
+  getMeasurementText: (scene, { holes, holeIndex, ball }) =>
+    getDistanceText(scene, getDistance(getGroundPosition(ball), holes[holeIndex].pin)),
 });

@@ -8,10 +8,11 @@ import type { Painter } from '../painter/types';
 import { drawFigure } from './drawFigure';
 
 export const CHOICE_RING_RADIUS = 104;
+export const CHOICE_OFFSET_X = 132;
 const FIGURE_HEIGHT = 130;
 const CHOICES = {
-  left: { offsetX: -132, color: COLORS.accent, posture: mirrorPosture(CONTROL_POSTURE) },
-  right: { offsetX: 132, color: COLORS.success, posture: CONTROL_POSTURE },
+  left: { offsetX: -CHOICE_OFFSET_X, color: COLORS.accent, posture: mirrorPosture(CONTROL_POSTURE) },
+  right: { offsetX: CHOICE_OFFSET_X, color: COLORS.success, posture: CONTROL_POSTURE },
 } as const;
 
 /** Draws the held pose for `direction` inside its progress ring, on that side of the origin. */

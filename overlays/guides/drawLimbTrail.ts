@@ -4,6 +4,8 @@ import { getDistance, interpolatePoint, type Point } from '@/core/math/geometry'
 
 import type { Painter } from '../painter/types';
 
+const TRAIL_WIDTH = 20;
+
 /** Chaikin's corner cutting, which turns the few points of a slow camera into a curve. */
 function smoothPath(points: readonly Point[]): Point[] {
   const innerPoints = points
@@ -27,22 +29,16 @@ function createRibbon(points: readonly Point[], width: number): Point[] {
 }
 
 /** Draws a glowing, tapered stroke that fades with age. `nowMs` is on the clock of the trail's points. */
-export function drawLimbTrail(
-  painter: Painter,
-  trail: LimbTrail,
-  nowMs: number,
-  color: string,
-  width = 20,
-): void {
+export function drawLimbTrail(painter: Painter, trail: LimbTrail, nowMs: number, color: string): void {
   const points = trail.filter(({ timeMs }) => nowMs - timeMs < TRAIL_DURATION_MS);
   if (points.length < 2) return;
   const strength = 1 - (nowMs - points[points.length - 1].timeMs) / TRAIL_DURATION_MS;
-  const ribbon = createRibbon(smoothPath(points), width * strength);
-  painter.drawPolygon(ribbon, { stroke: color, strokeWidth: width, opacity: 0.3 * strength });
+  const ribbon = createRibbon(smoothPath(points), TRAIL_WIDTH * strength);
+  painter.drawPolygon(ribbon, { stroke: color, strokeWidth: TRAIL_WIDTH, opacity: 0.3 * strength });
   painter.drawPolygon(ribbon, {
     fill: COLORS.text,
     stroke: color,
-    strokeWidth: width * 0.2,
+    strokeWidth: TRAIL_WIDTH * 0.2,
     opacity: Math.sqrt(strength),
   });
 }

@@ -35,6 +35,8 @@ export const OUTLINES: Record<Framing, Outline> = {
 
 const HOW_TO_CARD = { width: 132, height: 156 };
 const HOW_TO_BODY_HEIGHT = 96;
+/** Setup's side panel shrinks a landscape stage, which has room beside one player's outline. */
+const LANDSCAPE_HOW_TO_SCALE = 1.9;
 
 export function getFramingColor(player: SessionPlayer): string {
   return player.framingHint === null ? COLORS.success : COLORS.warning;
@@ -48,7 +50,7 @@ export function drawOutline(
   framedDurationMs: number,
 ): void {
   const { path, scale: relativeScale, centerY } = outline;
-  const { area } = player;
+  const area = player.visibleArea;
   const scale = Math.min(relativeScale * area.height, path === FLOOR_OUTLINE ? area.width / 110 : Infinity);
   const color = getFramingColor(player);
   const progress = getFraction(framedDurationMs, 0, FRAMING_DURATION_MS);
@@ -62,19 +64,22 @@ export function drawOutline(
 
 function drawHowTo(scene: Scene, overlay: ActivityOverlay): void {
   const { painter, session } = scene;
-  const x = session.players.length === 1 ? 4 : (session.stage.width - HOW_TO_CARD.width) / 2;
-  const card = { x, y: 100, ...HOW_TO_CARD };
+  const isSolo = session.players.length === 1;
+  const scale = isSolo && session.stage.width > session.stage.height ? LANDSCAPE_HOW_TO_SCALE : 1;
+  const x = isSolo ? 4 * scale : (session.stage.width - HOW_TO_CARD.width) / 2;
+  const card = { x, y: 100, width: HOW_TO_CARD.width * scale, height: HOW_TO_CARD.height * scale };
+  const bodyHeight = HOW_TO_BODY_HEIGHT * scale;
   const animation = overlay.getHowToAnimation(scene);
   const placement = {
     x: getRectCenter(card).x,
-    floorY: card.y + card.height - 16,
-    bodyHeight: HOW_TO_BODY_HEIGHT,
+    floorY: card.y + card.height - 16 * scale,
+    bodyHeight,
   };
   const pose = projectPosture(sampleAnimation(animation, session.clockMs), placement);
   painter.drawRect(card, PILL_STYLE, 22);
   painter.withClip(card, () => {
-    drawFigure(painter, pose, HOW_TO_BODY_HEIGHT, COLORS.text);
-    overlay.drawHowToProps?.(painter, pose, HOW_TO_BODY_HEIGHT, session.clockMs % animation.durationMs);
+    drawFigure(painter, pose, bodyHeight, COLORS.text);
+    overlay.drawHowToProps?.(painter, pose, bodyHeight, session.clockMs % animation.durationMs);
   });
 }
 

@@ -1,3 +1,4 @@
+import { COLORS } from '@/constants/theme';
 import type { Point } from '@/core/math/geometry';
 import { getFraction } from '@/core/math/scalar';
 
@@ -16,10 +17,11 @@ export function drawTimingRing(
 ): void {
   const openness = getFraction(remainingMs, 0, CLOSING_DURATION_MS);
   painter.drawCircle(center, radius, { fill: color, opacity: 0.3 });
-  painter.drawCircle(center, radius, { stroke: color, strokeWidth: 5 });
+  painter.drawCircle(center, radius, { stroke: COLORS.scrim, strokeWidth: 15 });
+  painter.drawCircle(center, radius, { stroke: color, strokeWidth: 8 });
   painter.drawCircle(center, radius * (1 + (INITIAL_RADIUS_RATIO - 1) * openness), {
     stroke: color,
     strokeWidth: 7,
-    opacity: 1 - openness,
+    opacity: 1 - openness ** 2,
   });
 }

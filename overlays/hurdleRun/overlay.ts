@@ -1,15 +1,12 @@
 import { COLORS } from '@/constants/theme';
-import { getNextMove, type Move } from '@/core/activities/hurdleRun/nextMove';
+import { getNextMove } from '@/core/activities/hurdleRun/nextMove';
 import type { HurdleRunState } from '@/core/activities/hurdleRun/rules';
 import { JUMP_DURATION_MS, SPEED_RANGE_M_PER_SEC } from '@/core/activities/hurdleRun/runner';
-import { type Animation, mirrorAnimation } from '@/core/animation/animation';
-import { DUCK_ANIMATION } from '@/core/animation/movements/duck';
-import { JUMP_ANIMATION } from '@/core/animation/movements/jump';
 import { RUN_IN_PLACE_ANIMATION } from '@/core/animation/movements/runInPlace';
-import { SIDE_STEP_ANIMATION } from '@/core/animation/movements/sideStep';
 import { getPlayerPose } from '@/core/avatar/retargetPose';
 import { getFraction } from '@/core/math/scalar';
 import { projectPlacement } from '@/core/physics/perspective';
+import { getCourseUnit } from '@/core/running/courseUnit';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
@@ -17,16 +14,10 @@ import { drawMoveCue } from '../guides/drawMoveCue';
 import { PILL_STYLE } from '../hud/drawPill';
 import { drawBurst } from '../painter/drawBurst';
 import type { ActivityOverlay, Scene } from '../types';
+import { HOW_TO_ANIMATION, MOVE_ANIMATIONS } from './animations';
 import { drawCourse, drawTrackside } from './drawCourse';
 import { drawLandscape } from './drawLandscape';
 import { getLaneXM, TRACK_CAMERA } from './trackCamera';
-
-const MOVE_ANIMATIONS: Record<Move, Animation> = {
-  jump: JUMP_ANIMATION,
-  duck: DUCK_ANIMATION,
-  left: mirrorAnimation(SIDE_STEP_ANIMATION),
-  right: SIDE_STEP_ANIMATION,
-};
 
 const RUNNER_HEIGHT_M = 1.7;
 const JUMP_HEIGHT_M = 0.85;
@@ -35,7 +26,7 @@ const COIN_BURST_DURATION_MS = 350;
 const CUE_CENTER = { x: 270, y: 340 };
 /** A player who jumps when this cue appears takes off in time. */
 const TIMED_CUE_LEAD_MS = 1150;
-const SPEEDOMETER = { center: { x: 62, y: 170 }, radius: 44, startDeg: -130, sweepDeg: 260 };
+const SPEEDOMETER = { center: { x: 62, y: 280 }, radius: 44, startDeg: -130, sweepDeg: 260 };
 
 function drawRunner({ painter, session, appearance }: Scene<HurdleRunState>): void {
   const { state, elapsedMs, players } = session;
@@ -65,15 +56,16 @@ function drawRunner({ painter, session, appearance }: Scene<HurdleRunState>): vo
 function drawSpeedometer({ painter, session, translate }: Scene<HurdleRunState>): void {
   const { center, radius, startDeg, sweepDeg } = SPEEDOMETER;
   const { speedMPerSec, distanceM } = session.state.runner;
+  const { symbol, lengthM } = getCourseUnit(session.settings);
   painter.drawCircle(center, radius + 12, PILL_STYLE);
   painter.drawArc(center, radius, startDeg, sweepDeg, { stroke: COLORS.track, strokeWidth: 10 });
   painter.drawArc(center, radius, startDeg, (sweepDeg * speedMPerSec) / SPEED_RANGE_M_PER_SEC.maximum, {
     stroke: COLORS.success,
     strokeWidth: 10,
   });
-  painter.drawText(String(Math.floor(distanceM)), center, { size: 32, maxWidth: 1.5 * radius });
+  painter.drawText(String(Math.floor(distanceM / lengthM)), center, { size: 32, maxWidth: 1.5 * radius });
   painter.drawText(
-    translate({ key: 'funSports.hurdleRun.meters' }),
+    translate({ key: `profile.units.${symbol}` }),
     { x: center.x, y: center.y + radius - 10 },
     { size: 20 },
   );
@@ -101,5 +93,5 @@ export const HURDLE_RUN_OVERLAY: ActivityOverlay<HurdleRunState> = {
     drawSpeedometer(scene);
     drawNextMove(scene);
   },
-  getHowToAnimation: () => RUN_IN_PLACE_ANIMATION,
+  getHowToAnimation: () => HOW_TO_ANIMATION,
 };

@@ -25,7 +25,7 @@ import { createFinishArch, drawSprites, type ChaseView } from '../sportsShow/cha
 import { createShowOverlay } from '../sportsShow/createShowOverlay';
 import { drawCornerCue } from '../sportsShow/drawCornerCue';
 import { drawRaceProgress } from '../sportsShow/drawRaceProgress';
-import { getRaceTexts } from '../sportsShow/showTexts';
+import { RACE_TEXTS } from '../sportsShow/showTexts';
 import type { Scene } from '../types';
 import { drawKayak, drawPaddle, type Kayaker } from './drawKayak';
 import { createRiverView, drawRiver } from './drawRiver';
@@ -167,5 +167,5 @@ export const KAYAK_OVERLAY = createShowOverlay<KayakGame>({
     drawRaceProgress(scene, race);
     if (race.finishMs === null) drawStrokeGuide(scene, game, view);
   },
-  getHudTexts: getRaceTexts,
+  ...RACE_TEXTS,
 });

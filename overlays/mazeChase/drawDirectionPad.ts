@@ -12,13 +12,13 @@ import { RIVAL_BAR_HEIGHT } from '../hud/drawRivalBar';
 import type { Painter, Transform } from '../painter/types';
 import type { Scene } from '../types';
 import { drawArrow } from './drawArrow';
-import { getPanelX } from './drawPlayerPanel';
+import { getPanel } from './drawPlayerPanel';
 
 const KEY_RECT = { x: -42, y: -62, width: 84, height: 124 };
 const KEY_SPACING = 91;
 const MARGIN = 18;
 const MAZE_BOTTOM_Y = PORTRAIT_AREA.y + PORTRAIT_AREA.height;
-const CROSS = { centerY: 307, spacingX: 57, spacingY: 41, scale: 0.63 };
+const PANEL_ROW = { centerY: 330, maxScale: 0.7 };
 
 /** Draws the pose that steers in `direction` above its arrow, centred on the origin. */
 function drawKey(painter: Painter, direction: Direction, activeColor: string | null): void {
@@ -39,21 +39,20 @@ function drawKey(painter: Painter, direction: Direction, activeColor: string | n
   });
 }
 
-/** One player gets a row beside the camera image, and two players each get a cross beside the maze. */
+/** One player gets a row beside the camera image, and two players each get one beside the maze. */
 function getKeyPlacement(scene: Scene<MazeChaseState>, playerIndex: number, direction: Direction): Transform {
   const { session, safeArea } = scene;
+  const keyIndex = DIRECTIONS.indexOf(direction);
   if (session.players.length === 2) {
-    const { x, y } = DIRECTION_VECTORS[direction];
-    return {
-      x: getPanelX(scene, playerIndex) + x * CROSS.spacingX,
-      y: CROSS.centerY + y * CROSS.spacingY,
-      scale: CROSS.scale,
-    };
+    const { x, maxWidth } = getPanel(scene, playerIndex);
+    const scale = Math.min(PANEL_ROW.maxScale, maxWidth / (DIRECTIONS.length * KEY_SPACING));
+    const offsetX = (keyIndex - (DIRECTIONS.length - 1) / 2) * KEY_SPACING * scale;
+    return { x: x + offsetX, y: PANEL_ROW.centerY, scale };
   }
   const bottom =
     safeArea.y + safeArea.height - MARGIN - (session.settings.rivalTimeline ? RIVAL_BAR_HEIGHT + 4 : 0);
   const scale = Math.max(0.5, Math.min(1, (bottom - MAZE_BOTTOM_Y) / KEY_RECT.height));
-  const x = MARGIN + KEY_RECT.width / 2 + DIRECTIONS.indexOf(direction) * KEY_SPACING;
+  const x = MARGIN + KEY_RECT.width / 2 + keyIndex * KEY_SPACING;
   return { x, y: bottom - (scale * KEY_RECT.height) / 2, scale };
 }
 

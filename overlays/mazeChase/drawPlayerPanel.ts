@@ -6,20 +6,25 @@ import type { MazeChaseState, Runner } from '@/core/activities/mazeChase/types';
 import type { Point } from '@/core/math/geometry';
 import { clamp } from '@/core/math/scalar';
 
-import { MIN_SHOWN_COMBO } from '../hud/drawHud';
+import { getComboText, MIN_SHOWN_COMBO } from '../hud/drawHud';
+import { MAIN_NUMBER_SIZE } from '../hud/layout';
 import { drawArt } from '../painter/drawArt';
 import type { Painter } from '../painter/types';
 import type { Scene } from '../types';
 
 const HEART_SIZE = 42;
-const PANEL_WIDTH = LANDSCAPE_AREA.x;
 const TOP_ROW_HEIGHT = 82;
 
-/** Returns the centre of the space between a landscape maze and the player's edge of the screen. */
-export function getPanelX({ session, safeArea }: Scene<MazeChaseState>, playerIndex: number): number {
-  return playerIndex === 0
-    ? (safeArea.x + PANEL_WIDTH) / 2
-    : (safeArea.x + safeArea.width + session.stage.width - PANEL_WIDTH) / 2;
+/** Returns the centre and the usable width of the space between a landscape maze and the player's edge of the screen. */
+export function getPanel(
+  { session, safeArea }: Scene<MazeChaseState>,
+  playerIndex: number,
+): { x: number; maxWidth: number } {
+  const [left, right] =
+    playerIndex === 0
+      ? [safeArea.x, LANDSCAPE_AREA.x]
+      : [session.stage.width - LANDSCAPE_AREA.x, safeArea.x + safeArea.width];
+  return { x: (left + right) / 2, maxWidth: right - left - 16 };
 }
 
 function drawLives(painter: Painter, lifeCount: number, center: Point): void {
@@ -32,18 +37,18 @@ function drawLives(painter: Painter, lifeCount: number, center: Point): void {
 /** Draws the player's score, lives and combo above a portrait maze, or beside a landscape one. */
 export function drawPlayerPanel(scene: Scene<MazeChaseState>, { playerIndex, lives }: Runner): void {
   const { painter, session, safeArea, translate } = scene;
-  const { score, combo } = session.players[playerIndex];
-  const comboText = combo >= MIN_SHOWN_COMBO ? translate({ key: 'activity.combo', values: { combo } }) : '';
-  const comboStyle = { size: 34, color: COLORS.highlight };
+  const player = session.players[playerIndex];
+  const { score, combo } = player;
+  const comboStyle = { size: 30, color: COLORS.highlight };
   if (session.players.length === 2) {
-    const x = getPanelX(scene, playerIndex);
+    const { x, maxWidth } = getPanel(scene, playerIndex);
     painter.drawText(
       String(score),
-      { x, y: 120 },
-      { size: 84, maxWidth: PANEL_WIDTH - 16, color: PLAYER_COLORS[playerIndex], hasOutline: true },
+      { x, y: 150 },
+      { size: MAIN_NUMBER_SIZE, maxWidth, color: PLAYER_COLORS[playerIndex], hasOutline: true },
     );
-    drawLives(painter, lives.count, { x, y: 176 });
-    painter.drawText(comboText, { x, y: 210 }, { ...comboStyle, size: 26 });
+    drawLives(painter, lives.count, { x, y: 232 });
+    painter.drawText(getComboText(scene, player), { x, y: 268 }, { ...comboStyle, maxWidth });
     return;
   }
   const top = safeArea.y + TOP_ROW_HEIGHT;
@@ -52,8 +57,11 @@ export function drawPlayerPanel(scene: Scene<MazeChaseState>, { playerIndex, liv
   painter.drawText(
     String(score),
     { x: width / 2, y },
-    { size: clamp(PORTRAIT_AREA.y - top, 70, 140), maxWidth: 240, hasOutline: true },
+    { size: clamp(PORTRAIT_AREA.y - top, 70, MAIN_NUMBER_SIZE), maxWidth: 240, hasOutline: true },
   );
   drawLives(painter, lives.count, { x: 76, y });
-  painter.drawText(comboText, { x: width - 76, y }, { ...comboStyle, maxWidth: 128 });
+  if (combo < MIN_SHOWN_COMBO) return;
+  const x = width - 76;
+  painter.drawText(String(combo), { x, y: y - 14 }, { ...comboStyle, size: 64, maxWidth: 128 });
+  painter.drawText(translate({ key: 'mazeChase.combo' }), { x, y: y + 32 }, comboStyle);
 }

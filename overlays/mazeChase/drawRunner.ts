@@ -1,3 +1,4 @@
+import { CROWN_ART } from '@/assets/art/crown';
 import { HEADBAND_PATH, HOPPER_ART } from '@/assets/art/mazeChase';
 import { ICE_BLOCK_ART } from '@/assets/art/pickups';
 import { MAGNET_RADIUS } from '@/core/activities/mazeChase/collisions';
@@ -20,6 +21,7 @@ interface HopperPose {
   /** 0 on the floor and 1 at the top of a running hop. */
   lift: number;
   isDizzy: boolean;
+  hasCrown: boolean;
 }
 
 /** In tiles. */
@@ -30,7 +32,7 @@ const VICTORY_HOP_MS = 450;
 const ELIMINATED_OPACITY = 0.35;
 
 /** Draws in the art's units, centred on the origin. */
-function drawHopper(painter: Painter, color: string, { gaze, lift, isDizzy }: HopperPose): void {
+function drawHopper(painter: Painter, color: string, { gaze, lift, isDizzy, hasCrown }: HopperPose): void {
   painter.withTransform(
     { y: -16 * lift, rotationDeg: 8 * gaze.x, scaleX: 1.05 - 0.1 * lift, scaleY: 0.95 + 0.1 * lift },
     () => {
@@ -41,6 +43,7 @@ function drawHopper(painter: Painter, color: string, { gaze, lift, isDizzy }: Ho
       });
       drawArt(painter, HOPPER_ART.body, 100, {});
       painter.drawPath(HEADBAND_PATH, { fill: color, stroke: color, strokeWidth: 3 });
+      if (hasCrown) drawArt(painter, CROWN_ART, 52, { y: -50 });
       if (isDizzy) return drawArt(painter, HOPPER_ART.dizzyFace, 100, {});
       drawArt(painter, HOPPER_ART.face, 100, { x: gaze.x * 9, y: gaze.y * 4 });
       drawArt(painter, HOPPER_ART.mouth, 100, {
@@ -53,7 +56,7 @@ function drawHopper(painter: Painter, color: string, { gaze, lift, isDizzy }: Ho
 }
 
 /** Draws in tiles: the runner, which hops once per tile, its power-ups and its buffered turn. */
-export function drawRunner({ painter, session }: Scene<MazeChaseState>, runner: Runner): void {
+export function drawRunner({ painter, session, appearance }: Scene<MazeChaseState>, runner: Runner): void {
   const { state, elapsedMs } = session;
   const { direction, bufferedDirection } = runner;
   const position = getMoverPosition(runner);
@@ -79,7 +82,12 @@ export function drawRunner({ painter, session }: Scene<MazeChaseState>, runner: 
   const opacity = isEliminated && state.phase === 'playing' ? ELIMINATED_OPACITY : 1;
   painter.withTransform({ ...position, scale: RUNNER_SIZE / 100, opacity }, () => {
     painter.drawCircle({ x: 0, y: 0 }, 60, { fill: color, opacity: 0.45 });
-    drawHopper(painter, color, { gaze, lift, isDizzy });
+    drawHopper(painter, color, {
+      gaze,
+      lift,
+      isDizzy,
+      hasCrown: appearance.hasCrown && runner.playerIndex === 0,
+    });
     if (isDizzy) drawDizzyStars(painter, { x: 0, y: -52 }, 50, elapsedMs);
     if (elapsedMs < runner.freezeEndMs) drawArt(painter, ICE_BLOCK_ART, 125, { y: -8 });
   });

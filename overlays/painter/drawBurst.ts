@@ -32,12 +32,12 @@ export function drawBurst(painter: Painter, burst: Burst): void {
   if (progress < 0 || progress >= 1) return;
   for (let index = 0; index < particleCount; index++) {
     const key = Math.round(burst.seed) * 101 + index * 3;
-    const angle = ((index + hashToFraction(key)) / particleCount) * 2 * Math.PI;
+    const angleRad = ((index + hashToFraction(key)) / particleCount) * 2 * Math.PI;
     const distance = radius * (0.45 + 0.55 * hashToFraction(key + 1)) * easeOut(progress);
     painter.drawCircle(
       {
-        x: center.x + Math.cos(angle) * distance,
-        y: center.y + Math.sin(angle) * distance + fallDistance * progress ** 2,
+        x: center.x + Math.cos(angleRad) * distance,
+        y: center.y + Math.sin(angleRad) * distance + fallDistance * progress ** 2,
       },
       particleRadius * (0.5 + hashToFraction(key + 2)) * (1 - progress),
       colors[index % colors.length],

@@ -22,7 +22,7 @@ export interface Typefaces {
   chinese: SkTypeface;
 }
 
-export interface ShapedText {
+interface ShapedText {
   font: SkFont;
   width: number;
 }
@@ -35,7 +35,6 @@ export interface SkiaResources {
   shapeText(text: string): ShapedText;
   /** Calls `draw` with the fill paint and then with the stroke paint of `style`. */
   applyStyle(style: Style, opacity: number, draw: (paint: SkPaint) => void): void;
-  dispose(): void;
 }
 
 // Values of Skia's enums, whose module cannot be imported without the native runtime.
@@ -108,15 +107,12 @@ export function createSkiaResources(skia: SkiaApi, typefaces: Typefaces): SkiaRe
       const opacity = inheritedOpacity * (style.opacity ?? 1);
       if (opacity <= 0) return;
       if (style.fill) applyFill(style.fill, opacity, draw);
-      if (!style.stroke) return;
-      setColor(strokePaint, style.stroke, opacity);
-      strokePaint.setStrokeWidth(style.strokeWidth ?? 1);
+      const { stroke, strokeWidth = 1 } = style;
+      // Skia draws a hairline at width 0, and keeps the previous width for a negative one.
+      if (!stroke || strokeWidth <= 0) return;
+      setColor(strokePaint, stroke, opacity);
+      strokePaint.setStrokeWidth(strokeWidth);
       applyStroke(style.dashLength, draw);
-    },
-    dispose() {
-      paths.clear();
-      layers.clear();
-      for (const resource of [latinFont, chineseFont, fillPaint, strokePaint]) resource.dispose();
     },
   };
 }

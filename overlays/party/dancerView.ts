@@ -17,6 +17,8 @@ export interface DancerView {
 
 const MAX_LABEL_WIDTH = 360;
 const LANE_CLEARANCE = 36;
+/** Two players have their combo and star meter at the bottom. */
+const METER_CLEARANCE = 130;
 
 export function getDancerView({ session }: Scene<PartyState>, player: SessionPlayer): DancerView | null {
   const dancer = session.state.dancers[player.index];
@@ -32,7 +34,11 @@ export function drawBodyLabel(
   drop: number,
   style: TextStyle,
 ): void {
-  const maxY = scene.session.players.length === 1 ? getLane(scene).rect.y - LANE_CLEARANCE : Infinity;
+  const { session, safeArea } = scene;
+  const maxY =
+    session.players.length === 1
+      ? getLane(scene).rect.y - LANE_CLEARANCE
+      : safeArea.y + safeArea.height - METER_CLEARANCE;
   const center = {
     x: clamp(anchor.x, area.x + MAX_LABEL_WIDTH / 2, area.x + area.width - MAX_LABEL_WIDTH / 2),
     y: Math.min(anchor.y + drop * bodyHeight, maxY),

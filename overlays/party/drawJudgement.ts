@@ -31,7 +31,7 @@ function drawTargetEffect(
 ): void {
   const radius = TARGET_RADIUS * view.bodyHeight;
   const opacity = 1 - progress;
-  for (const center of computeTargetPositions(move, view.anchor, view.bodyHeight, view.player.area)) {
+  for (const center of computeTargetPositions(move, view.anchor, view.bodyHeight, view.player.visibleArea)) {
     if (grade === 'miss') {
       const fall = { x: center.x, y: center.y + 4 * radius * progress ** 2, rotationDeg: 120 * progress };
       drawArt(painter, TARGET_STYLES[move.targets.length - 1].art, 2 * radius * opacity, {

@@ -4,7 +4,8 @@ import type { PartyState } from '@/core/activities/party/types';
 import { sampleAnimation } from '@/core/animation/animation';
 import { projectPosture } from '@/core/animation/projectPosture';
 import { addScaled } from '@/core/animation/vector3';
-import type { Point } from '@/core/math/geometry';
+import { interpolatePoint, type Point } from '@/core/math/geometry';
+import { getFraction } from '@/core/math/scalar';
 
 import { drawAvatar } from '../avatar/drawAvatar';
 import { drawFigure } from '../guides/drawFigure';
@@ -27,19 +28,22 @@ function drawPictogram(painter: Painter, move: Move, center: Point, height: numb
   });
 }
 
-/** Previews the coming moves, beside the account holder's avatar, who dances them. */
+/** Shows the track's progress and the coming moves, beside the account holder's avatar, who dances them. */
 export function drawLane(scene: Scene<PartyState>): void {
   const { painter, session, appearance } = scene;
   const { chart, choreography } = session.state;
-  const { rect, marker, beatStep, figureHeight, coach } = getLane(scene);
+  const { rect, marker, beatStep, figureHeight, progressLine, coach } = getLane(scene);
   const { position, pulse, section } = getBeat(scene);
   const radius = Math.min(rect.width, rect.height) / 2;
   const getLanePoint = (beatsAhead: number): Point => ({
     x: marker.x + beatStep.x * beatsAhead,
     y: marker.y + beatStep.y * beatsAhead,
   });
+  const trackProgress = getFraction(position * chart.track.beatMs, 0, chart.track.durationMs);
 
   painter.drawRect(rect, PILL_STYLE, 28);
+  painter.drawLine(...progressLine, COLORS.track, 8);
+  painter.drawLine(progressLine[0], interpolatePoint(...progressLine, trackProgress), COLORS.text, 8);
   painter.drawCircle(marker, radius - 6, { fill: COLORS.highlight, opacity: 0.1 + 0.25 * pulse });
   painter.drawCircle(marker, radius - 6, { stroke: COLORS.highlight, strokeWidth: 3 + 5 * pulse });
   painter.withClip(rect, () => {

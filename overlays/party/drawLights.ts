@@ -49,10 +49,10 @@ function drawLevelBars(
 
 function drawConfetti({ painter, bounds }: Scene<PartyState>, beat: Beat, colors: readonly string[]): void {
   for (let index = 0; index < CONFETTI_COUNT; index++) {
-    const angle = beat.position * 2 + index;
-    const x = bounds.x + bounds.width * hashToFraction(index) + 18 * Math.sin(angle / 2);
+    const angleRad = beat.position * 2 + index;
+    const x = bounds.x + bounds.width * hashToFraction(index) + 18 * Math.sin(angleRad / 2);
     const y = bounds.y + bounds.height * ((beat.position / CONFETTI_FALL_BEATS + index / CONFETTI_COUNT) % 1);
-    const end = { x: x + 14 * Math.cos(angle), y: y + 14 * Math.sin(angle) };
+    const end = { x: x + 14 * Math.cos(angleRad), y: y + 14 * Math.sin(angleRad) };
     painter.drawLine({ x, y }, end, colors[index % colors.length], 7);
   }
 }

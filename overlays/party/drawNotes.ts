@@ -25,7 +25,7 @@ function drawTargets(
 ): void {
   const { color, art } = TARGET_STYLES[move.targets.length - 1];
   const radius = TARGET_RADIUS * view.bodyHeight * entrance;
-  const centers = computeTargetPositions(move, view.anchor, view.bodyHeight, view.player.area);
+  const centers = computeTargetPositions(move, view.anchor, view.bodyHeight, view.player.visibleArea);
   for (const center of centers) drawTimingRing(painter, center, radius, remainingMs, color);
   for (const center of centers) drawArt(painter, art, 2 * radius, center);
 }

@@ -7,14 +7,17 @@ import type { PartyState } from '@/core/activities/party/types';
 import { getRectCenter, type Point } from '@/core/math/geometry';
 import type { SessionPlayer } from '@/core/session/types';
 
-import { MIN_SHOWN_COMBO } from '../hud/drawHud';
+import { getComboText } from '../hud/drawHud';
 import { PILL_STYLE } from '../hud/drawPill';
+import { getPlayerSlot, MAIN_NUMBER_SIZE } from '../hud/layout';
 import { drawArt } from '../painter/drawArt';
 import type { Scene } from '../types';
 import { getBeat } from './getBeat';
 
 const METER_WIDTH = 320;
 const METER_HEIGHT = 28;
+/** The lane between two players, with its margins. */
+const LANE_WIDTH = 120;
 
 function drawStarMeter(scene: Scene<PartyState>, playerIndex: number, { x, y }: Point): void {
   const { painter, session } = scene;
@@ -37,27 +40,41 @@ function drawStarMeter(scene: Scene<PartyState>, playerIndex: number, { x, y }: 
   }
 }
 
-/** Draws the player's score, combo, multiplier and progress towards the stars. */
+/** Draws the player's score and progress towards the stars. */
 export function drawScoreboard(scene: Scene<PartyState>, player: SessionPlayer): void {
-  const { painter, session, safeArea, translate } = scene;
+  const { painter, session, safeArea } = scene;
   const { x } = getRectCenter(player.area);
   const isSolo = session.players.length === 1;
-  const size = isSolo ? 132 : 72;
-  const y = safeArea.y + (isSolo ? 144 : 38);
-  drawStarMeter(scene, player.index, { x, y: safeArea.y + (isSolo ? 46 : safeArea.height - 30) });
-  painter.drawText(
-    String(player.score),
-    { x, y },
-    { size, color: isSolo ? COLORS.text : PLAYER_COLORS[player.index], hasOutline: true },
-  );
+  const meterY = safeArea.y + (isSolo ? 46 : safeArea.height - 30);
+  const { maxWidth, ...scoreCenter } = isSolo
+    ? { x, y: safeArea.y + 144, maxWidth: 480 }
+    : getPlayerSlot(scene, player.index, LANE_WIDTH);
+  drawStarMeter(scene, player.index, { x, y: meterY });
+  painter.drawText(String(player.score), scoreCenter, {
+    size: MAIN_NUMBER_SIZE,
+    maxWidth,
+    color: isSolo ? COLORS.text : PLAYER_COLORS[player.index],
+    hasOutline: true,
+  });
+}
+
+/** Two players have it at the bottom, because a line below their score would be among the notes. */
+export function drawCombo(scene: Scene<PartyState>, player: SessionPlayer): void {
+  const { painter, session, safeArea, translate } = scene;
+  const isSolo = session.players.length === 1;
   const multiplier = getMultiplier(player, getBeat(scene).section);
   const texts = [
-    player.combo >= MIN_SHOWN_COMBO && translate({ key: 'activity.combo', values: { combo: player.combo } }),
+    getComboText(scene, player),
     multiplier > 1 && translate({ key: 'party.multiplier', values: { multiplier } }),
   ];
   painter.drawText(
     texts.filter(Boolean).join(' · '),
-    { x, y: y + size * 0.42 + 26 },
-    { size: 44, maxWidth: isSolo ? 420 : 290, color: COLORS.highlight, hasOutline: true },
+    { x: getRectCenter(player.area).x, y: safeArea.y + (isSolo ? 230 : safeArea.height - 78) },
+    {
+      size: 44,
+      maxWidth: isSolo ? 420 : 290,
+      color: isSolo ? COLORS.highlight : COLORS.text,
+      hasOutline: true,
+    },
   );
 }

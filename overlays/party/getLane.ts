@@ -12,6 +12,8 @@ interface Lane {
   /** The offset of a move that is one beat away. */
   beatStep: Point;
   figureHeight: number;
+  /** The start and the end of the track's progress bar. */
+  progressLine: readonly [Point, Point];
   coach: Placement;
 }
 
@@ -24,6 +26,10 @@ export function getLane({ session: { stage, players, settings }, safeArea }: Sce
       marker: { x: 194, y: bottom - 62 },
       beatStep: { x: 84, y: 0 },
       figureHeight: 88,
+      progressLine: [
+        { x: 160, y: bottom - 124 },
+        { x: stage.width - 36, y: bottom - 124 },
+      ],
       coach: { x: 68, floorY: bottom - 2, bodyHeight: 130 },
     };
   }
@@ -33,6 +39,10 @@ export function getLane({ session: { stage, players, settings }, safeArea }: Sce
     marker: { x, y: bottom - 192 },
     beatStep: { x: 0, y: -84 },
     figureHeight: 70,
+    progressLine: [
+      { x: x + 52, y: 36 },
+      { x: x + 52, y: bottom - 168 },
+    ],
     coach: { x, floorY: bottom, bodyHeight: 110 },
   };
 }

@@ -17,7 +17,7 @@ import { drawJudgement } from './drawJudgement';
 import { drawLane } from './drawLane';
 import { drawLights } from './drawLights';
 import { drawNotes } from './drawNotes';
-import { drawScoreboard } from './drawScoreboard';
+import { drawCombo, drawScoreboard } from './drawScoreboard';
 import { drawTitles } from './drawTitles';
 
 const HOW_TO_NOTES = [
@@ -46,11 +46,15 @@ export const PARTY_OVERLAY: ActivityOverlay<PartyState> = {
     const { phase, players } = scene.session;
     drawLights(scene);
     if (phase === 'paused') return;
-    drawLane(scene);
+    // Two players' targets can overlap the lane between them, and one player's legs the lane below.
+    if (players.length === 2) drawLane(scene);
+    else drawCombo(scene, players[0]);
     for (const player of players) {
       drawScoreboard(scene, player);
       drawDancer(scene, player);
     }
+    if (players.length === 1) drawLane(scene);
+    else for (const player of players) drawCombo(scene, player);
     drawTitles(scene);
   },
   getHudTexts: () => [],

@@ -7,20 +7,24 @@ import { getScorecardTotals } from '@/core/activities/sportsShow/scorecard';
 import { mirrorAnimation } from '@/core/animation/animation';
 import { turnAnimation } from '@/core/animation/keyframeHelpers';
 import { KICK_ANIMATION } from '@/core/animation/movements/kick';
+import { getFraction } from '@/core/math/scalar';
 import { advanceBall } from '@/core/physics/ballFlight';
 import { projectPlacement, projectPoint } from '@/core/physics/perspective';
+import { JOINTS } from '@/core/pose/keypoints';
+import type { Pose } from '@/core/pose/types';
 
 import { drawGroundShadow } from '../avatar/drawGroundShadow';
 import { drawTimingRing } from '../guides/drawTimingRing';
 import { drawTrail } from '../guides/drawTrail';
 import { drawArt } from '../painter/drawArt';
 import { drawBurst } from '../painter/drawBurst';
+import type { Painter } from '../painter/types';
 import { createShowOverlay } from '../sportsShow/createShowOverlay';
 import { drawCornerCue } from '../sportsShow/drawCornerCue';
 import { drawPlayer } from '../sportsShow/drawPlayer';
 import { drawRivalBench } from '../sportsShow/drawRivalBench';
 import { drawStandings } from '../sportsShow/drawStandings';
-import { getResultText } from '../sportsShow/showTexts';
+import { getResultText, getSpeedText } from '../sportsShow/showTexts';
 import type { Scene } from '../types';
 import { drawKeeper } from './drawKeeper';
 import { drawStadium, PENALTY_CAMERA } from './drawStadium';
@@ -33,7 +37,17 @@ const OPEN_SIDE_X_M = 2.7;
 const MIN_OPENING_M = 0.4;
 const PULSE_PERIOD_MS = 700;
 const BURST_DURATION_MS = 800;
-const KM_PER_HOUR_PER_M_PER_SEC = 3.6;
+/** Times within `KICK_ANIMATION`. */
+const HOW_TO_FLIGHT_MS = { start: 820, end: 1200 };
+
+function drawHowToBall(painter: Painter, pose: Pose, bodyHeight: number, timeMs: number): void {
+  const flight = getFraction(timeMs, HOW_TO_FLIGHT_MS.start, HOW_TO_FLIGHT_MS.end);
+  const { x, y } = pose[JOINTS.left.ankle];
+  drawArt(painter, FOOTBALL_ART, 0.18 * bodyHeight, {
+    x: x + (0.3 + flight) * bodyHeight,
+    y: y - (0.05 + 0.5 * flight) * bodyHeight,
+  });
+}
 
 function drawBall({ painter, session }: Scene, game: PenaltyKickGame): void {
   const { ball, strike, phase } = game;
@@ -58,7 +72,7 @@ function drawBall({ painter, session }: Scene, game: PenaltyKickGame): void {
 }
 
 function drawAction(scene: Scene, game: PenaltyKickGame): void {
-  const { painter, session, translate } = scene;
+  const { painter, session } = scene;
   const { phase, outcome, strike, keeperPosition } = game;
   const isBallBehindKeeper = game.ball.position[2] > GOAL.distanceM;
   if (isBallBehindKeeper) drawBall(scene, game);
@@ -76,7 +90,7 @@ function drawAction(scene: Scene, game: PenaltyKickGame): void {
   drawPlayer(scene, KICKER_PLACEMENT, { view: 'back' });
   drawStandings(scene, getScorecardTotals(game.scorecard), 'goals');
   if (phase === 'ready') {
-    const isLeftOpen = keeperPosition.x > 0;
+    const isLeftOpen = (keeperPosition.x || game.keeperSides[game.kickIndex]) > 0;
     drawCornerCue(
       scene,
       isLeftOpen ? LEFTWARD_KICK_ANIMATION : KICK_ANIMATION,
@@ -84,8 +98,7 @@ function drawAction(scene: Scene, game: PenaltyKickGame): void {
     );
   }
   if (!strike) return;
-  const speed = Math.round(strike.speedMPerSec * KM_PER_HOUR_PER_M_PER_SEC);
-  painter.drawText(translate({ key: 'sportsShow.penaltyKick.speed', values: { speed } }), SPEED_POSITION, {
+  painter.drawText(getSpeedText(scene, strike.speedMPerSec, 'kmPerHour'), SPEED_POSITION, {
     size: 44,
     hasOutline: true,
   });
@@ -102,14 +115,15 @@ function drawAction(scene: Scene, game: PenaltyKickGame): void {
 
 export const PENALTY_KICK_OVERLAY = createShowOverlay<PenaltyKickGame>({
   howToAnimation: KICK_ANIMATION,
+  drawHowToProps: drawHowToBall,
   drawVenue: ({ painter, bounds }) =>
     painter.drawLayer('penalty-stadium', bounds, () => drawStadium(painter, bounds)),
   drawAction,
-  getHudTexts: (scene, { kickIndex, scorecard }) => [
-    scene.translate({
+  getProgressText: ({ translate }, { kickIndex }) =>
+    translate({
       key: 'sportsShow.penaltyKick.progress',
       values: { number: kickIndex + 1, total: KICK_COUNT },
     }),
+  getMeasurementText: (scene, { scorecard }) =>
     getResultText(scene, getScorecardTotals(scorecard)[0], 'goals'),
-  ],
 });

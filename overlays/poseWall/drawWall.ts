@@ -1,7 +1,7 @@
 import { OUTFIT_TONES } from '@/assets/art/avatar/palettes';
 import { COLORS } from '@/constants/theme';
 import type { PoseWallState } from '@/core/activities/poseWall/rules';
-import type { Figure } from '@/core/activities/poseWall/walls';
+import type { Figure, Wall } from '@/core/activities/poseWall/walls';
 import { hashToFraction } from '@/core/math/random';
 import { getFraction } from '@/core/math/scalar';
 import { projectPoint } from '@/core/physics/perspective';
@@ -49,12 +49,13 @@ function drawCutOut(painter: Painter, { pose, x }: Figure, margin: number, color
   });
 }
 
-function drawIntactWall(
-  { painter, session }: Scene<PoseWallState>,
+/** Draws in body heights, from the centre of the wall's foot. */
+export function drawIntactWall(
+  painter: Painter,
+  { index, figures }: Pick<Wall, 'index' | 'figures'>,
   halfWidth: number,
   rimColor: string,
 ): void {
-  const { index, figures } = session.state.wall;
   const { base, shade } = WALL_TONES[index % WALL_TONES.length];
   const rect = { x: -halfWidth, y: -WALL_HEIGHT, width: 2 * halfWidth, height: WALL_HEIGHT };
   painter.withClip(rect, () => {
@@ -113,6 +114,6 @@ export function drawWall(
   scene.painter.withTransform({ ...projectPoint(camera, [0, 0, depth]), opacity }, () => {
     if (outcome && !outcome.isPassed)
       drawFlyingBricks(scene.painter, wall.index, wallHalfWidth, exitProgress);
-    else drawIntactWall(scene, wallHalfWidth, isFitting ? COLORS.success : COLORS.text);
+    else drawIntactWall(scene.painter, wall, wallHalfWidth, isFitting ? COLORS.success : COLORS.text);
   });
 }

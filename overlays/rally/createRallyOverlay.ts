@@ -5,15 +5,17 @@ import type { Rect } from '@/core/math/geometry';
 import { drawHeldArt } from '../avatar/drawHeldArt';
 import { getPlayerBounds } from '../getPlayerBounds';
 import { drawMoveCue } from '../guides/drawMoveCue';
+import { getComboText } from '../hud/drawHud';
+import { MAIN_NUMBER_SIZE } from '../hud/layout';
 import type { ActivityOverlay } from '../types';
 import { drawAthlete } from './drawAthlete';
 import { drawBall, drawBallShadow, getViewedBallPosition } from './drawBall';
 import { drawStepMarker, drawSwingTiming } from './drawGuides';
-import { drawScoreboard } from './drawScoreboard';
+import { drawCall, drawPoints } from './drawScoreboard';
 import type { RallyView, Venue } from './types';
 
 const DIVIDER_WIDTH = 6;
-const MOVE_CUE_CENTER = { x: 160, y: 150 };
+const MOVE_CUE_CENTER = { x: 155, y: 270 };
 
 function drawView(view: RallyView, bounds: Rect): void {
   const { scene, venue, camera, playerIndex } = view;
@@ -24,6 +26,8 @@ function drawView(view: RallyView, bounds: Rect): void {
   painter.drawLayer(`${scene.session.settings.activityId}-hall`, bounds, () =>
     venue.drawHall(painter, camera, bounds),
   );
+  // A high shuttle flies in front of the points.
+  drawPoints(scene);
   drawAthlete(view, 1 - playerIndex);
   if (isBallHidden) drawBall(view);
   venue.drawNet(painter, camera);
@@ -38,7 +42,7 @@ function drawView(view: RallyView, bounds: Rect): void {
 export function createRallyOverlay(venue: Venue): ActivityOverlay<RallyState> {
   return {
     drawActivity(scene) {
-      const { painter, session, bounds } = scene;
+      const { painter, session, bounds, safeArea } = scene;
       const { players, state, stage } = session;
       for (const { index, area } of players) {
         const viewBounds = getPlayerBounds(scene, index);
@@ -48,19 +52,26 @@ export function createRallyOverlay(venue: Venue): ActivityOverlay<RallyState> {
       }
       if (players.length === 2) {
         painter.drawRect(
-          { ...bounds, x: (stage.width - DIVIDER_WIDTH) / 2, width: DIVIDER_WIDTH },
+          {
+            ...bounds,
+            x: (stage.width - DIVIDER_WIDTH) / 2,
+            y: safeArea.y + MAIN_NUMBER_SIZE,
+            width: DIVIDER_WIDTH,
+          },
           COLORS.background,
         );
       } else if (state.phase === 'serve' && players[0].count === 0) {
         drawMoveCue(scene, MOVE_CUE_CENTER, venue.howToAnimation, 'funSports.rally.swing');
       }
-      if (state.phase === 'point' || state.phase === 'gameOver') drawScoreboard(scene);
+      if (state.phase === 'point' || state.phase === 'gameOver') drawCall(scene);
     },
-    getHudTexts({ session: { players, state }, translate }) {
-      const [firstText, ...otherTexts] = players.map(({ score }) =>
-        translate({ key: 'funSports.score', values: { score } }),
+    getHudTexts(scene) {
+      const { players } = scene.session;
+      const [leftText, rightText = getComboText(scene, players[0])] = players.map(({ score }) =>
+        scene.translate({ key: 'funSports.score', values: { score } }),
       );
-      return [firstText, state.points.join(' : '), ...otherTexts];
+      const { width, height } = scene.session.stage;
+      return height > width ? [leftText, rightText] : [leftText, '', '', rightText];
     },
     getHowToAnimation: () => venue.howToAnimation,
     drawHowToProps: (painter, pose, bodyHeight) =>

@@ -55,14 +55,17 @@ export function drawAthlete({ scene, venue, camera, playerIndex }: RallyView, at
     ? getPlayerPose(player, localPlacement)
     : projectPosture(getComputerPosture(session.state, athleteIndex, session.elapsedMs), localPlacement);
   const expression = getReaction(session.state, athleteIndex) ?? 'focused';
+  const drawRacket = (): void =>
+    drawHeldArt(painter, venue.racketArt, venue.racketSize * placement.bodyHeight, pose, racketHand);
   drawGroundShadow(painter, placement);
   // A player at the far end faces the viewer, so their mirrored pose is reflected back.
   painter.withTransform({ x: placement.x, scaleX: player && !isNear ? -1 : 1 }, () => {
+    if (isNear) drawRacket();
     drawAvatar(painter, pose, placement.bodyHeight, {
       ...getAppearance(scene, athleteIndex),
       view: isNear ? 'back' : 'front',
       expression,
     });
-    drawHeldArt(painter, venue.racketArt, venue.racketSize * placement.bodyHeight, pose, racketHand);
+    if (!isNear) drawRacket();
   });
 }

@@ -1,35 +1,61 @@
 import { COLORS, CONFETTI_COLORS, PLAYER_COLORS } from '@/constants/theme';
 import type { RallyState } from '@/core/activities/rally/types';
+import type { Point } from '@/core/math/geometry';
 import { easeOut, getFraction } from '@/core/math/scalar';
 
-import { PILL_STYLE } from '../hud/drawPill';
+import { drawPill } from '../hud/drawPill';
+import { getTopNumberCenter, MAIN_NUMBER_SIZE } from '../hud/layout';
 import { drawBurst } from '../painter/drawBurst';
 import type { Scene } from '../types';
 
-const PANEL = { x: -150, y: -84, width: 300, height: 168 };
-const PORTRAIT_CENTER = { x: 270, y: 170 };
-/** Beside the court for one player, and between the two views for two. */
-const LANDSCAPE_CENTERS = [
-  { x: 155, y: 190 },
-  { x: 480, y: 190 },
-];
+/** A portrait screen has its points below the top row. */
+const PORTRAIT_OFFSET_Y = 84;
+const CALL_OFFSET_Y = 106;
 const ENTRY_DURATION_MS = 250;
 const CONFETTI_DURATION_MS = 2200;
+
+function getPointsCenter(scene: Scene): Point {
+  const { width, height } = scene.session.stage;
+  const { x, y } = getTopNumberCenter(scene);
+  return { x, y: height > width ? y + PORTRAIT_OFFSET_Y : y };
+}
+
+export function drawPoints(scene: Scene<RallyState>): void {
+  const { painter, session } = scene;
+  if (session.phase === 'paused') return;
+  const { x, y } = getPointsCenter(scene);
+  const size = MAIN_NUMBER_SIZE;
+  painter.drawText(':', { x, y: y - 0.08 * size }, { size: 0.8 * size, hasOutline: true });
+  session.state.points.forEach((points, index) =>
+    painter.drawText(
+      String(points),
+      { x: x + (index === 0 ? -0.2 : 0.2) * size, y },
+      {
+        size,
+        align: index === 0 ? 'right' : 'left',
+        color: PLAYER_COLORS[index],
+        maxWidth: 1.05 * size,
+        hasOutline: true,
+      },
+    ),
+  );
+}
 
 function getCallKey({ shot, shotCount }: RallyState): string {
   return `funSports.rally.calls.${shot?.trajectory.fault?.type ?? (shotCount === 1 ? 'ace' : 'winner')}`;
 }
 
-/** Shows the umpire's call and the points between two rallies. */
-export function drawScoreboard({ painter, session, translate }: Scene<RallyState>): void {
-  const { state, stage, elapsedMs, players } = session;
+/** Shows the umpire's call below the points, and confetti for a player who has won the game. */
+export function drawCall(scene: Scene<RallyState>): void {
+  const { painter, session, translate } = scene;
+  const { state, elapsedMs, players } = session;
   const ageMs = elapsedMs - state.phaseStartMs;
-  const center = stage.height > stage.width ? PORTRAIT_CENTER : LANDSCAPE_CENTERS[players.length - 1];
+  const { x, y } = getPointsCenter(scene);
+  const center = { x, y: y + CALL_OFFSET_Y };
   if (state.phase === 'gameOver' && state.pointWinnerIndex < players.length) {
-    const progress = ageMs / CONFETTI_DURATION_MS;
     drawBurst(painter, {
       center,
-      progress,
+      progress: ageMs / CONFETTI_DURATION_MS,
       radius: 420,
       colors: CONFETTI_COLORS,
       seed: 1,
@@ -38,20 +64,8 @@ export function drawScoreboard({ painter, session, translate }: Scene<RallyState
       fallDistance: 240,
     });
   }
-  painter.withTransform({ ...center, scale: easeOut(getFraction(ageMs, 0, ENTRY_DURATION_MS)) }, () => {
-    painter.drawRect(PANEL, PILL_STYLE, 30);
-    painter.drawText(
-      translate({ key: getCallKey(state) }),
-      { x: 0, y: -48 },
-      { size: 44, color: COLORS.highlight, maxWidth: PANEL.width - 30 },
-    );
-    painter.drawText(':', { x: 0, y: 22 }, { size: 80 });
-    state.points.forEach((points, index) =>
-      painter.drawText(
-        String(points),
-        { x: index === 0 ? -76 : 76, y: 28 },
-        { size: 100, color: PLAYER_COLORS[index], maxWidth: 116 },
-      ),
-    );
-  });
+  const style = { size: 52, color: COLORS.highlight, hasOutline: true };
+  painter.withTransform({ ...center, scale: easeOut(getFraction(ageMs, 0, ENTRY_DURATION_MS)) }, () =>
+    drawPill(painter, translate({ key: getCallKey(state) }), { x: 0, y: 0 }, style),
+  );
 }

@@ -20,13 +20,13 @@ export function drawRope(
   const phase = (2 * Math.PI * timeMs) / ROPE_ANIMATION.durationMs;
   const sag = -Math.cos(phase) * SWING_RADIUS * bodyHeight;
   const points = Array.from({ length: POINT_COUNT }, (_, index) => {
-    const angle = (Math.PI * index) / (POINT_COUNT - 1);
+    const angleRad = (Math.PI * index) / (POINT_COUNT - 1);
     const { x, y } = interpolatePoint(
       pose[KEYPOINT.leftWrist],
       pose[KEYPOINT.rightWrist],
-      (1 - Math.cos(angle)) / 2,
+      (1 - Math.cos(angleRad)) / 2,
     );
-    return { x, y: y + Math.sin(angle) * sag };
+    return { x, y: y + Math.sin(angleRad) * sag };
   });
   painter.drawPolygon(points, { stroke: COLORS.accent, strokeWidth: bodyHeight * 0.025 });
 }

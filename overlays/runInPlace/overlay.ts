@@ -1,10 +1,11 @@
 import { COLORS } from '@/constants/theme';
 import {
   getInPlaceCadencePerMin,
-  MILESTONE_INTERVAL_M,
+  MILESTONE_INTERVAL,
   type RunInPlaceState,
 } from '@/core/activities/runInPlace/rules';
 import { RUN_IN_PLACE_ANIMATION } from '@/core/animation/movements/runInPlace';
+import { getCourseUnit } from '@/core/running/courseUnit';
 import { isLiveRankingVisible } from '@/core/session/selectors';
 
 import { drawMoveCue } from '../guides/drawMoveCue';
@@ -15,7 +16,8 @@ import { PATH_SCALE, PATH_TOP_Y, repeatAcross, RUNNER_X } from './course';
 import { drawRunners } from './drawRunners';
 import { drawScenery } from './drawScenery';
 
-const SIGN_INTERVAL_M = 25;
+/** In the course's unit. */
+const SIGN_INTERVAL = 25;
 const SIGN = { width: 170, height: 72, centerY: PATH_TOP_Y - 290, postColor: '#6b4423' };
 const CUE_CENTER = { x: 270, y: 350 };
 const CONFETTI_DURATION_MS = 1800;
@@ -25,14 +27,15 @@ const PANEL = { height: 132, margin: 16, insetWidth: 148, maxWidth: 420 };
 
 function drawSigns({ painter, bounds, session, translate }: Scene<RunInPlaceState>): void {
   const { width, height, centerY, postColor } = SIGN;
+  const { symbol, lengthM } = getCourseUnit(session.settings);
   repeatAcross(
     bounds,
     session.state.position.value * PATH_SCALE - RUNNER_X,
-    SIGN_INTERVAL_M * PATH_SCALE,
+    SIGN_INTERVAL * lengthM * PATH_SCALE,
     (x, index) => {
       if (index <= 0) return;
-      const meters = index * SIGN_INTERVAL_M;
-      const fill = meters % MILESTONE_INTERVAL_M === 0 ? COLORS.accentStrong : postColor;
+      const distance = index * SIGN_INTERVAL;
+      const fill = distance % MILESTONE_INTERVAL === 0 ? COLORS.accentStrong : postColor;
       painter.drawLine({ x, y: centerY }, { x, y: PATH_TOP_Y - 14 }, postColor, 12);
       painter.drawRect(
         { x: x - width / 2, y: centerY - height / 2, width, height },
@@ -40,7 +43,7 @@ function drawSigns({ painter, bounds, session, translate }: Scene<RunInPlaceStat
         16,
       );
       painter.drawText(
-        translate({ key: 'running.runInPlace.meters', values: { meters } }),
+        translate({ key: `common.distance.${symbol}`, values: { value: distance } }),
         { x, y: centerY },
         { size: 46, maxWidth: width - 24 },
       );
@@ -53,8 +56,9 @@ function drawFigures({ painter, session, safeArea, translate }: Scene<RunInPlace
   const { height, margin, insetWidth, maxWidth } = PANEL;
   const width = Math.min(maxWidth, safeArea.width - insetWidth - 2 * margin);
   const panel = { x: safeArea.x + margin, y: safeArea.y + safeArea.height - height - margin, width, height };
+  const { symbol, lengthM } = getCourseUnit(session.settings);
   const figures = [
-    { value: Math.round(state.odometer.distanceM), labelKey: 'running.runInPlace.distanceLabel' },
+    { value: Math.round(state.odometer.distanceM / lengthM), labelKey: `running.runInPlace.${symbol}.label` },
     { value: getInPlaceCadencePerMin(state, elapsedMs), labelKey: 'running.stepsPerMin' },
   ];
   painter.drawRect(panel, PILL_STYLE, 20);

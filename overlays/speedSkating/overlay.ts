@@ -1,10 +1,10 @@
 import { COLORS, TINTS } from '@/constants/theme';
-import { getLeanKey, MIN_STEADINESS, type SpeedSkatingGame } from '@/core/activities/speedSkating/rules';
+import { MIN_STEADINESS, type SpeedSkatingGame } from '@/core/activities/speedSkating/rules';
 import { findBend, TRACK_HALF_WIDTH_M } from '@/core/activities/speedSkating/track';
 import { SKATING_ANIMATION } from '@/core/activities/sportsShow/movements';
 import { getRivalDistanceM } from '@/core/activities/sportsShow/race';
 import { RIVAL_INDICES } from '@/core/activities/sportsShow/standings';
-import { createAnimation, mirrorAnimation, sampleAnimation } from '@/core/animation/animation';
+import { sampleAnimation } from '@/core/animation/animation';
 import { projectPosture, type Placement } from '@/core/animation/projectPosture';
 import { getDisplaySideOffset } from '@/core/avatar/retargetPose';
 import { clamp } from '@/core/math/scalar';
@@ -21,9 +21,10 @@ import { getAthleteAppearance } from '../sportsShow/athletes';
 import { createFinishArch, drawSprites, type ChaseView, type Sprite } from '../sportsShow/chaseView';
 import { createShowOverlay } from '../sportsShow/createShowOverlay';
 import { drawCornerCue } from '../sportsShow/drawCornerCue';
+import { drawLeanCue } from '../sportsShow/drawLeanCue';
 import { drawPlayer } from '../sportsShow/drawPlayer';
 import { drawRaceProgress } from '../sportsShow/drawRaceProgress';
-import { getRaceTexts } from '../sportsShow/showTexts';
+import { RACE_TEXTS } from '../sportsShow/showTexts';
 import type { Scene } from '../types';
 import { createTrackView, drawRink } from './drawRink';
 
@@ -36,10 +37,8 @@ const MAX_SWAY_M = 0.6;
 const SPRAY_DURATION_MS = 450;
 const MAX_CUED_SPEED_M_PER_SEC = 7;
 const MAX_GUIDED_INTERVAL_MS = 1000;
-const GOOD_GRIP = 0.8;
+const MIN_BALANCED_GRIP = 0.8;
 const GUIDE = { centerX: 480, y: 362, offsetX: 170, radius: 38 };
-const LEAN_RIGHT_ANIMATION = createAnimation(1200, { 0: { rollDeg: 14 }, 600: { rollDeg: 30 } });
-const LEAN_LEFT_ANIMATION = mirrorAnimation(LEAN_RIGHT_ANIMATION);
 
 function getSkaterPlacement(view: ChaseView, offsetM: number, distanceM: number): Placement {
   const { x, y, scale } = view.projectToStage(offsetM, 0, distanceM);
@@ -108,16 +107,14 @@ function drawGuide(scene: Scene, { cornering, lastStride, speedMPerSec }: SpeedS
   const { painter, session } = scene;
   const direction = cornering?.bend.direction ?? -(lastStride?.direction ?? -1);
   const center = { x: GUIDE.centerX + direction * GUIDE.offsetX, y: GUIDE.y };
-  const isGood = cornering ? cornering.grip >= GOOD_GRIP : (lastStride?.steadiness ?? 1) >= MIN_STEADINESS;
-  const color = isGood ? COLORS.success : COLORS.warning;
+  const isWithinTolerance = cornering
+    ? cornering.grip >= MIN_BALANCED_GRIP
+    : (lastStride?.steadiness ?? 1) >= MIN_STEADINESS;
+  const color = isWithinTolerance ? COLORS.success : COLORS.warning;
   if (cornering) {
     painter.drawCircle(center, GUIDE.radius + 14, COLORS.scrim);
     painter.drawArc(center, GUIDE.radius + 6, 0, 360 * cornering.grip, { stroke: color, strokeWidth: 10 });
-    drawCornerCue(
-      scene,
-      direction < 0 ? LEAN_LEFT_ANIMATION : LEAN_RIGHT_ANIMATION,
-      getLeanKey(cornering.bend),
-    );
+    drawLeanCue(scene, direction);
   } else {
     const dueMs = lastStride
       ? lastStride.timeMs + Math.min(lastStride.intervalMs, MAX_GUIDED_INTERVAL_MS)
@@ -144,5 +141,5 @@ export const SPEED_SKATING_OVERLAY = createShowOverlay<SpeedSkatingGame>({
     drawRaceProgress(scene, race);
     if (race.finishMs === null) drawGuide(scene, game);
   },
-  getHudTexts: getRaceTexts,
+  ...RACE_TEXTS,
 });

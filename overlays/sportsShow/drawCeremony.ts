@@ -34,14 +34,14 @@ const CONFETTI_COUNT = 28;
 function drawConfetti({ painter, bounds }: Scene, ageMs: number): void {
   for (let index = 0; index < CONFETTI_COUNT; index++) {
     const fall = (ageMs / (2200 + 1600 * hashToFraction(index)) + hashToFraction(index + 100)) % 1;
-    const angle = ageMs / 170 + index;
+    const angleRad = ageMs / 170 + index;
     const start = {
-      x: bounds.x + (bounds.width * (index + 0.5)) / CONFETTI_COUNT + 16 * Math.sin(angle / 2),
+      x: bounds.x + (bounds.width * (index + 0.5)) / CONFETTI_COUNT + 16 * Math.sin(angleRad / 2),
       y: bounds.y + bounds.height * fall,
     };
     painter.drawLine(
       start,
-      { x: start.x + 12 * Math.cos(angle), y: start.y + 9 * Math.sin(angle) },
+      { x: start.x + 12 * Math.cos(angleRad), y: start.y + 9 * Math.sin(angleRad) },
       CONFETTI_COLORS[index % CONFETTI_COLORS.length],
       7,
     );

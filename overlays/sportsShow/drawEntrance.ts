@@ -19,7 +19,7 @@ const MARKS = [
   { x: 897, floorY: 352, bodyHeight: 150 },
 ];
 
-const RUN_DISTANCE = 380;
+const RUN_DISTANCE = 480;
 const RUN_DURATION_MS = 1000;
 const STAGGER_MS = 120;
 

@@ -26,7 +26,7 @@ export function drawMountainSky(painter: Painter, tile: Rect, { skyColors, ridge
       scaleY: 0.75,
     };
     painter.withTransform(transform, () =>
-      painter.drawPath(CLOUD_PATH, { fill: COLORS.text, opacity: 0.85 }),
+      painter.drawPath(CLOUD_PATH, { fill: COLORS.text, opacity: 0.55 }),
     );
   }
   for (const { color, height, peakCount, valleyShare } of ridges) {

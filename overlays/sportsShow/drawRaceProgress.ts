@@ -13,7 +13,7 @@ export function drawRaceProgress(scene: Scene, race: Race): void {
   const { painter, safeArea, session } = scene;
   const [start, end] = [-HALF_WIDTH, HALF_WIDTH].map((offset) => ({
     x: session.stage.width / 2 + offset,
-    y: safeArea.y + 100,
+    y: safeArea.y + 142,
   }));
   const getPoint = (distanceM: number): Point =>
     interpolatePoint(start, end, getFraction(distanceM, 0, race.course.lengthM));
@@ -23,9 +23,9 @@ export function drawRaceProgress(scene: Scene, race: Race): void {
       stroke: COLORS.text,
       strokeWidth: radius / 4,
     });
-  painter.drawLine(start, end, COLORS.scrim, 18);
+  painter.drawLine(start, end, COLORS.background, 18);
   painter.drawLine(start, end, COLORS.text, 6, 0.35);
   painter.drawLine(start, getPoint(race.distanceM), COLORS.text, 6);
-  for (const index of RIVAL_INDICES) drawMarker(index, getRivalDistanceM(race, index, session.elapsedMs), 9);
-  drawMarker(0, race.distanceM, 14);
+  for (const index of RIVAL_INDICES) drawMarker(index, getRivalDistanceM(race, index, session.elapsedMs), 12);
+  drawMarker(0, race.distanceM, 17);
 }

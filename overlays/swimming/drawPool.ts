@@ -1,12 +1,12 @@
 import { COLORS } from '@/constants/theme';
 import { ATHLETE_COUNT } from '@/core/activities/sportsShow/standings';
 import type { SwimmingGame } from '@/core/activities/swimming/rules';
-import type { Rect } from '@/core/math/geometry';
+import { getRectCenter, type Rect } from '@/core/math/geometry';
 import { createRandom } from '@/core/math/random';
 
 import { createVerticalGradient } from '../painter/createVerticalGradient';
 import type { Painter } from '../painter/types';
-import { drawStands } from '../scenery/drawStands';
+import { drawStandsAndFloor } from '../scenery/drawStandsAndFloor';
 import { getAthleteColor } from '../sportsShow/athletes';
 import { drawPanorama } from '../sportsShow/drawPanorama';
 import type { Scene } from '../types';
@@ -17,8 +17,9 @@ const DECK_COLORS = { tile: '#dde7ef', joint: '#bccbd9', edge: '#1c3f73' };
 const LANE_MARK_COLOR = 'rgba(9,45,110,0.35)';
 const ROPE_COLORS = [COLORS.accent, COLORS.text, '#1d4ed8', COLORS.text];
 const RIPPLE_PATH = 'M-24 0Q-12 -7 0 0T24 0';
+const BLOCK_GRIP_PATH = 'M-15 -12L-3 0L-15 12M3 -12L15 0L3 12';
 const RIPPLE_COUNT = 110;
-const SIDE_DECK_HEIGHT = 26;
+const SIDE_DECK_HEIGHT = 11;
 const FLOAT_SPACING = 9.5;
 const FLOATS_PER_COLOR = 8;
 const TILE_SIZE = 38;
@@ -34,8 +35,9 @@ function drawTiles(painter: Painter, rect: Rect): void {
 
 function drawWater(painter: Painter, tile: Rect): void {
   const random = createRandom(2);
-  drawTiles(painter, tile);
-  drawStands(painter, { ...tile, height: POOL.topY - SIDE_DECK_HEIGHT - tile.y });
+  const deckY = POOL.topY - SIDE_DECK_HEIGHT;
+  drawStandsAndFloor(painter, tile, deckY, [DECK_COLORS.tile, DECK_COLORS.tile]);
+  drawTiles(painter, { ...tile, y: deckY });
   painter.drawRect({ ...tile, y: POOL.topY - 6, height: POOL.height + 12 }, DECK_COLORS.edge);
   painter.drawRect(
     { ...tile, y: POOL.topY, height: POOL.height },
@@ -86,6 +88,9 @@ function drawEndDeck(scene: Scene, wallX: number, side: -1 | 1): void {
       block,
       { fill: DECK_COLORS.edge, stroke: getAthleteColor(scene, index), strokeWidth: 6 },
       10,
+    );
+    painter.withTransform({ ...getRectCenter(block), scaleX: -side }, () =>
+      painter.drawPath(BLOCK_GRIP_PATH, { stroke: COLORS.text, strokeWidth: 5 }),
     );
   }
 }

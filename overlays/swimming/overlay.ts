@@ -2,9 +2,10 @@ import { COLORS } from '@/constants/theme';
 import { DIVE_ANIMATION } from '@/core/activities/sportsShow/movements';
 import { getRivalDistanceM } from '@/core/activities/sportsShow/race';
 import { RIVAL_INDICES } from '@/core/activities/sportsShow/standings';
-import { getTimeToWallMs, type SwimmingGame } from '@/core/activities/swimming/rules';
+import { getTimeToWallMs, isTuckDue, type SwimmingGame } from '@/core/activities/swimming/rules';
+import { createAnimation } from '@/core/animation/animation';
 import { turnAnimation } from '@/core/animation/keyframeHelpers';
-import { SQUAT_ANIMATION } from '@/core/animation/movements/squat';
+import { SQUAT_POSTURE } from '@/core/animation/movements/squat';
 import { SWIM_FREESTYLE_ANIMATION } from '@/core/animation/movements/swimFreestyle';
 
 import { drawMoveCue } from '../guides/drawMoveCue';
@@ -13,7 +14,7 @@ import { drawBurst } from '../painter/drawBurst';
 import { getAthleteName } from '../sportsShow/athletes';
 import { createShowOverlay } from '../sportsShow/createShowOverlay';
 import { drawRaceProgress } from '../sportsShow/drawRaceProgress';
-import { getRaceTexts } from '../sportsShow/showTexts';
+import { RACE_TEXTS } from '../sportsShow/showTexts';
 import type { Scene } from '../types';
 import { drawPool } from './drawPool';
 import { drawSwimmer } from './drawSwimmer';
@@ -21,6 +22,7 @@ import { getLaneY, getScrollX, getSwimmerX, POOL, SWIMMER_REACH } from './poolLa
 
 /** Players copy the figure, and the avatar follows their arms best when they face the camera. */
 const STROKE_ANIMATION = turnAnimation(SWIM_FREESTYLE_ANIMATION, 15);
+const TUCK_ANIMATION = createAnimation(1000, { 0: SQUAT_POSTURE });
 const CUE_CENTER = { x: 480, y: 478 };
 const MIN_SWIMMING_SPEED_M_PER_SEC = 0.8;
 const NAME_DISTANCE = 160;
@@ -61,7 +63,9 @@ function drawGuides(scene: Scene, game: SwimmingGame, scrollX: number): void {
       getTimeToWallMs(game),
       COLORS.highlight,
     );
-    return drawMoveCue(scene, CUE_CENTER, SQUAT_ANIMATION, 'sportsShow.swimming.squat');
+    return isTuckDue(game)
+      ? drawMoveCue(scene, CUE_CENTER, TUCK_ANIMATION, 'sportsShow.swimming.squat')
+      : drawMoveCue(scene, CUE_CENTER, STROKE_ANIMATION, 'sportsShow.swimming.getReady');
   }
   const isStalling = !lastStroke || game.speedMPerSec < MIN_SWIMMING_SPEED_M_PER_SEC;
   if (isStalling && !session.hint)
@@ -83,5 +87,5 @@ export const SWIMMING_OVERLAY = createShowOverlay<SwimmingGame>({
     drawRaceProgress(scene, race);
     if (race.finishMs === null) drawGuides(scene, game, scrollX);
   },
-  getHudTexts: getRaceTexts,
+  ...RACE_TEXTS,
 });

@@ -45,7 +45,8 @@ export function drawCounterCard(scene: Scene<WorkoutState>): void {
   };
 
   const { measure } = EXERCISES[step.exercise];
-  const label = isRest(step) ? step.name : translate({ key: `fitness.hud.${measure}` });
+  const { count } = session.state.results[session.state.stepIndex];
+  const label = isRest(step) ? step.name : translate({ key: `fitness.hud.${measure}`, values: { count } });
   if (measure === 'timed') drawTimerCard(scene, label, timer);
-  else drawCountCard(scene, session.state.results[session.state.stepIndex].count, label, timer);
+  else drawCountCard(scene, count, label, timer);
 }

@@ -22,8 +22,8 @@ const LONG =
   'M-39 0Q-44 -41 0 -41Q44 -41 39 0Q47 28 40 48Q32 60 18 56Q0 62 -18 56Q-32 60 -40 48Q-47 28 -39 0Z';
 const CURL_COUNT = 9;
 const CURLS = Array.from({ length: CURL_COUNT }, (_, index) => {
-  const angle = (index / (CURL_COUNT - 1) - 0.5) * 3.9;
-  return createCirclePath(Math.round(34 * Math.sin(angle)), Math.round(-10 - 30 * Math.cos(angle)), 15);
+  const angleRad = (index / (CURL_COUNT - 1) - 0.5) * 3.9;
+  return createCirclePath(Math.round(34 * Math.sin(angleRad)), Math.round(-10 - 30 * Math.cos(angleRad)), 15);
 }).join('');
 
 export const HAIR_SHINE_PATH = 'M-24 -27Q-17 -33 -8 -34';

@@ -4,7 +4,7 @@ import { createCirclePath } from '../paths';
 export type Material = 'color' | 'colorShade' | 'skin' | 'dark' | 'white';
 
 /** A path in the units of the torso. It is stroked when it has a `strokeWidth`, and otherwise filled. */
-export interface OutfitDetail {
+interface OutfitDetail {
   path: string;
   material: Material;
   strokeWidth?: number;
