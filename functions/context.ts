@@ -13,7 +13,7 @@ export interface ServerContext extends ServerDependencies {
   getNowMs(): number;
 }
 
-export interface PublicContext extends ServerContext {
+interface PublicContext extends ServerContext {
   /** The caller's IP address. */
   callerAddress: string;
 }

@@ -5,7 +5,8 @@ import { z } from 'zod';
 import { DEFAULT_MAX_INPUT_BYTES, type EndpointDefinition } from '@/core/api/endpointDefinition';
 import { ENDPOINT_NAMES, ENDPOINTS } from '@/core/api/endpoints';
 import { ApiError } from '@/core/api/errors';
-import { createTestServer, type TestUser } from '@/dev/testing/createTestServer';
+import type { TestUser } from '@/dev/testing/createInProcessServer';
+import { createTestServer } from '@/dev/testing/createTestServer';
 import { callOverHttp, signUpOverHttp } from '@/dev/testing/httpClient';
 
 const EDGE_VALUES = [

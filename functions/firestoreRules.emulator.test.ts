@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import {
   assertFails,
@@ -14,18 +14,26 @@ import { DEFAULT_AVATAR, profileSchema } from '@/core/schemas/profile';
 import { RECORD_TYPES } from '@/core/sync/recordTypes';
 import { LOOPBACK_HOST, PORTS } from '@/dev/ports';
 import { createTestProfile } from '@/dev/testing/createTestProfile';
+import { listServerCollections } from '@/dev/testing/listServerCollections';
 
 const AUTH_TIME_SEC = 1000;
-const SERVER_SOURCE = readdirSync('functions', { recursive: true, encoding: 'utf8' })
-  .filter((path) => path.endsWith('.ts') && !path.includes('.test.') && !path.includes('node_modules'))
-  .map((path) => readFileSync(`functions/${path}`, 'utf8'))
-  .join();
-const COLLECTIONS = [
-  ...new Set([
-    ...Array.from(SERVER_SOURCE.matchAll(/\.collection(?:Group)?\(\s*'(\w+)'/g), (match) => match[1]),
-    ...Object.values(RECORD_TYPES).map(({ collection }) => collection),
-  ]),
-];
+const RULES = readFileSync('firestore.rules', 'utf8');
+const COLLECTIONS = listServerCollections();
+const RECORD_COLLECTIONS = Object.values(RECORD_TYPES).map(({ collection }) => collection);
+/** The subcollections outside `users/{userId}`. */
+const PARENT_PATHS: Partial<Record<string, string>> = {
+  arenaPlayers: 'arenaRooms/room/',
+  boardEntries: 'leaderboards/board/',
+  histogramShards: 'leaderboards/board/',
+};
+/** Names the owner in every way that a rule could test for. */
+const OWNED_DOCUMENT = {
+  ownerId: 'owner',
+  userId: 'owner',
+  hostId: 'owner',
+  memberIds: ['owner'],
+  playerIds: ['owner'],
+};
 
 let environment: RulesTestEnvironment;
 let owner: ReturnType<ReturnType<RulesTestEnvironment['unauthenticatedContext']>['firestore']>;
@@ -38,7 +46,7 @@ beforeAll(async () => {
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
     projectId: `demo-rules-${randomUUID().slice(0, 8)}`,
-    firestore: { host: LOOPBACK_HOST, port: PORTS.firestore, rules: readFileSync('firestore.rules', 'utf8') },
+    firestore: { host: LOOPBACK_HOST, port: PORTS.firestore, rules: RULES },
   });
   owner = environment.authenticatedContext('owner', { auth_time: AUTH_TIME_SEC }).firestore();
   nonOwners = [
@@ -55,22 +63,40 @@ test('the scan finds the collections of the server', () => {
   );
 });
 
+test('the rules match no path besides those that these tests open', () => {
+  expect(RULES.match(/(?<=match )\S+/g)).toEqual([
+    '/databases/{database}/documents',
+    '/users/{userId}',
+    '/{collection}/{documentId}',
+    '/entitlements/{userId}',
+  ]);
+});
+
 test.each(COLLECTIONS.filter((name) => name !== 'users'))(
   'no client writes %s, and only an owner reads it',
   async (name) => {
-    const [topLevelPath, nestedPath] = [`${name}/owner`, `users/owner/${name}/record`];
-    await Promise.all([
-      ...[topLevelPath, nestedPath].flatMap((path) => [
-        ...[owner, ...nonOwners].map((client) =>
-          assertFails(client.doc(path).set({ active: true, ownerId: 'owner' })),
-        ),
-        ...nonOwners.map((client) => assertFails(client.doc(path).get())),
-        assertFails(owner.doc(path).delete()),
-      ]),
-      assertSucceeds(owner.doc(nestedPath).get()),
-      (name === 'entitlements' ? assertSucceeds : assertFails)(owner.doc(topLevelPath).get()),
-      assertFails(owner.collectionGroup(name).get()),
-    ]);
+    const [sharedPath, privatePath] = [`${PARENT_PATHS[name] ?? ''}${name}`, `users/owner/${name}`];
+    // The private path comes first: `accountMarkers/owner` would revoke the owner's token.
+    for (const path of RECORD_COLLECTIONS.includes(name) ? [privatePath] : [privatePath, sharedPath]) {
+      await Promise.all(
+        [owner, ...nonOwners].map((client) => assertFails(client.doc(`${path}/owner`).set(OWNED_DOCUMENT))),
+      );
+      await writeAsServer(`${path}/owner`, OWNED_DOCUMENT);
+      await Promise.all(
+        [owner, ...nonOwners].flatMap((client) => {
+          const canList = client === owner && path === privatePath;
+          const canGet = canList || (client === owner && path === 'entitlements');
+          const collection = client.collection(path);
+          return [
+            (canList ? assertSucceeds : assertFails)(collection.get()),
+            (canGet ? assertSucceeds : assertFails)(collection.doc('owner').get()),
+            assertFails(collection.doc('owner').update({ active: true })),
+            assertFails(collection.doc('owner').delete()),
+          ];
+        }),
+      );
+    }
+    await assertFails(owner.collectionGroup(name).get());
   },
 );
 

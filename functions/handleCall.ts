@@ -47,7 +47,7 @@ export async function handleCall(
   const endpoint: EndpointDefinition = ENDPOINTS[name];
   if (!endpoint.isPublic) {
     if (!userId) throw new ApiError('unauthenticated', `${name} requires a Firebase ID token.`);
-    await requireUnrevokedToken(context.firestore, userId, authTimeSec);
+    await requireUnrevokedToken(context, userId, authTimeSec);
   }
   const handler = HANDLERS[name] as UntypedHandler;
   const output = await handler({ ...context, userId, callerAddress }, parseInput(endpoint, input));

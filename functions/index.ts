@@ -1,9 +1,13 @@
 import { setGlobalOptions } from 'firebase-functions/options';
-import { defineSecret, defineString } from 'firebase-functions/params';
+import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
 
 import { createFunctions } from './createFunctions';
 
 const region = defineString('DEPLOY_REGION', { default: 'us-central1' });
+const maxInstances = defineInt('MAX_INSTANCES', {
+  default: 10,
+  description: 'Instance limit of each function',
+});
 const timeZone = defineString('OPERATOR_TIME_ZONE', {
   description: 'IANA time zone of leaderboard periods, tasks and events, such as Asia/Shanghai',
 });
@@ -13,11 +17,16 @@ const codeHashKey = defineSecret('CODE_HASH_KEY');
 const smtpUrl = defineSecret('SMTP_URL');
 const smsRouteToken = defineSecret('SMS_ROUTE_TOKEN');
 
-setGlobalOptions({ region });
+setGlobalOptions({ region, maxInstances });
+
+/** Throws a RangeError that names an unknown zone, which would otherwise make every period's dates invalid. */
+function getTimeZone(): string {
+  return new Intl.DateTimeFormat('en', { timeZone: timeZone.value() }).resolvedOptions().timeZone;
+}
 
 export const functions = createFunctions(
   () => ({
-    timeZone: timeZone.value(),
+    timeZone: getTimeZone(),
     getSignInCodeSettings: () => ({
       hashKey: codeHashKey.value(),
       smtpUrl: smtpUrl.value(),

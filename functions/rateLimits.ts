@@ -33,7 +33,7 @@ function getWaitMs(requestTimesMs: number[], windows: RateWindow[], nowMs: numbe
 
 /**
  * Counts one request against all of `limits`, or throws `rate-limited` and counts nothing.
- * Returns the function that takes the request back.
+ * Returns the function that releases the reservation.
  */
 export async function reserveRequest(
   { firestore, getNowMs }: ServerContext,

@@ -1,11 +1,13 @@
 import { expect, test, vi } from 'vitest';
 
-import { makeFriends, uploadSessions } from '@/dev/testing/competitionSteps';
+import { RECORD_TYPES } from '@/core/sync/recordTypes';
+import { reportStatus, startMatch } from '@/dev/testing/arenaSteps';
+import { createFriendship, uploadSessions } from '@/dev/testing/competitionSteps';
 import { createTestServer } from '@/dev/testing/createTestServer';
-import { findUserTraces } from '@/dev/testing/findUserTraces';
-import { grantMembership } from '@/dev/testing/grantMembership';
+import { findUserTraces, readDatabase } from '@/dev/testing/findUserTraces';
 import { callAuthApi, callOverHttp, signUpOverHttp } from '@/dev/testing/httpClient';
-import { createTestTeam } from '@/dev/testing/teamSteps';
+import { listServerCollections } from '@/dev/testing/listServerCollections';
+import { createTestTask, createTestTeam } from '@/dev/testing/teamSteps';
 import { TEST_PASSWORD } from '@/dev/testLogins';
 
 import { getUserReference } from '../userDocuments';
@@ -15,6 +17,30 @@ import { MARKER_RETENTION_MS, PURGE_RETRY_DELAY_MS, purgeDeletedAccounts } from 
 const removeUserMedia = vi.fn(async (_userId: string) => {});
 const server = createTestServer({ mediaRemover: { removeUserMedia } });
 const { firestore } = server.context;
+
+/** Returns two users who have used every feature with each other, in both roles. */
+async function createActiveUsers() {
+  const { code: roomCode, host, guests } = await startMatch(server);
+  const players = [host, guests[0]];
+  await createFriendship(players[0], players[1]);
+  for (const [index, player] of players.entries()) {
+    const rival = players[1 - index];
+    await server.call('requestCode', { target: player.email });
+    await reportStatus(player, roomCode);
+    const teamId = await createTestTeam(player, rival);
+    await createTestTask(player, teamId);
+    const [session] = await uploadSessions(server, player, { count: 50 });
+    await player.call('checkInToTeam', { teamId, timeZone: 'UTC' });
+    const { code } = await player.call('openChallenge', { sessionId: session.id });
+    await player.call('sendChallenge', { code, friendId: rival.userId });
+    await uploadSessions(server, rival, { count: 40, pkTargetId: code });
+    for (const { collection } of Object.values(RECORD_TYPES)) {
+      if (collection !== 'sessions')
+        await getUserReference(firestore, player.userId).collection(collection).add({});
+    }
+  }
+  return players;
+}
 
 function runPurgeJob(delayMs = 0) {
   server.clock.nowMs += delayMs;
@@ -33,14 +59,15 @@ test('deletion refuses the unexpired token and the password, and frees the addre
   expect(await callOverHttp('findDeletedAccounts', { userIds })).toEqual({ deletedUserIds: [userId] });
 });
 
-test('the purge leaves no trace of the user, and keeps the records of others', async () => {
-  const [user, friend] = [await server.createUser(), await server.createUser()];
-  await makeFriends(user, friend);
-  await createTestTeam(user, friend);
-  await grantMembership(firestore, user.userId);
-  for (const player of [user, friend]) await uploadSessions(server, player, { count: 50 });
-
+test('the purge leaves no trace of the user in any collection, and keeps the records of others', async () => {
+  const [user, friend] = await createActiveUsers();
   await user.call('deleteAccount', {});
+  const pathSegments = Object.keys(await readDatabase(firestore)).flatMap((path) => path.split('/'));
+  expect(
+    listServerCollections().filter((name) => !pathSegments.includes(name)),
+    'collections that createActiveUsers does not fill',
+  ).toEqual(['content']);
+
   await runPurgeJob();
   expect(await findUserTraces(firestore, [user])).toEqual([`accountMarkers/${user.userId}`]);
   expect(removeUserMedia).toHaveBeenCalledWith(user.userId);
@@ -50,8 +77,11 @@ test('the purge leaves no trace of the user, and keeps the records of others', a
     .add({ name: 'Written by a call in flight' });
   await runPurgeJob(MARKER_RETENTION_MS);
   expect(await findUserTraces(firestore, [user])).toEqual([]);
-  expect((await friend.call('listMyTeams', {})).teams).toMatchObject([{ memberCount: 1 }]);
-  expect((await getUserReference(firestore, friend.userId).collection('sessions').get()).size).toBe(1);
+  expect((await friend.call('listMyTeams', {})).teams).toMatchObject([
+    { memberCount: 1 },
+    { memberCount: 1 },
+  ]);
+  expect((await getUserReference(firestore, friend.userId).collection('sessions').get()).size).toBe(2);
 });
 
 test('a failed purge is retried, and does not block another account', async () => {

@@ -7,11 +7,12 @@ import { LOBBY_IDLE_TIMEOUT_MS } from '@/core/arena/timing';
 
 import { generateShortCode } from '../competition/generateShortCode';
 import { reserveUserRequest } from '../competition/reserveUserRequest';
+import { runUserTransaction, type TransactionContext } from '../competition/runUserTransaction';
 import type { Handler } from '../context';
 import { requireMembership } from '../membership/requireMembership';
 import { requireTeamAccess } from './readVisibleRoom';
-import { readRoom } from './roomDocuments';
-import { addPlayer, type TransactionContext } from './roster';
+import { getRooms, queryOpenRooms, readRoom } from './roomDocuments';
+import { addPlayer } from './roster';
 
 const ROOM_RETENTION_MS = 90 * millisecondsInDay;
 const CREATION_WINDOW = { maxCount: 10, durationSec: 600 };
@@ -40,10 +41,23 @@ export async function insertRoom(context: TransactionContext, options: RoomOptio
   return code;
 }
 
+async function findRequestedRoomCode(
+  { firestore, transaction, userId, getNowMs }: TransactionContext,
+  requestId: string | undefined,
+): Promise<string | undefined> {
+  if (requestId === undefined) return undefined;
+  const ownRooms = getRooms(firestore).where('playerIds', 'array-contains', userId);
+  const { docs } = await transaction.get(queryOpenRooms(ownRooms, getNowMs()));
+  return docs.find((room) => room.data().requestId === requestId)?.id;
+}
+
 export const createArenaRoom: Handler<'createArenaRoom'> = async (context, options) => {
   await reserveUserRequest(context, 'arenaCreation', CREATION_WINDOW);
-  const code = await context.firestore.runTransaction((transaction) =>
-    insertRoom({ ...context, transaction }, options),
+  const code = await runUserTransaction(
+    context,
+    async (transactionContext) =>
+      (await findRequestedRoomCode(transactionContext, options.requestId)) ??
+      insertRoom(transactionContext, options),
   );
   return { code };
 };

@@ -1,14 +1,14 @@
 import { ApiError } from '@/core/api/errors';
 import { roomOptionsSchema } from '@/core/arena/room';
 
+import { runUserTransaction } from '../competition/runUserTransaction';
 import type { Handler } from '../context';
 import { insertRoom } from './createArenaRoom';
 import { joinArenaRoom } from './joinArenaRoom';
 import { getRooms, getRoomState, readOwnRoom, readRoom } from './roomDocuments';
 
 export const joinArenaRematch: Handler<'joinArenaRematch'> = async (context, { code, rulesVersion }) => {
-  const rematchCode = await context.firestore.runTransaction(async (transaction) => {
-    const transactionContext = { ...context, transaction };
+  const rematchCode = await runUserTransaction(context, async (transactionContext) => {
     const room = await readOwnRoom(transactionContext, code);
     if (getRoomState(room, context.getNowMs()) !== 'finished') {
       throw new ApiError('forbidden', `Room ${code} has not finished.`);
@@ -20,7 +20,7 @@ export const joinArenaRematch: Handler<'joinArenaRematch'> = async (context, { c
     const visibility = room.visibility === 'public' ? 'private' : room.visibility;
     const options = { ...roomOptionsSchema.parse(room), visibility, rulesVersion };
     const newCode = await insertRoom(transactionContext, options);
-    transaction.update(getRooms(context.firestore).doc(code), { rematchCode: newCode });
+    transactionContext.transaction.update(getRooms(context.firestore).doc(code), { rematchCode: newCode });
     return newCode;
   });
   return joinArenaRoom(context, { code: rematchCode, rulesVersion });

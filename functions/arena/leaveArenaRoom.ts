@@ -1,10 +1,11 @@
+import { runUserTransaction } from '../competition/runUserTransaction';
 import type { Handler } from '../context';
 import { readOwnRoom } from './roomDocuments';
 import { removePlayer } from './roster';
 
 export const leaveArenaRoom: Handler<'leaveArenaRoom'> = (context, { code }) =>
-  context.firestore.runTransaction(async (transaction) => {
-    const room = await readOwnRoom({ ...context, transaction }, code);
-    if (room.startAtMs === null) removePlayer({ ...context, transaction }, room);
+  runUserTransaction(context, async (transactionContext) => {
+    const room = await readOwnRoom(transactionContext, code);
+    if (room.startAtMs === null) removePlayer(transactionContext, room);
     return {};
   });

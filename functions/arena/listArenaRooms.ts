@@ -1,10 +1,10 @@
 import type { Query } from 'firebase-admin/firestore';
 
 import type { Handler } from '../context';
-import { readFriendList } from '../friends/friendLists';
+import { readBlockerIds, readFriendList } from '../friends/friendLists';
 import { readTeamIds } from '../teams/readTeamIds';
 import { readRoomSummaries } from './readRoomSummaries';
-import { getRooms, PUBLIC_LIST_ID, type StoredRoom } from './roomDocuments';
+import { getRooms, PUBLIC_LIST_ID, queryOpenRooms, type StoredRoom } from './roomDocuments';
 
 const MAX_LIST_LENGTH = 10;
 
@@ -13,8 +13,7 @@ export const listArenaRooms: Handler<'listArenaRooms'> = async (context) => {
   const rooms = getRooms(firestore);
 
   async function readOpenRooms(query: Query<StoredRoom>): Promise<StoredRoom[]> {
-    const page = query.where('closesAtMs', '>', getNowMs()).orderBy('closesAtMs', 'desc');
-    const { docs } = await page.limit(MAX_LIST_LENGTH).get();
+    const { docs } = await queryOpenRooms(query, getNowMs()).limit(MAX_LIST_LENGTH).get();
     // The query prefers hosts who were seen lately; this order keeps rows in place between refreshes.
     return docs.map((room) => room.data()).sort((first, second) => first.createdAtMs - second.createdAtMs);
   }
@@ -30,12 +29,13 @@ export const listArenaRooms: Handler<'listArenaRooms'> = async (context) => {
     readOpenRooms(rooms.where('listId', '==', PUBLIC_LIST_ID)),
     readFriendList(context, userId),
   ]);
-  const otherRooms = [...teamRooms, ...publicRooms].filter(
-    ({ playerIds }) => !playerIds.includes(userId) && !blocked.includes(playerIds[0]),
-  );
+  const otherRooms = [...teamRooms, ...publicRooms].filter(({ playerIds }) => !playerIds.includes(userId));
+  const hostIds = otherRooms.map(({ playerIds }) => playerIds[0]);
+  const excludedIds = [...blocked, ...(await readBlockerIds(firestore, userId, hostIds))];
+  const offeredRooms = otherRooms.filter(({ playerIds }) => !excludedIds.includes(playerIds[0]));
   const [ownRooms, openRooms] = await Promise.all([
     readRoomSummaries(context, joinedRooms),
-    readRoomSummaries(context, otherRooms),
+    readRoomSummaries(context, offeredRooms),
   ]);
   return { ownRooms, openRooms };
 };

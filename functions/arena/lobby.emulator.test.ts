@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { ARENA_RULES_VERSION } from '@/core/arena/room';
@@ -7,7 +9,6 @@ import { createTestServer } from '@/dev/testing/createTestServer';
 import { grantMembership } from '@/dev/testing/grantMembership';
 import { createTestTeam } from '@/dev/testing/teamSteps';
 
-import { getFriendLists } from '../friends/friendLists';
 import { getUserReference } from '../userDocuments';
 
 const server = createTestServer();
@@ -36,6 +37,14 @@ describe('creating', () => {
     });
     server.clock.nowMs += 2000;
     await expectRefusal(user.call('createArenaRoom', TEST_ROOM_OPTIONS), 'membership-required');
+  });
+
+  it('returns the same room for a repeated requestId, until that room has expired', async () => {
+    const options = { ...TEST_ROOM_OPTIONS, requestId: randomUUID() };
+    const { host, code } = await createLobby(server, 0, options);
+    expect(await host.call('createArenaRoom', options)).toEqual({ code });
+    server.clock.nowMs += LOBBY_IDLE_TIMEOUT_MS;
+    expect(await host.call('createArenaRoom', options)).not.toEqual({ code });
   });
 
   it('refuses invalid options, and an eleventh room in ten minutes', async () => {
@@ -86,7 +95,7 @@ describe('access', () => {
     expect((await outsider.call('getArenaRoom', { code })).summary.hostNickname).toBeNull();
   });
 
-  it('lists public rooms with a free place, and own rooms of any kind', async () => {
+  it('lists public rooms that are not full, and own rooms of any kind', async () => {
     const openRoom = await createLobby(server, 0, { visibility: 'public' });
     const fullRoom = await createLobby(server, 1, { visibility: 'public', maxPlayers: 2 });
     const { code, guests } = await createLobby(server);
@@ -119,16 +128,14 @@ describe('access', () => {
     expect(getPlayerIds(await readRoom(host, code))).toEqual([host.userId, teammate.userId]);
   });
 
-  it('keeps a host and a blocked user apart', async () => {
+  it('hides a room from a user whom its host blocks, and from one who blocks its host', async () => {
     const { code, host } = await createLobby(server, 0, { visibility: 'public' });
-    const user = await server.createUser();
-    const blockUser = (owner, { userId }) =>
-      getFriendLists(firestore)
-        .doc(owner.userId)
-        .set({ incoming: [], friends: [], outgoing: [], blocked: [userId] });
-    await Promise.all([blockUser(host, user), blockUser(user, host)]);
-    await expectRefusal(joinRoom(user, code), 'not-found');
-    expect(await listOpenCodes(user)).toEqual([]);
+    const [blocked, blocker] = await Promise.all([server.createUser(), server.createUser()]);
+    await host.call('updateFriend', { userId: blocked.userId, action: 'block' });
+    await blocker.call('updateFriend', { userId: host.userId, action: 'block' });
+
+    expect([await listOpenCodes(blocked), await listOpenCodes(blocker)]).toEqual([[], []]);
+    await expectRefusal(joinRoom(blocked, code), 'not-found');
   });
 
   it('limits guesses at codes, but never the way back into an own room', async () => {

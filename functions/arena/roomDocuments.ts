@@ -1,4 +1,4 @@
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 
 import { ApiError } from '@/core/api/errors';
 import type { Progress } from '@/core/arena/progress';
@@ -17,6 +17,8 @@ export interface StoredResult {
 export interface StoredRoom extends RoomOptions {
   /** Also the document's id. */
   code: string;
+  /** Of the `createArenaRoom` call. */
+  requestId?: string;
   seed: number;
   /** In order of joining; the first is the host. */
   playerIds: string[];
@@ -50,6 +52,11 @@ export function getRooms(firestore: Firestore): CollectionReference<StoredRoom> 
 
 export function getStatuses(firestore: Firestore, code: string): CollectionReference<StoredStatus> {
   return getRooms(firestore).doc(code).collection('arenaPlayers') as CollectionReference<StoredStatus>;
+}
+
+/** Narrows `query` to the rooms that have not closed, latest closing time first. */
+export function queryOpenRooms(query: Query<StoredRoom>, nowMs: number): Query<StoredRoom> {
+  return query.where('closesAtMs', '>', nowMs).orderBy('closesAtMs', 'desc');
 }
 
 export function readRoom(reader: DocumentReader, code: string): Promise<StoredRoom | undefined> {

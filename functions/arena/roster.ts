@@ -1,11 +1,7 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { INITIAL_PROGRESS } from '@/core/arena/progress';
 
-import type { UserContext } from '../context';
+import type { TransactionContext } from '../competition/runUserTransaction';
 import { getRooms, getStatuses, PUBLIC_LIST_ID, type StoredRoom } from './roomDocuments';
-
-export type TransactionContext = UserContext & { transaction: Transaction };
 
 /** Stores `room` with the `listId` that follows from its other fields. */
 export function writeRoom(

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { RELATION_LIMITS, RELATIONS } from '@/core/competition/friends';
-import { makeFriends } from '@/dev/testing/competitionSteps';
+import { createFriendship } from '@/dev/testing/competitionSteps';
 import { createTestServer } from '@/dev/testing/createTestServer';
 import { findUserTraces } from '@/dev/testing/findUserTraces';
 import { getOutcome } from '@/dev/testing/getOutcome';
@@ -72,7 +72,7 @@ test('removal withdraws a request, declines one or ends a friendship, on both si
   for (const createRelation of [
     () => sendRequest(user, other),
     () => sendRequest(other, user),
-    () => makeFriends(user, other),
+    () => createFriendship(user, other),
   ]) {
     await createRelation();
     await applyAction(user, 'remove', other);
@@ -82,7 +82,7 @@ test('removal withdraws a request, declines one or ends a friendship, on both si
 
 test('a block looks like an unknown code, and only its author lifts it', async () => {
   const [user, other] = await createPair();
-  await makeFriends(user, other);
+  await createFriendship(user, other);
 
   await applyAction(user, 'block', other);
   for (const action of ['remove', 'block', 'unblock']) await applyAction(other, action, user);
@@ -134,7 +134,7 @@ test("a deleted account disappears from every other user's list", async () => {
   const [user, friend, sender, recipient, blocker] = await Promise.all(
     Array.from({ length: 5 }, () => server.createUser()),
   );
-  await makeFriends(user, friend);
+  await createFriendship(user, friend);
   await sendRequest(sender, user);
   await sendRequest(user, recipient);
   await applyAction(blocker, 'block', user);

@@ -2,7 +2,7 @@ import { ApiError } from '@/core/api/errors';
 import { type Relation, RELATION_LIMITS } from '@/core/competition/friends';
 
 import type { UserContext } from '../context';
-import { type FriendList, getFriendLists, getRelation, readFriendList } from './friendLists';
+import { type FriendList, getFriendLists, getRelation, lockFriendLists } from './friendLists';
 
 /** What the other user is to the caller, and what the caller is to the other user. */
 export type RelationPair = [own: Relation | null, other: Relation | null];
@@ -23,7 +23,7 @@ export function updateRelations(
 ): Promise<Relation | null> {
   const userIds = [userId, otherId];
   return firestore.runTransaction(async (transaction) => {
-    const lists = await Promise.all(userIds.map((id) => readFriendList({ firestore, transaction }, id)));
+    const lists = await lockFriendLists(firestore, transaction, userIds);
     const pair: RelationPair = [getRelation(lists[0], otherId), getRelation(lists[1], userId)];
     const nextPair = getNextPair(pair);
 

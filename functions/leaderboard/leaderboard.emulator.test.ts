@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { getBoard } from '@/core/competition/getBoard';
 import { LEADERBOARD_PERIODS } from '@/core/competition/leaderboard';
-import { deleteSessions, makeFriends, uploadSessions } from '@/dev/testing/competitionSteps';
+import { deleteSessions, createFriendship, uploadSessions } from '@/dev/testing/competitionSteps';
 import { createTestServer } from '@/dev/testing/createTestServer';
 import { getOutcome } from '@/dev/testing/getOutcome';
 import { seedBoardEntries } from '@/dev/testing/seedBoardEntries';
@@ -133,7 +133,7 @@ describe('friends', () => {
     const viewer = await createPlayer(server, 50);
     const stranger = await createPlayer(server, 90);
     const hiddenFriend = await createPlayer(server, 70, { isHidden: true });
-    await makeFriends(viewer, hiddenFriend);
+    await createFriendship(viewer, hiddenFriend);
 
     expect(await readRows(viewer)).toEqual(['1: 90', '2: 50']);
     expect(await readRows(viewer, { scope: 'friends' })).toEqual(['1: 70', '2: 50']);

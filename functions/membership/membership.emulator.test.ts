@@ -5,7 +5,8 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { createFakeReceiptVerifier, handleFakeStoreRequest } from '@/dev/billing/fakeStore';
 import type { FakeStoreCommand } from '@/dev/billing/fakeStoreProtocol';
-import { createTestServer, type TestServer, type TestUser } from '@/dev/testing/createTestServer';
+import type { TestServer, TestUser } from '@/dev/testing/createInProcessServer';
+import { createTestServer } from '@/dev/testing/createTestServer';
 import { grantMembership } from '@/dev/testing/grantMembership';
 import { purgeAccounts } from '@/dev/testing/purgeAccounts';
 

@@ -5,8 +5,8 @@ import { expect, test, vi } from 'vitest';
 
 import { ENDPOINT_NAMES } from '@/core/api/endpoints';
 import { handleFakeStoreRequest } from '@/dev/billing/fakeStore';
-import { getFakeStoreFirestore } from '@/dev/billing/getFakeStoreFirestore';
 import { DEV_PROJECT_ID } from '@/dev/firebaseSettings';
+import { getAdminFirestore } from '@/dev/getAdminFirestore';
 
 import { functions } from '../index';
 import { SCHEDULED_JOBS } from '../scheduledJobs';
@@ -18,7 +18,8 @@ test('the production entry deploys only endpoints and scheduled jobs', () => {
 
 test('the production entry refuses a receipt of the fake store', async () => {
   vi.stubEnv('GCLOUD_PROJECT', DEV_PROJECT_ID);
-  const firestore = getFakeStoreFirestore();
+  vi.stubEnv('OPERATOR_TIME_ZONE', 'UTC');
+  const firestore = getAdminFirestore();
   const userId = randomUUID();
   const subscription = await handleFakeStoreRequest(
     firestore,

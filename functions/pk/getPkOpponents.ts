@@ -1,12 +1,13 @@
 import { type DocumentReference, FieldPath } from 'firebase-admin/firestore';
 
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
+import type { ActivityId } from '@/core/activities/ids';
 import { getBoard } from '@/core/competition/getBoard';
 import type { PlayerRecord } from '@/core/competition/leaderboard';
 
 import { readUsers } from '../competition/readPublicPlayers';
-import type { Handler } from '../context';
-import { readFriendList } from '../friends/friendLists';
+import type { Handler, ServerContext } from '../context';
+import { readBlockerIds, readFriendList } from '../friends/friendLists';
 import {
   type BoardEntry,
   getBoardEntries,
@@ -16,6 +17,10 @@ import {
 import { toPlayerRecord } from '../leaderboard/toPlayerRecord';
 
 const NEARBY_COUNT = 10;
+
+function isPlayable({ rulesVersion }: BoardEntry, activity: ActivityId): boolean {
+  return rulesVersion === ACTIVITY_DEFINITIONS[activity].rulesVersion;
+}
 
 /** Reads the index on both sides of (`level`, `userId`), so users of one level get different opponents. */
 async function readNearbyEntries(
@@ -37,6 +42,24 @@ async function readNearbyEntries(
   return pages.flatMap((page) => page.docs.map((document) => document.data()));
 }
 
+/** A best from other rules cannot be played, so that user's best of the week or the day replaces it. */
+async function readPlayableEntries(
+  { firestore, getNowMs, timeZone }: ServerContext,
+  activity: ActivityId,
+  userIds: string[],
+): Promise<BoardEntry[]> {
+  const playableEntries: BoardEntry[] = [];
+  let remainingIds = userIds;
+  for (const period of ['allTime', 'weekly', 'daily'] as const) {
+    const board = getBoardReference(firestore, getBoard(activity, period, getNowMs(), timeZone).id);
+    const entries = await readUserEntries(board, remainingIds);
+    playableEntries.push(...entries.filter((entry) => isPlayable(entry, activity)));
+    remainingIds = entries.filter((entry) => !isPlayable(entry, activity)).map((entry) => entry.userId);
+    if (remainingIds.length === 0) break;
+  }
+  return playableEntries;
+}
+
 export const getPkOpponents: Handler<'getPkOpponents'> = async (context, { activity }) => {
   const { firestore, userId, getNowMs, timeZone } = context;
   const board = getBoardReference(firestore, getBoard(activity, 'allTime', getNowMs(), timeZone).id);
@@ -48,10 +71,12 @@ export const getPkOpponents: Handler<'getPkOpponents'> = async (context, { activ
   const knownIds = [userId, ...list.friends];
 
   const [knownEntries, nearbyEntries] = await Promise.all([
-    readUserEntries(board, knownIds),
+    readPlayableEntries(context, activity, knownIds),
     readNearbyEntries(board, userId, level),
   ]);
-  const excludedIds = new Set([...knownIds, ...list.blocked]);
+  const nearbyIds = nearbyEntries.map((entry) => entry.userId);
+  const blockerIds = await readBlockerIds(firestore, userId, nearbyIds);
+  const excludedIds = new Set([...knownIds, ...list.blocked, ...blockerIds]);
   const strangerEntries = nearbyEntries.filter((entry) => !excludedIds.has(entry.userId));
   const users = await readUsers(
     firestore,
@@ -59,7 +84,7 @@ export const getPkOpponents: Handler<'getPkOpponents'> = async (context, { activ
   );
   const getPlayableRecords = (entries: BoardEntry[]): PlayerRecord[] =>
     entries
-      .filter((entry) => entry.rulesVersion === ACTIVITY_DEFINITIONS[activity].rulesVersion)
+      .filter((entry) => isPlayable(entry, activity))
       .flatMap((entry) => toPlayerRecord(entry, users) ?? [])
       .sort((first, second) => second.value - first.value);
 

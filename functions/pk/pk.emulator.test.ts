@@ -4,7 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
 
 import { CHALLENGE_DURATION_DAYS, formatRecordId } from '@/core/competition/pk';
-import { deleteSessions, makeFriends, uploadSessions } from '@/dev/testing/competitionSteps';
+import { deleteSessions, createFriendship, uploadSessions } from '@/dev/testing/competitionSteps';
 import { createTestServer } from '@/dev/testing/createTestServer';
 import { findUserTraces } from '@/dev/testing/findUserTraces';
 import { getOutcome } from '@/dev/testing/getOutcome';
@@ -29,19 +29,21 @@ describe('opponents', () => {
   const server = createTestServer();
 
   test('are the own best, friends, and visible strangers by distance in level', async () => {
-    const [user, friend, distant, close, blocked] = await Promise.all(
+    const [user, friend, distant, close, blocked, blocker] = await Promise.all(
       [
         { level: 5 },
         { isHidden: true },
         { level: 9 },
         { level: 4 },
         {},
+        {},
         { isHidden: true },
         { rulesVersion: 99 },
       ].map((options) => createRival(server, options)),
     );
-    await makeFriends(user, friend);
+    await createFriendship(user, friend);
     await user.call('updateFriend', { userId: blocked.userId, action: 'block' });
+    await blocker.call('updateFriend', { userId: user.userId, action: 'block' });
 
     expect(await user.call('getPkOpponents', { activity: 'rope' })).toMatchObject({
       ownBest: { targetId: user.targetId, value: 100 },
@@ -53,6 +55,13 @@ describe('opponents', () => {
       friends: [],
       nearby: [],
     });
+  });
+
+  test('a lower result replaces a best from other rules', async () => {
+    const user = await createRival(server, { rulesVersion: 99, startedAt: '2026-01-01T00:00:00.000Z' });
+    await uploadSessions(server, user, { count: 60 });
+
+    expect(await user.call('getPkOpponents', { activity: 'rope' })).toMatchObject({ ownBest: { value: 60 } });
   });
 });
 
@@ -67,7 +76,7 @@ describe('matches', () => {
       activity: 'rope',
       value: 100,
       seed: rival.session.seed,
-      rulesVersion: 1,
+      rulesVersion: rival.session.rulesVersion,
       timeline: rival.session.countTimeline,
     });
   });
@@ -89,7 +98,7 @@ describe('matches', () => {
     }
     expect(await openTarget(blocker, user.targetId)).toBe('not-found');
     expect(await openTarget(hidden, hidden.targetId)).toBe('accepted');
-    await makeFriends(user, hidden);
+    await createFriendship(user, hidden);
     expect(await openTarget(user, hidden.targetId)).toBe('accepted');
   });
 
@@ -116,7 +125,7 @@ describe('matches', () => {
     const [user, rival] = await Promise.all([server.createUser(), createRival(server)]);
     const variations = [
       { seed: 2 },
-      { rulesVersion: 2 },
+      { rulesVersion: rival.session.rulesVersion + 1 },
       { pauseCount: 1 },
       { count: 900 },
       { target: 180 },
@@ -141,7 +150,7 @@ describe('challenges', () => {
       createRival(server, { isHidden: true }),
       server.createUser(),
     ]);
-    await makeFriends(sender, friend);
+    await createFriendship(sender, friend);
     const { code } = await sender.call('openChallenge', { sessionId: sender.session.id });
     const sendChallenge = () => sender.call('sendChallenge', { code, friendId: friend.userId });
     await sendChallenge();

@@ -5,6 +5,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { fetchInboxMessages } from '@/dev/inbox/fetchInboxMessages';
 import { createTestServer } from '@/dev/testing/createTestServer';
 import { readDatabase } from '@/dev/testing/findUserTraces';
+import { getOutcome } from '@/dev/testing/getOutcome';
 import { callAuthApi, callOverHttp, refreshIdToken } from '@/dev/testing/httpClient';
 import { TEST_PASSWORD } from '@/dev/testLogins';
 
@@ -17,17 +18,7 @@ const createEmail = () => `${randomUUID()}@example.com`;
 const getIncorrectCode = (code: string) => (code === '000000' ? '000001' : '000000');
 const fetchCode = async (target: string) =>
   (await fetchInboxMessages()).find(({ to }) => to === target)!.code!;
-const getOutcomes = async (calls: Promise<unknown>[]) =>
-  (
-    await Promise.all(
-      calls.map((call) =>
-        call.then(
-          () => 'accepted',
-          (error) => error.code,
-        ),
-      ),
-    )
-  ).sort();
+const getOutcomes = async (calls: Promise<unknown>[]) => (await Promise.all(calls.map(getOutcome))).sort();
 
 async function receiveCode(target: string, canonicalTarget = target) {
   await server.call('requestCode', { target });

@@ -6,12 +6,12 @@ import { shiftLocalDate } from '@/core/time/dayIndex';
 import { getZonedTimeRange } from '@/core/time/getZonedTimeRange';
 
 import { readDocument } from '../competition/readDocument';
+import { runUserTransaction } from '../competition/runUserTransaction';
 import type { Handler, UserContext } from '../context';
 import { getRecordCollection } from '../sync/syncDocuments';
 import { getZonedDate } from './getZonedDate';
 import { requireTeamMember } from './requireTeamMember';
 import { getCheckInReference } from './teamDocuments';
-import { runTeamTransaction } from './teamTransaction';
 
 const CHECK_IN_RETENTION_MS = millisecondsInWeek;
 
@@ -39,7 +39,7 @@ export const checkInToTeam: Handler<'checkInToTeam'> = async (context, { teamId,
   const day = getZonedTimeRange(date, date, timeZone);
   const reference = getCheckInReference(firestore, teamId, userId);
 
-  return runTeamTransaction(context, async (teamContext) => {
+  return runUserTransaction(context, async (teamContext) => {
     await requireTeamMember(teamContext, teamId);
     const previous = await readDocument(teamContext, reference);
     if (previous && (date <= previous.date || nowMs < previous.dayEndMs)) {

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 
+import { runUserTransaction } from '../competition/runUserTransaction';
 import type { Handler } from '../context';
 import { generateTeamCode } from './teamCodes';
 import { getTeams } from './teamDocuments';
-import { reserveMembership, runTeamTransaction, writeTeam } from './teamTransaction';
+import { reserveMembership, writeTeam } from './teamTransaction';
 
 const TEAM_ID_LENGTH = 24;
 
@@ -12,7 +13,7 @@ export const createTeam: Handler<'createTeam'> = async (context, { requestId, se
   // Hashing keeps a caller from choosing the id of a disbanded team.
   const teamId = createHash('sha256').update(`${userId}/${requestId}`).digest('hex').slice(0, TEAM_ID_LENGTH);
 
-  await runTeamTransaction(context, async (teamContext) => {
+  await runUserTransaction(context, async (teamContext) => {
     if ((await teamContext.transaction.get(getTeams(firestore).doc(teamId))).exists) return;
     const code = await generateTeamCode(teamContext);
     await reserveMembership(teamContext);

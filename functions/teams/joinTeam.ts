@@ -3,10 +3,12 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { ApiError } from '@/core/api/errors';
 import { MAX_TEAM_MEMBER_COUNT } from '@/core/teams/team';
 
+import { runUserTransaction } from '../competition/runUserTransaction';
 import type { Handler, UserContext } from '../context';
+import { readFriendList } from '../friends/friendLists';
 import { readTeamByCode } from './teamCodes';
 import { getTeams } from './teamDocuments';
-import { reserveMembership, runTeamTransaction } from './teamTransaction';
+import { reserveMembership } from './teamTransaction';
 
 /**
  * Rejects with `FAILED_PRECONDITION` when the team changed after its read. With read locks instead, the
@@ -17,7 +19,9 @@ async function addMember(context: UserContext, teamId: string, code: string | nu
   const snapshot = await getTeams(firestore).doc(teamId).get();
   const team = snapshot.data();
   if (team?.memberIds.includes(userId)) return;
-  if (!team || !(code === null ? team.isListed : team.code === code)) {
+  const isOpen = team !== undefined && (code === null ? team.isListed : team.code === code);
+  // A block by the owner is indistinguishable from an unknown team.
+  if (!isOpen || (await readFriendList(context, team.ownerId)).blocked.includes(userId)) {
     throw new ApiError('not-found', `Team ${teamId} does not exist, is unlisted or has another code.`);
   }
   if (code === null && team.removedIds.includes(userId)) {
@@ -32,7 +36,7 @@ async function addMember(context: UserContext, teamId: string, code: string | nu
     memberCount: team.memberCount + 1,
     removedIds: team.removedIds.filter((removedId) => removedId !== userId),
   };
-  await runTeamTransaction(context, async (teamContext) => {
+  await runUserTransaction(context, async (teamContext) => {
     await reserveMembership(teamContext);
     teamContext.transaction.update(snapshot.ref, changes, { lastUpdateTime: snapshot.updateTime });
   });

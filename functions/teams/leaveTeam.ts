@@ -1,15 +1,16 @@
 import { readDocument } from '../competition/readDocument';
+import { runUserTransaction } from '../competition/runUserTransaction';
 import type { Handler } from '../context';
 import { deleteTeamRecords } from './disbandTeam';
 import { getTeams } from './teamDocuments';
-import { runTeamTransaction, writeTeam } from './teamTransaction';
+import { writeTeam } from './teamTransaction';
 
 /** Idempotent. An owner's team passes to its longest-standing member, and an empty team is disbanded. */
 export const leaveTeam: Handler<'leaveTeam'> = async (context, { teamId }) => {
   const { firestore, userId } = context;
   const reference = getTeams(firestore).doc(teamId);
 
-  const isDisbanded = await runTeamTransaction(context, async (teamContext) => {
+  const isDisbanded = await runUserTransaction(context, async (teamContext) => {
     const team = await readDocument(teamContext, reference);
     if (!team?.memberIds.includes(userId)) return false;
     const memberIds = team.memberIds.filter((memberId) => memberId !== userId);

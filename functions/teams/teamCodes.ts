@@ -5,15 +5,15 @@ import { TEAM_CODE_FORMAT } from '@/core/teams/team';
 
 import { generateShortCode } from '../competition/generateShortCode';
 import { reserveUserRequest, UNKNOWN_CODE_WINDOW } from '../competition/reserveUserRequest';
+import type { TransactionContext } from '../competition/runUserTransaction';
 import type { UserContext } from '../context';
 import { getTeams, type StoredTeam } from './teamDocuments';
-import type { TeamContext } from './teamTransaction';
 
 function queryByCode(firestore: Firestore, code: string): Query<StoredTeam> {
   return getTeams(firestore).where('code', '==', code).limit(1);
 }
 
-export function generateTeamCode({ firestore, transaction }: TeamContext): Promise<string> {
+export function generateTeamCode({ firestore, transaction }: TransactionContext): Promise<string> {
   return generateShortCode(
     TEAM_CODE_FORMAT,
     async (code) => !(await transaction.get(queryByCode(firestore, code))).empty,

@@ -1,8 +1,7 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { ApiError } from '@/core/api/errors';
 import { MAX_TEAMS_PER_USER } from '@/core/teams/team';
 
+import { runUserTransaction, type TransactionContext } from '../competition/runUserTransaction';
 import type { UserContext } from '../context';
 import { getUserReference } from '../userDocuments';
 import { readTeamIds } from './readTeamIds';
@@ -10,24 +9,13 @@ import { requireTeamMember } from './requireTeamMember';
 import { getSearchTerms } from './searchTerms';
 import { getTeams, type Team } from './teamDocuments';
 
-export interface TeamContext extends UserContext {
-  transaction: Transaction;
-}
-
-export function runTeamTransaction<Result>(
-  context: UserContext,
-  operation: (teamContext: TeamContext) => Promise<Result>,
-): Promise<Result> {
-  return context.firestore.runTransaction((transaction) => operation({ ...context, transaction }));
-}
-
 /** Runs `operation` in the transaction that verifies that the caller owns the team. */
 export function runOwnerTransaction(
   context: UserContext,
   teamId: string,
-  operation: (teamContext: TeamContext, team: Team) => unknown,
+  operation: (teamContext: TransactionContext, team: Team) => unknown,
 ): Promise<void> {
-  return runTeamTransaction(context, async (teamContext) => {
+  return runUserTransaction(context, async (teamContext) => {
     const team = await requireTeamMember(teamContext, teamId);
     if (team.ownerId !== context.userId) {
       throw new ApiError('forbidden', `The caller does not own team ${teamId}.`);
@@ -36,7 +24,7 @@ export function runOwnerTransaction(
   });
 }
 
-export function writeTeam({ firestore, transaction }: TeamContext, team: Team): void {
+export function writeTeam({ firestore, transaction }: TransactionContext, team: Team): void {
   transaction.set(getTeams(firestore).doc(team.id), {
     ...team,
     memberCount: team.memberIds.length,
@@ -53,7 +41,7 @@ export async function reserveMembership({
   transaction,
   userId,
   getNowMs,
-}: TeamContext): Promise<void> {
+}: TransactionContext): Promise<void> {
   const userReference = getUserReference(firestore, userId);
   const [profile, lock] = await transaction.getAll(
     userReference,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { TEAM_ENDPOINTS } from '@/core/api/teamEndpoints';
 import { MAX_TEAMS_PER_USER } from '@/core/teams/team';
@@ -42,16 +42,16 @@ async function countTeamDocuments(teamId) {
 }
 
 describe('roles', () => {
-  const ANYONE = { outsider: 'accepted', member: 'accepted', owner: 'accepted' };
-  const MEMBERS = { ...ANYONE, outsider: 'forbidden' };
+  const ALL_ROLES = { outsider: 'accepted', member: 'accepted', owner: 'accepted' };
+  const MEMBERS = { ...ALL_ROLES, outsider: 'forbidden' };
   const OWNER = { ...MEMBERS, member: 'forbidden' };
   const EXPECTED_OUTCOMES = {
-    listMyTeams: ANYONE,
-    searchTeams: ANYONE,
-    getTeamInvitation: ANYONE,
-    createTeam: ANYONE,
-    joinTeam: ANYONE,
-    leaveTeam: ANYONE,
+    listMyTeams: ALL_ROLES,
+    searchTeams: ALL_ROLES,
+    getTeamInvitation: ALL_ROLES,
+    createTeam: ALL_ROLES,
+    joinTeam: ALL_ROLES,
+    leaveTeam: ALL_ROLES,
     getTeam: MEMBERS,
     checkInToTeam: MEMBERS,
     updateTeam: OWNER,
@@ -61,15 +61,18 @@ describe('roles', () => {
     createTeamTask: OWNER,
     deleteTeamTask: OWNER,
   };
+  let owner, member, outsider;
+  beforeAll(async () => {
+    [owner, member, outsider] = await createUsers(3);
+    for (const user of [owner, member, outsider]) await uploadSessions(server, user, {});
+  });
 
   test.each(Object.keys(TEAM_ENDPOINTS) as (keyof typeof TEAM_ENDPOINTS)[])(
     '%s admits only its roles',
     async (name) => {
-      const [owner, member, outsider] = await createUsers(3);
       const teamId = await createTestTeam(owner, member);
-      if (name === 'checkInToTeam') {
-        for (const user of [owner, member, outsider]) await uploadSessions(server, user, {});
-      }
+      // Keeps the shared users below `MAX_TEAMS_PER_USER`.
+      onTestFinished(() => getTeams(firestore).doc(teamId).delete());
       // Each endpoint's schema drops the fields that it does not declare.
       const input = {
         teamId,
@@ -172,6 +175,16 @@ describe('joining', () => {
     await user.call('joinTeam', { code });
 
     expect(await readMemberIds(user, teamId)).toEqual([owner.userId, user.userId]);
+  });
+
+  test('a user whom the owner blocks joins neither by list nor by code', async () => {
+    const [owner, user] = await createUsers(2);
+    const { id: teamId, code } = await createNamedTeam(owner, 'Open team');
+    await owner.call('updateFriend', { userId: user.userId, action: 'block' });
+
+    for (const input of [{ teamId }, { code }]) {
+      expect(await getOutcome(user.call('joinTeam', input))).toBe('not-found');
+    }
   });
 
   test('unknown codes are rate-limited', async () => {

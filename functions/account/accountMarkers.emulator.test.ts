@@ -1,0 +1,46 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { expect, test } from 'vitest';
+
+import { getOutcome } from '@/dev/testing/getOutcome';
+import { callAuthApi, callOverHttp, fetchPasswordResetCode, signUpOverHttp } from '@/dev/testing/httpClient';
+import { TEST_PASSWORD } from '@/dev/testLogins';
+
+function signInWithProvider(providerId: string, email: string) {
+  const claims = JSON.stringify({ sub: email, email, email_verified: true });
+  const postBody = new URLSearchParams({ providerId, id_token: claims }).toString();
+  return callAuthApi('signInWithIdp', { requestUri: 'http://localhost', postBody });
+}
+
+async function resetPassword(email: string) {
+  const password = 'a new password';
+  await callAuthApi('sendOobCode', { requestType: 'PASSWORD_RESET', email });
+  await callAuthApi('resetPassword', { oobCode: await fetchPasswordResetCode(email), newPassword: password });
+  return callAuthApi('signInWithPassword', { email, password });
+}
+
+test.concurrent.each([
+  ['Google', 'token-revoked', (email) => signInWithProvider('google.com', email)],
+  ['Apple', 'token-revoked', (email) => signInWithProvider('apple.com', email)],
+  ['a reset password', 'token-revoked', resetPassword],
+  [
+    'the same password',
+    'accepted',
+    (email) => callAuthApi('signInWithPassword', { email, password: TEST_PASSWORD }),
+  ],
+])(
+  'after a sign-in with %s, the earlier ID token of the account is %s',
+  async (_method, expected, signIn) => {
+    const previous = await signUpOverHttp();
+    const readEntitlement = (idToken: string) =>
+      getOutcome(callOverHttp('getEntitlement', { ownerId: previous.userId }, idToken));
+    expect(await readEntitlement(previous.idToken)).toBe('accepted');
+
+    // auth_time has a resolution of one second.
+    await setTimeout(1000);
+    const current = await signIn(previous.email);
+    expect(await readEntitlement(current.idToken)).toBe('accepted');
+    expect(await readEntitlement(previous.idToken)).toBe(expected);
+    expect(await readEntitlement(current.idToken)).toBe('accepted');
+  },
+);
