@@ -42,6 +42,7 @@ export function useSessionController(activity: LoadedActivity, options: SessionO
       heightCm,
       weightKg,
       audioOffsetMs: getPreferences().audioOffsetMs,
+      unitSystem: getPreferences().units,
       ...options.fixedSettings,
     });
     const nextController = createSessionController(settings, rules, options.onFinish);

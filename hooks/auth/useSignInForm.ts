@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { emailAddressSchema } from '@/core/auth/emailAddress';
 import { existingPasswordSchema } from '@/core/auth/password';
 import { createTargetSchema, formatTarget } from '@/core/auth/signInTarget';
-import { getResendDelaySec, requestCode } from '@/lib/auth/codeSignIn';
+import { ensureCodeSent } from '@/lib/auth/codeSignIn';
 import { signInWithPassword } from '@/lib/auth/passwordSignIn';
 
 import { type AuthForm, useAuthForm } from './useAuthForm';
@@ -24,8 +24,7 @@ export function useSignInForm(method: SignInMethod, onCodeSent: (target: string)
           addressSchema: createTargetSchema(getLocales()[0].regionCode ?? undefined),
           async onSubmit({ address }) {
             const target = formatTarget(address);
-            // A user who went back by mistake continues with the code that is already on its way.
-            if (getResendDelaySec(target) === 0) await requestCode(target);
+            await ensureCodeSent(target);
             onCodeSent(target);
           },
         },

@@ -10,8 +10,8 @@ import { purchaseMembership, type PurchaseOutcome } from '@/lib/membership/purch
 import { requestMembershipSync } from '@/lib/membership/startMembership';
 import { submitReceipts } from '@/lib/membership/submitReceipts';
 
-export type CheckoutOperation = 'purchase' | 'restore';
-export type CheckoutOutcome = PurchaseOutcome | 'offline' | `${CheckoutOperation}Failed`;
+type CheckoutOperation = 'purchase' | 'restore';
+type CheckoutOutcome = PurchaseOutcome | 'offline' | `${CheckoutOperation}Failed`;
 
 export interface Checkout {
   /** Shortest period first. */

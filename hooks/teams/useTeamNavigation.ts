@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 interface TeamNavigation {
   openTeamList(): void;
   /** Returns to the team's screen if the stack has one, and otherwise replaces the current screen. */
-  closeToTeam(teamId: string): void;
+  popToTeam(teamId: string): void;
 }
 
 /** Both actions do nothing once the user has left the screen, since they follow server replies. */
@@ -14,7 +14,7 @@ export function useTeamNavigation(): TeamNavigation {
       if (!navigation.isFocused()) return;
       navigation.navigate('Tabs', { screen: 'Compete', params: { segment: 'teams' } }, { pop: true });
     },
-    closeToTeam(teamId) {
+    popToTeam(teamId) {
       if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('Team', { teamId }));
     },
   };

@@ -3,6 +3,8 @@ import { useRef } from 'react';
 
 import { confirmDiscard } from '@/lib/ui/confirmDiscard';
 
+import { useUnloadGuard } from './useUnloadGuard';
+
 /**
  * Asks before the screen is removed while `hasChanges` is true.
  * Returns a function that disables the guard; call it after a save, before navigating away.
@@ -11,6 +13,7 @@ export function useUnsavedChangesGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);
 
+  useUnloadGuard(hasChanges);
   usePreventRemove(hasChanges, async ({ data }) => {
     const canLeave = isDisabledRef.current || (await confirmDiscard());
     if (canLeave) navigation.dispatch(data.action);

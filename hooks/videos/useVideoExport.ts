@@ -47,11 +47,14 @@ export function useVideoExport(videoId: string, onDone: () => void): VideoExport
       },
       onProgress: (fraction) => setProgress(roundToDecimals(fraction, 2)),
     };
-    enqueueExport(() => exportRecording(videoId, view, signal)).then(onDone, (error: unknown) => {
-      if (signal.aborted) return;
-      console.warn(`Exporting video ${videoId} failed`, error);
-      setStatus('failed');
-    });
+    enqueueExport(() => exportRecording(videoId, view, signal)).then(
+      () => signal.aborted || onDone(),
+      (error: unknown) => {
+        if (signal.aborted) return;
+        console.warn(`Exporting video ${videoId} failed`, error);
+        setStatus('failed');
+      },
+    );
   });
 
   useEffect(() => {

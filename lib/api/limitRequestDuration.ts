@@ -1,6 +1,6 @@
 import { ApiError } from '@/core/api/errors';
 
-const DEFAULT_REQUEST_TIMEOUT_MS = 15_000;
+export const DEFAULT_REQUEST_TIMEOUT_MS = 15_000;
 
 /** Rejects with `needs-connection` when `request` has not settled after `timeoutMs`. */
 export function limitRequestDuration<Result>(

@@ -1,17 +1,13 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { StoreApi } from 'zustand';
 
 import type { EndpointInput, EndpointOutput } from '@/core/api/endpoints';
 import { isApiError } from '@/core/api/errors';
 import type { Room } from '@/core/arena/room';
-import { canPlayInRoom, findParticipant } from '@/core/arena/selectors';
+import { canPlayInRoom, findParticipant, isRematchOffered } from '@/core/arena/selectors';
 import { REPORT_INTERVAL_MS, STANDINGS_POLL_INTERVAL_MS } from '@/core/arena/timing';
 import type { SessionController } from '@/lib/session/sessionController';
 
 import { catchUpMatchClock, getMatchProgress } from './matchSession';
-
-/** A finished room is polled only to learn of a rematch. */
-const REMATCH_POLL_DURATION_MS = 10 * millisecondsInMinute;
 
 export interface RoomConnectionState {
   room: Room;
@@ -39,6 +35,7 @@ export function connectToRoom({ userId, controller, store, sendReport }: RoomCon
   let timer: ReturnType<typeof setTimeout> | undefined;
   /** Only the latest report's reply is used. */
   let latestReportNumber = 0;
+
   function applyRoom(room: Room): void {
     const canPlay = canPlayInRoom(room, userId);
     const hasResult = session.phase !== 'setup' && endingStore.getState()?.status !== 'discarded';
@@ -49,13 +46,15 @@ export function connectToRoom({ userId, controller, store, sendReport }: RoomCon
     store.setState({ earlierTotal: findParticipant(room, userId)?.total ?? 0 });
     controller.dispatchInput({ type: 'start', countdownMs: -room.matchTimeMs });
   }
+
   function scheduleReport(requestDurationMs: number): void {
     const { room, status } = store.getState();
     const isFinished = room.state === 'finished';
-    if (status === 'closed' || (isFinished && (room.matchTimeMs ?? 0) > REMATCH_POLL_DURATION_MS)) return;
+    if (status === 'closed' || (isFinished && !isRematchOffered(room))) return;
     const intervalMs = isFinished ? STANDINGS_POLL_INTERVAL_MS : REPORT_INTERVAL_MS;
     timer = setTimeout(() => void reportStatus(), Math.max(0, intervalMs - requestDurationMs));
   }
+
   async function reportStatus(): Promise<void> {
     clearTimeout(timer);
     const reportNumber = ++latestReportNumber;

@@ -3,8 +3,9 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-aud
 import type { SoundName } from '@/core/session/sounds';
 import { getPreferences } from '@/lib/preferences';
 
-import { releasePlayer, startPlayer } from './audioPlayers';
+import { releasePlayer } from './releasePlayer';
 import { SOUND_ASSETS } from './soundAssets';
+import { startPlayer } from './startPlayer';
 
 const players = new Map<SoundName, AudioPlayer>();
 const loadedPlayers = new WeakSet<AudioPlayer>();

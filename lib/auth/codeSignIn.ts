@@ -1,6 +1,7 @@
 import { signInWithCustomToken } from 'firebase/auth';
 import i18next from 'i18next';
 
+import { isApiError } from '@/core/api/errors';
 import { CODE_RESEND_DELAY_SEC } from '@/core/auth/signInCode';
 import { callEndpoint } from '@/lib/api/callEndpoint';
 import { getFirebaseAuth } from '@/lib/firebase';
@@ -21,6 +22,18 @@ export async function requestCode(target: string): Promise<void> {
   const language = i18next.language === 'zh-CN' ? 'zh-CN' : 'en';
   await callEndpoint('requestCode', { target, language }, CODE_REQUEST_OPTIONS);
   sendTimesMs.set(target, Date.now());
+}
+
+/** Requests a code unless one was just sent. After a lost reply or a restart, only the server knows of that one. */
+export async function ensureCodeSent(target: string): Promise<void> {
+  if (getResendDelaySec(target) > 0) return;
+  try {
+    await requestCode(target);
+  } catch (error) {
+    const retryAfterSec = isApiError(error) ? error.retryAfterSec : undefined;
+    if (retryAfterSec === undefined || retryAfterSec > CODE_RESEND_DELAY_SEC) throw error;
+    sendTimesMs.set(target, Date.now() - (CODE_RESEND_DELAY_SEC - retryAfterSec) * 1000);
+  }
 }
 
 export async function verifyCode(target: string, code: string): Promise<void> {

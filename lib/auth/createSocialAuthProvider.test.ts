@@ -1,9 +1,17 @@
 import { signInWithCredential } from 'firebase/auth';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+
+import { type Services, setServices } from '@/lib/services';
 
 import { createSocialAuthProvider } from './createSocialAuthProvider';
+import { disconnectApple } from './disconnectApple';
 
-const { google, apple } = vi.hoisted(() => ({
+const { auth, google, apple } = vi.hoisted(() => ({
+  auth: {
+    config: { apiScheme: 'https', apiHost: 'auth.test', apiKey: 'api-key' },
+    currentUser: { providerData: [], getIdToken: async () => 'id-token' },
+    authStateReady: async () => {},
+  },
   google: { configure: vi.fn(), hasPlayServices: vi.fn(), signOut: vi.fn(), signIn: vi.fn() },
   apple: { AppleAuthenticationScope: { EMAIL: 1 }, isAvailableAsync: vi.fn(), signInAsync: vi.fn() },
 }));
@@ -20,12 +28,17 @@ vi.mock('firebase/auth', async (importOriginal) => ({
   ...(await importOriginal<object>()),
   signInWithCredential: vi.fn(),
 }));
-vi.mock('@/lib/firebase', () => ({ getFirebaseAuth: vi.fn() }));
+vi.mock('@/lib/firebase', () => ({ getFirebaseAuth: () => auth }));
+vi.mock('expo-constants', () => ({ default: { expoConfig: { ios: { bundleIdentifier: 'app.test' } } } }));
 
 const getCredential = () => vi.mocked(signInWithCredential).mock.lastCall?.[1];
 
 beforeEach(() => {
   vi.resetAllMocks();
+  vi.stubGlobal(
+    'fetch',
+    vi.fn(async () => new Response('{}')),
+  );
   vi.stubEnv('EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID', 'web-client');
   vi.stubEnv('EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID', 'ios-client');
 });
@@ -68,4 +81,46 @@ test('a cancellation resolves without a sign-in, and a failure rejects', async (
   apple.signInAsync.mockRejectedValue(new Error('Apple outage'));
   await expect(provider.signIn('apple')).rejects.toThrow('Apple outage');
   expect(signInWithCredential).not.toHaveBeenCalled();
+});
+
+describe('disconnecting Apple', () => {
+  beforeEach(() => {
+    setServices({ loadSocialAuthProvider: createSocialAuthProvider } as Services);
+    vi.spyOn(console, 'warn').mockReturnValue();
+    auth.currentUser.providerData = [{ providerId: 'apple.com', uid: 'apple-user' }];
+    apple.isAvailableAsync.mockResolvedValue(true);
+    apple.signInAsync.mockResolvedValue({ user: 'apple-user', authorizationCode: 'apple-code' });
+  });
+
+  test('sends a new authorization code and the bundle identifier to Firebase', async () => {
+    expect(await disconnectApple()).toBe(true);
+    const [url, { headers, body }] = vi.mocked(fetch).mock.lastCall;
+    expect(url).toBe('https://auth.test/v2/accounts:revokeToken?key=api-key');
+    expect(headers['X-Ios-Bundle-Identifier']).toBe('app.test');
+    expect(JSON.parse(body)).toEqual({
+      providerId: 'apple.com',
+      tokenType: 'CODE',
+      token: 'apple-code',
+      idToken: 'id-token',
+    });
+  });
+
+  test('asks nothing of a user without an Apple sign-in', async () => {
+    auth.currentUser.providerData = [{ providerId: 'google.com', uid: 'google-user' }];
+    expect(await disconnectApple()).toBe(true);
+    expect(apple.signInAsync).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['Android', () => apple.isAvailableAsync.mockResolvedValue(false)],
+    ['a cancellation', () => apple.signInAsync.mockRejectedValue(new Error('Cancelled'))],
+    [
+      'another Apple Account',
+      () => apple.signInAsync.mockResolvedValue({ user: 'other', authorizationCode: 'code' }),
+    ],
+    ['a refusal', () => vi.mocked(fetch).mockResolvedValue(new Response('{}', { status: 400 }))],
+  ])('reports the remaining grant on %s', async (_cause, injectFault) => {
+    injectFault();
+    expect(await disconnectApple()).toBe(false);
+  });
 });

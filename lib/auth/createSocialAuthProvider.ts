@@ -1,11 +1,19 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { AppleAuthenticationScope, isAvailableAsync, signInAsync } from 'expo-apple-authentication';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import { type AuthCredential, GoogleAuthProvider, OAuthProvider, signInWithCredential } from 'firebase/auth';
+import {
+  type AuthCredential,
+  GoogleAuthProvider,
+  OAuthProvider,
+  signInWithCredential,
+  type User,
+} from 'firebase/auth';
 import { Platform } from 'react-native';
 
+import { limitRequestDuration } from '@/lib/api/limitRequestDuration';
 import { getFirebaseAuth } from '@/lib/firebase';
 
+import { revokeAuthorizationCode } from './revokeAuthorizationCode';
 import type { SocialAuthProvider, SocialProviderId } from './socialAuthProvider';
 
 async function requestGoogleCredential(): Promise<AuthCredential | null> {
@@ -30,6 +38,14 @@ async function requestAppleCredential(): Promise<AuthCredential | null> {
   }
 }
 
+async function revokeAppleGrant(user: User): Promise<void> {
+  const { user: appleUserId, authorizationCode } = await signInAsync();
+  if (!authorizationCode) throw new Error('Sign in with Apple returned no authorizationCode.');
+  if (!user.providerData.some(({ uid }) => uid === appleUserId))
+    throw new Error('The Apple Account of this device is not linked to user.');
+  await limitRequestDuration(revokeAuthorizationCode(user, authorizationCode));
+}
+
 export async function createSocialAuthProvider(): Promise<SocialAuthProvider> {
   const providerIds: SocialProviderId[] = (await isAvailableAsync()) ? ['apple'] : [];
   const webClientId = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
@@ -47,5 +63,6 @@ export async function createSocialAuthProvider(): Promise<SocialAuthProvider> {
         : requestGoogleCredential());
       if (credential) await signInWithCredential(getFirebaseAuth(), credential);
     },
+    revokeAppleGrant,
   };
 }

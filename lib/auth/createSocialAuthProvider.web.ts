@@ -4,9 +4,13 @@ import {
   browserPopupRedirectResolver,
   GoogleAuthProvider,
   OAuthProvider,
+  reauthenticateWithPopup,
+  revokeAccessToken,
   signInWithPopup,
 } from 'firebase/auth';
+
 import { getFirebaseAuth } from '@/lib/firebase';
+
 import type { SocialAuthProvider, SocialProviderId } from './socialAuthProvider';
 
 const CANCELLATION_CODES = [
@@ -28,6 +32,12 @@ export async function createSocialAuthProvider(): Promise<SocialAuthProvider> {
       } catch (error) {
         if (!(error instanceof FirebaseError && CANCELLATION_CODES.includes(error.code))) throw error;
       }
+    },
+    async revokeAppleGrant(user) {
+      const result = await reauthenticateWithPopup(user, providers.apple, browserPopupRedirectResolver);
+      const accessToken = OAuthProvider.credentialFromResult(result)?.accessToken;
+      if (!accessToken) throw new Error('Sign in with Apple returned no accessToken.');
+      await revokeAccessToken(getFirebaseAuth(), accessToken);
     },
   };
 }

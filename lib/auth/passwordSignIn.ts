@@ -13,7 +13,13 @@ export async function signInWithPassword(email: string, password: string): Promi
 }
 
 export async function signUpWithPassword(email: string, password: string): Promise<void> {
-  await createUserWithEmailAndPassword(getFirebaseAuth(), email, password);
+  try {
+    await createUserWithEmailAndPassword(getFirebaseAuth(), email, password);
+  } catch (error) {
+    if (!(error instanceof FirebaseError && error.code === 'auth/email-already-in-use')) throw error;
+    // An earlier attempt whose reply was lost has created the account with this password.
+    await signInWithPassword(email, password).catch(() => Promise.reject(error));
+  }
 }
 
 /** Succeeds whether or not `email` has an account. */

@@ -2,7 +2,7 @@ import { afterAll, beforeEach, expect, it, jest } from '@jest/globals';
 import { act, render } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
 import { AppState, Platform } from 'react-native';
-import { scheduleOnRN } from 'react-native-worklets';
+import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
 
 import { KEYPOINT } from '@/core/pose/keypoints';
 import { copyToWorkletRuntime } from '@/dev/pose/copyToWorkletRuntime';
@@ -41,6 +41,7 @@ jest.mock('react-native-vision-camera', () => ({
   useFrameOutput: ({ onFrame }) => void (mockNative.onFrame = onFrame),
 }));
 jest.mock('react-native-worklets', () => ({
+  createSynchronizable: jest.fn().mockReturnValue({ lock: jest.fn(), unlock: jest.fn() }),
   scheduleOnRN: (callback, ...parameters) => callback.remoteFunction(...parameters),
 }));
 jest.mock('./native/loadPoseModels', () => ({ loadPoseModels: () => mockNative.loadModels() }));
@@ -139,12 +140,32 @@ it('mounts the camera after the permission prompt has closed, and keeps it under
   expect(mockNative.mountCount).toBe(1);
 });
 
-it('delivers poses with capture times from a frame worklet that runs in a runtime of its own', async () => {
+async function renderWithFrameWorklet() {
   const models = await runtime.loadPoseModels();
   models.landmark.network = MARKER_NETWORK;
   mockNative.loadModels = async () => models;
-  const { frames } = await renderPreview();
-  const onFrame = copyToWorkletRuntime(mockNative.onFrame, [models, scheduleOnRN]);
+  const preview = await renderPreview();
+  const modelLock = createSynchronizable(null);
+  jest.mocked(modelLock.unlock).mockClear();
+  const onFrame = copyToWorkletRuntime(mockNative.onFrame, [models, modelLock, scheduleOnRN]);
+  return { ...preview, modelLock, onFrame };
+}
+
+it('reports a model error when frames keep failing, and still releases each frame and the models', async () => {
+  const { statuses, modelLock, onFrame } = await renderWithFrameWorklet();
+  const unreadableFrame = { timestamp: 0, dispose: jest.fn() };
+  act(() => mockNative.cameraProps.onStarted());
+  act(() => onFrame(unreadableFrame));
+  expect(statuses.at(-1)).toEqual({ state: 'ready' });
+
+  for (let index = 1; index < 30; index++) act(() => onFrame(unreadableFrame));
+  expect(statuses.at(-1)).toEqual({ state: 'error', reason: 'model' });
+  expect(unreadableFrame.dispose).toHaveBeenCalledTimes(30);
+  expect(modelLock.unlock).toHaveBeenCalledTimes(30);
+});
+
+it('delivers poses with capture times from a frame worklet that runs in a runtime of its own', async () => {
+  const { frames, onFrame } = await renderWithFrameWorklet();
 
   const isIos = Platform.OS === 'ios';
   const pose = createPose(undefined, { x: 0.33 });

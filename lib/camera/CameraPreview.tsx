@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import {
   Camera,
@@ -35,7 +35,11 @@ export function CameraPreview(props: CameraPreviewProps): ReactElement | null {
   const [hasModelError, setHasModelError] = useState(false);
   const [sessionState, setSessionState] = useState<'starting' | 'running' | 'unavailable'>('starting');
 
-  const poseOutput = usePoseOutput(models, props);
+  const handleModelError = useCallback((error: unknown) => {
+    console.warn(error);
+    setHasModelError(true);
+  }, []);
+  const poseOutput = usePoseOutput(models, props, handleModelError);
   const videoOutput = useRecordingOutput();
   const constraints = useMemo<Constraint[]>(
     // Stabilisation crops the image, and would cancel part of a jump as if it were camera shake.
@@ -49,11 +53,8 @@ export function CameraPreview(props: CameraPreviewProps): ReactElement | null {
   );
 
   useEffect(() => {
-    loadPoseModels().then(setModels, (error: unknown) => {
-      console.warn(error);
-      setHasModelError(true);
-    });
-  }, []);
+    loadPoseModels().then(setModels, handleModelError);
+  }, [handleModelError]);
 
   useEffect(() => {
     // `useCameraDevice` returns undefined both while the devices are being listed and when there is none.

@@ -8,7 +8,7 @@ export type SqlOperation<Result> = (executor: SqlExecutor) => Promise<Result>;
 export type SqlParameter = string | number | null;
 
 /** `edit` refreshes queries and starts a sync, `refresh` only refreshes queries, and `silent` does neither. */
-export type WriteKind = 'edit' | 'refresh' | 'silent';
+type WriteKind = 'edit' | 'refresh' | 'silent';
 
 export interface SqlConnection {
   /** Returns each row as an array of column values. */

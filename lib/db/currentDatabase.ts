@@ -15,7 +15,9 @@ export function getDatabase(): AccountDatabase {
 export function setDatabase(database: AccountDatabase | null): void {
   unsubscribeFromWrites?.();
   currentDatabase = database;
-  queryClient.clear();
+  // Sign-in is already on screen when an account closes, and a query that is removed in flight never settles.
+  if (database === null) queryClient.removeQueries({ type: 'inactive' });
+  else queryClient.clear();
   unsubscribeFromWrites = database?.subscribeToWrites((kind) => {
     if (kind !== 'silent') void refreshLocalQueries();
   });

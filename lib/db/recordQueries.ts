@@ -21,8 +21,6 @@ export interface RecordFilter {
   toDate?: string;
   isNewestFirst?: boolean;
   limit?: number;
-  /** Requires `limit`. */
-  offset?: number;
 }
 
 function toStoredRecord<Type extends RecordType>({
@@ -45,7 +43,7 @@ export async function readRecord<Type extends RecordType>(
 export async function readRecords<Type extends RecordType>(
   executor: SqlExecutor,
   type: Type,
-  { fromDate = '', toDate = '', isNewestFirst = false, limit = -1, offset = 0 }: RecordFilter = {},
+  { fromDate = '', toDate = '', isNewestFirst = false, limit = -1 }: RecordFilter = {},
 ): Promise<StoredRecord<Type>[]> {
   const rows = await executor
     .select()
@@ -54,7 +52,6 @@ export async function readRecords<Type extends RecordType>(
       and(eq(records.type, type), gte(records.sortKey, fromDate), lt(records.sortKey, toDate + SORT_KEY_END)),
     )
     .orderBy(isNewestFirst ? desc(records.sortKey) : asc(records.sortKey))
-    .limit(limit)
-    .offset(offset);
+    .limit(limit);
   return rows.map((row) => toStoredRecord<Type>(row));
 }

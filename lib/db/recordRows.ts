@@ -22,10 +22,15 @@ function getSortKey<Type extends RecordType>(type: Type, record: RecordOf<Type>)
 
 export async function readRows(executor: SqlExecutor, keys: RecordKey[]): Promise<RecordRow[]> {
   if (keys.length === 0) return [];
+  // One term per type, because SQLite plans each term of an OR separately.
+  const terms = [...new Set(keys.map((key) => key.type))].map((type) => {
+    const ids = keys.filter((key) => key.type === type).map((key) => key.id);
+    return and(eq(records.type, type), inArray(records.id, ids));
+  });
   return executor
     .select()
     .from(records)
-    .where(or(...keys.map(matchRecordKey)));
+    .where(or(...terms));
 }
 
 function getSessions(rows: Pick<RecordRow, 'data'>[]): SessionRecord[] {

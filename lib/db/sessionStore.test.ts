@@ -3,10 +3,12 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import type { SessionRecord } from '@/core/schemas/session';
 import { openMemoryConnection, openMemoryDatabase } from '@/dev/database/openMemoryDatabase';
 import { createSampleSession } from '@/dev/database/sampleRecords';
+import { createTestProfile } from '@/dev/testing/createTestProfile';
 
 import { createAccountDatabase } from './accountDatabase';
 import { countUnsyncedChanges } from './countUnsyncedChanges';
 import { getDatabase, setDatabase } from './currentDatabase';
+import { saveProfile } from './profileStore';
 import { deleteRecord } from './recordStore';
 import { readSessions, type SessionFilter } from './sessionQueries';
 import { recoverSession, saveSession, saveSessionCheckpoint } from './sessionStore';
@@ -50,7 +52,7 @@ test('a record must beat the best result of the same mode and target', async () 
 });
 
 test('in count mode the record is the shortest completed time', async () => {
-  const saveTime = async (durationSec: number) =>
+  const saveCountSession = async (durationSec: number) =>
     (
       await saveSample({
         mode: 'count',
@@ -59,7 +61,11 @@ test('in count mode the record is the shortest completed time', async () => {
         measurement: { value: durationSec, unit: 'seconds' },
       })
     ).isNewRecord;
-  expect([await saveTime(40), await saveTime(45), await saveTime(35)]).toEqual([true, false, true]);
+  expect([await saveCountSession(40), await saveCountSession(45), await saveCountSession(35)]).toEqual([
+    true,
+    false,
+    true,
+  ]);
   expect(
     await saveSample({ mode: 'count', target: 50, count: 5, durationSec: 10, isCompleted: false }),
   ).toMatchObject({ isNewRecord: false });
@@ -91,6 +97,18 @@ test('the latest checkpoint is recovered once', async () => {
   expect(await recoverSession()).toMatchObject({ id: session.id });
   expect(await recoverSession()).toBeNull();
   expect(await readPage()).toMatchObject([{ count: 12, durationSec: 10, syncState: 'pending' }]);
+});
+
+test('a fitness test that cannot be graded is still recovered as a session', async () => {
+  vi.spyOn(console, 'error').mockReturnValueOnce();
+  await saveProfile(createTestProfile());
+  await saveSessionCheckpoint(
+    createSampleSession({ activity: 'fitness-test', statistics: { 'long-jump': 5000 } }),
+  );
+  await recoverSession();
+  expect(console.error).toHaveBeenCalledOnce();
+  expect(await readPage()).toMatchObject([{ activity: 'fitness-test' }]);
+  expect(await recoverSession()).toBeNull();
 });
 
 test('saving and listing never scan the history', async () => {

@@ -63,7 +63,12 @@ export function clearSessionCheckpoint(database = getDatabase()): Promise<void> 
 export async function recoverSession(database = getDatabase()): Promise<SessionRecord | null> {
   const { data: session } = sessionRecordSchema.safeParse(await database.read(sessionCheckpoint.read));
   if (session === undefined) return null;
-  if (session.activity === 'fitness-test') await saveFitnessTest(session, database);
+  if (session.activity === 'fitness-test') {
+    // A checkpoint that always fails would keep the account from ever opening.
+    await saveFitnessTest(session, database).catch((error: unknown) =>
+      console.error('Failed to grade the recovered fitness test', error),
+    );
+  }
   await saveSession(session, database);
   return session;
 }

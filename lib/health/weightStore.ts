@@ -19,10 +19,10 @@ async function writeWeightEdit(executor: SqlExecutor, id: string, entry: WeightE
   }
 }
 
-export function saveWeight(entry: WeightEntry, database = getDatabase()): Promise<void> {
-  return database.write('edit', (executor) => writeWeightEdit(executor, entry.id, entry));
+export function saveWeight(entry: WeightEntry): Promise<void> {
+  return getDatabase().write('edit', (executor) => writeWeightEdit(executor, entry.id, entry));
 }
 
-export function deleteWeight(id: string, database = getDatabase()): Promise<void> {
-  return database.write('edit', (executor) => writeWeightEdit(executor, id, null));
+export function deleteWeight(id: string): Promise<void> {
+  return getDatabase().write('edit', (executor) => writeWeightEdit(executor, id, null));
 }

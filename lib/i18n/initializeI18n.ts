@@ -3,11 +3,12 @@ import './pluralRules';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { getPreferences, preferencesStore } from '@/lib/preferences';
+import { startRetryingTask } from '@/lib/sync/startRetryingTask';
 
 import { type Language, resolveLanguage } from './resolveLanguage';
+import { setDocumentLanguage } from './setDocumentLanguage';
 
 const NAMESPACE = 'translation';
 const TRANSLATION_LOADERS: Record<Language, () => Promise<object>> = {
@@ -29,8 +30,11 @@ export function hasTranslations(language: string): boolean {
 async function updateLanguage(): Promise<void> {
   const language = getLanguage();
   if (language === i18next.language && hasTranslations(language)) return;
-  i18next.addResourceBundle(language, NAMESPACE, await TRANSLATION_LOADERS[language]());
-  if (language === getLanguage()) await i18next.changeLanguage(language);
+  const translations = await TRANSLATION_LOADERS[language]();
+  if (language !== getLanguage()) return;
+  i18next.addResourceBundle(language, NAMESPACE, translations);
+  setDocumentLanguage(language);
+  await i18next.changeLanguage(language);
 }
 
 /** Translations load asynchronously; `useTranslation` renders again once `hasTranslations` is true. */
@@ -46,8 +50,7 @@ export function initializeI18n(): void {
     saveMissingPlurals: false,
     missingKeyHandler: (_languages, _namespace, key) => console.error(`Missing translation key "${key}"`),
   });
-  void updateLanguage();
-  preferencesStore.subscribe(updateLanguage);
-  // Android changes the device language without restarting the app.
-  AppState.addEventListener('change', updateLanguage);
+  // A browser downloads translations, which fails offline. The task also runs on foregrounding, since Android
+  // changes the device language without restarting the app.
+  preferencesStore.subscribe(startRetryingTask(updateLanguage).requestRun);
 }

@@ -3,6 +3,9 @@ import { join } from 'node:path';
 
 import { expect, it } from 'vitest';
 
+import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
+import { createTranslator } from '@/dev/rendering/createTranslator';
+
 import { ENGLISH } from './english';
 import { SIMPLIFIED_CHINESE } from './simplifiedChinese';
 
@@ -27,6 +30,23 @@ function getPlaceholders(tree) {
 
 it('has the same keys and placeholders in both languages', () => {
   expect(getPlaceholders(SIMPLIFIED_CHINESE)).toEqual(getPlaceholders(ENGLISH));
+});
+
+it('has a singular and a plural unit for every activity', () => {
+  const expectedKeys = Object.values(ACTIVITY_DEFINITIONS).flatMap(({ textKey }) =>
+    ['unit_one', 'unit_other', 'countLabel'].map((name) => `${textKey}.${name}`),
+  );
+  const texts = Object.fromEntries(listTexts(ENGLISH));
+  expect(expectedKeys.filter((key) => !(key in texts))).toEqual([]);
+});
+
+it.each([
+  ['en', 1, '1 sit-up. Grade D. Take a rest.'],
+  ['en', 2, '2 sit-ups. Grade D. Take a rest.'],
+  ['zh-CN', 1, '1 个，等级 D。休息一下。'],
+])('selects the plural form of a nested unit in %s for %i', (language, count, expectedText) => {
+  const values = { count, unit: 'sit-up', grade: 'D' };
+  expect(createTranslator(language)({ key: 'fitnessTest.speech.result', values })).toBe(expectedText);
 });
 
 it('defines every literal key that the source uses', () => {

@@ -3,7 +3,7 @@ import type { AudioPlayer } from 'expo-audio';
 import { clamp } from '@/core/math/scalar';
 import type { SessionRunner } from '@/core/session/sessionRunner';
 import { TICK_MS } from '@/core/session/timing';
-import { startPlayer } from '@/lib/audio/audioPlayers';
+import { startPlayer } from '@/lib/audio/startPlayer';
 
 /** Beyond this the music has stalled or the session has jumped, and the music is moved instead. */
 const MAX_FOLLOWED_DRIFT_MS = 600;

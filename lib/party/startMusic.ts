@@ -2,7 +2,7 @@ import { createAudioPlayer } from 'expo-audio';
 import { AppState } from 'react-native';
 
 import type { TrackId } from '@/core/activities/party/tracks';
-import { releasePlayer } from '@/lib/audio/audioPlayers';
+import { releasePlayer } from '@/lib/audio/releasePlayer';
 import { getServices } from '@/lib/services';
 import type { SessionController } from '@/lib/session/sessionController';
 

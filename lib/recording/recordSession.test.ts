@@ -9,7 +9,7 @@ import { readRecord } from '@/lib/db/recordQueries';
 import { VIDEO_FILES } from '@/lib/videos/videoFiles';
 import { readVideo } from '@/lib/videos/videoStore';
 
-import { recordingStore } from './recordingStore';
+import { recordingStore, waitForRecording } from './recordingStore';
 import { recordSession } from './recordSession';
 
 vi.mock('@/lib/videos/videoFiles', () => ({ VIDEO_FILES: { getFreeBytes: vi.fn(), removeVideo: vi.fn() } }));
@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 
 async function startRope(settings, createOverrides = () => ({})) {
-  const live = await createLiveSession(createSettings('rope', settings));
+  const live = createLiveSession(createSettings('rope', settings));
   const phases = [];
   const startRecording = (request) => ({
     enterPhase: (phase) => phases.push(phase),
@@ -57,6 +57,15 @@ test('a video is recording from the countdown, then saved and linked to its sess
   expect(await getDatabase().read((executor) => readRecord(executor, 'session', id))).toMatchObject({
     videoId: id,
   });
+});
+
+test('waitForRecording resolves only once the video is stored', async () => {
+  const { id, session, runner, playUntil, getVideo } = await startRope();
+  await playUntil(() => session.elapsedMs > 1000);
+  const storedVideo = waitForRecording(id).then(getVideo);
+  await playUntil(() => session.elapsedMs > 2000);
+  runner.dispatchInput({ type: 'finish' });
+  expect(await storedVideo).toMatchObject({ state: 'saved', durationSec: 2 });
 });
 
 test('leaving in Setup records nothing', async () => {
@@ -115,7 +124,7 @@ test.each([
   ['asynchronously', ({ onError }) => queueMicrotask(() => onError(new Error('Disk full'))), 'saved'],
   ['when it stops', () => ({ stop: async () => throwError() }), undefined],
 ])('a recording that fails %s leaves the result unchanged', async (_, createOverrides, state) => {
-  const unrecorded = await createLiveSession(createSettings('rope', { target: 30 }));
+  const unrecorded = createLiveSession(createSettings('rope', { target: 30 }));
   await unrecorded.playUntil(() => false);
   const { session, playUntil, getVideo, expectStopped } = await startRope({ target: 30 }, createOverrides);
   await playUntil(() => false);

@@ -1,7 +1,8 @@
 import { getVideoDurationSec } from '@/core/recording/limits';
 import type { AccountDatabase } from '@/lib/db/accountDatabase';
 import { saveRecord } from '@/lib/db/recordStore';
-import type { SessionController, SessionEnding } from '@/lib/session/sessionController';
+import type { SessionController } from '@/lib/session/sessionController';
+import type { SessionEnding } from '@/lib/session/sessionSaver';
 import { deleteVideo } from '@/lib/videos/deleteVideo';
 import { updateLocalVideo } from '@/lib/videos/videoStore';
 

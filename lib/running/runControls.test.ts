@@ -1,7 +1,9 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { OUTDOOR_RUN_RULES } from '@/core/activities/outdoorRun/rules';
+import { computeSum } from '@/core/math/scalar';
 import { MAX_SESSION_DURATION_SEC } from '@/core/schemas/session';
+import { createRecord } from '@/core/session/createRecord';
 import { createSession } from '@/core/session/createSession';
 import { createSettings } from '@/core/session/createSettings';
 import { createSessionRunner } from '@/core/session/sessionRunner';
@@ -17,7 +19,7 @@ function advanceTime(durationSec) {
   vi.advanceTimersByTime(durationSec * 1000);
 }
 
-function startRun() {
+function startRun({ countsInBackground = false } = {}) {
   const session = createSession(createSettings('outdoor-run'), OUTDOOR_RUN_RULES);
   const runner = createSessionRunner(session, Date.now());
   const dispatchInput = (input) => {
@@ -26,7 +28,10 @@ function startRun() {
   };
   const subscription = { readStepCount: vi.fn(), remove: vi.fn() };
   const subscribeToSteps = vi.fn(() => subscription);
-  const controls = createRunControls({ session, runner, dispatchInput }, { subscribeToSteps });
+  const controls = createRunControls(
+    { session, runner, dispatchInput },
+    { subscribeToSteps, countsInBackground },
+  );
   controls.startRun();
   advanceTime(COUNTDOWN_DURATION_MS / 1000);
   const getSummary = () => ({
@@ -34,7 +39,8 @@ function startRun() {
     durationSec: Math.round(session.elapsedMs / 1000),
     stepCount: session.players[0].count,
   });
-  return { ...controls, ...subscription, deliverSteps: subscribeToSteps.mock.lastCall[0], getSummary };
+  const [deliverSteps] = subscribeToSteps.mock.lastCall;
+  return { ...controls, ...subscription, session, deliverSteps, getSummary };
 }
 
 it('keeps the time and steps of a period without timer ticks', () => {
@@ -43,6 +49,36 @@ it('keeps the time and steps of a period without timer ticks', () => {
   run.deliverSteps(100);
   advanceTime(300);
   run.deliverSteps(900);
+  expect(run.getSummary()).toEqual({ phase: 'running', durationSec: 360, stepCount: 900 });
+});
+
+it('separates the standing, running and walking behind a locked screen by the step history', async () => {
+  const run = startRun({ countsInBackground: true });
+  const startMs = Date.now();
+  const cadencesPerMin = [0, 0, 160, 160, 160, 160, 100, 100];
+  run.readStepCount.mockImplementation(async (untilMs) =>
+    computeSum(cadencesPerMin.slice(0, (untilMs - startMs) / 60_000)),
+  );
+  advanceTime(8 * 60);
+  run.deliverSteps(840);
+  await run.pauseRun();
+
+  const { count, calories, statistics, countTimeline } = createRecord(run.session, {});
+  expect(count).toBe(840);
+  expect(statistics.distanceM).toBe(Math.round(1.7 * (640 * 0.55 + 200 * 0.415)));
+  expect(calories).toBeCloseTo((65 * (4 * 7.5 + 4 * 3.8)) / 60, 1);
+  expect([120, 360].map((timeSec) => countTimeline[timeSec - 1])).toEqual([0, 640]);
+});
+
+it('keeps the delivered steps of a locked screen when the history cannot be read', async () => {
+  vi.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const run = startRun({ countsInBackground: true });
+  run.readStepCount.mockRejectedValue(new Error('No motion data'));
+  advanceTime(60);
+  run.deliverSteps(100);
+  advanceTime(300);
+  run.deliverSteps(900);
+  await vi.runAllTimersAsync();
   expect(run.getSummary()).toEqual({ phase: 'running', durationSec: 360, stepCount: 900 });
 });
 
@@ -79,7 +115,7 @@ it('pauses with the delivered steps when the history cannot be read', async () =
 });
 
 it('ends a forgotten run at the maximum duration, with the steps until then', async () => {
-  const run = startRun();
+  const run = startRun({ countsInBackground: true });
   const endMs = Date.now() + MAX_SESSION_DURATION_SEC * 1000;
   run.readStepCount.mockImplementation(async (untilMs) => (untilMs <= endMs ? 5000 : 9000));
   advanceTime(2 * MAX_SESSION_DURATION_SEC);

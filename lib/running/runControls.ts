@@ -1,4 +1,4 @@
-import { STEP_COUNT_COMMAND } from '@/core/activities/outdoorRun/rules';
+import { READING_TIME_COMMAND, STEP_COUNT_COMMAND } from '@/core/activities/outdoorRun/rules';
 import { MAX_SESSION_DURATION_SEC } from '@/core/schemas/session';
 import { COUNTDOWN_DURATION_MS } from '@/core/session/timing';
 import type { SessionController } from '@/lib/session/sessionController';
@@ -7,6 +7,8 @@ import type { StepSource, StepSubscription } from './stepSource';
 
 /** Just short of the limit at which the session would finish and save itself. */
 const MAX_RUN_DURATION_MS = MAX_SESSION_DURATION_SEC * 1000 - 100;
+/** One reading for the whole time behind a locked screen would average running with walking and standing. */
+const HISTORY_INTERVAL_MS = 60_000;
 
 export interface RunControls {
   startRun(): void;
@@ -22,33 +24,59 @@ export function createRunControls(
   const { session, runner } = controller;
   let subscription: StepSubscription | null = null;
   let sensorCount = 0;
-  /** The wall-clock time at which the run reaches its maximum duration, unless it is paused first. */
-  let deadlineMs = Infinity;
+  /** The wall-clock time at which the run would have begun without its pauses. */
+  let originMs = 0;
+  /** On the wall clock. */
+  let latestReadingMs = 0;
 
-  /** Steps that arrive during a pause or countdown only move the baseline: the session ignores the command. */
-  function applySensorCount(count: number): void {
+  function getDeadlineMs(): number {
+    return originMs + MAX_RUN_DURATION_MS;
+  }
+
+  /** Steps that arrive during a pause or countdown only move the baseline: the session ignores the commands. */
+  function applyReading(count: number, timeMs: number): void {
     const value = session.players[0].count + Math.max(0, count - sensorCount);
     sensorCount = Math.max(sensorCount, count);
+    latestReadingMs = Math.max(latestReadingMs, timeMs);
+    controller.dispatchInput({ type: 'command', name: READING_TIME_COMMAND, value: timeMs - originMs });
     controller.dispatchInput({ type: 'command', name: STEP_COUNT_COMMAND, value });
   }
 
-  /** Assigns the undelivered steps to the phase that is about to end. */
+  function hasUnreadHistory(untilMs: number): boolean {
+    const isActive = subscription !== null && session.phase !== 'paused';
+    return isActive && stepSource.countsInBackground && untilMs - latestReadingMs > HISTORY_INTERVAL_MS;
+  }
+
+  async function takeReading(timeMs: number): Promise<void> {
+    if (subscription) applyReading(await subscription.readStepCount(timeMs), timeMs);
+  }
+
+  /** Applies the undelivered steps up to `untilMs` to the current phase. */
   async function flushSteps(untilMs: number): Promise<void> {
     try {
-      if (subscription) applySensorCount(await subscription.readStepCount(untilMs));
+      while (hasUnreadHistory(untilMs)) await takeReading(latestReadingMs + HISTORY_INTERVAL_MS);
+      await takeReading(untilMs);
     } catch (error) {
       console.warn('readStepCount failed; the run keeps the steps delivered so far', error);
     }
   }
 
-  function updateDeadline(): void {
-    deadlineMs = Date.now() + COUNTDOWN_DURATION_MS + MAX_RUN_DURATION_MS - session.elapsedMs;
+  async function handleDelivery(count: number): Promise<void> {
+    const timeMs = Date.now();
+    if (timeMs >= getDeadlineMs()) return;
+    if (hasUnreadHistory(timeMs)) await flushSteps(timeMs);
+    applyReading(count, timeMs);
+  }
+
+  function resetOrigin(): void {
+    latestReadingMs = Date.now() + COUNTDOWN_DURATION_MS;
+    originMs = latestReadingMs - session.elapsedMs;
   }
 
   /** Stops the session's clock until the steps of a locked screen have been read. */
   async function finishAtDeadline(): Promise<void> {
     runner.shiftClock(-Infinity);
-    await flushSteps(deadlineMs);
+    await flushSteps(getDeadlineMs());
     controller.dispatchInput({ type: 'finish' });
   }
 
@@ -67,19 +95,17 @@ export function createRunControls(
     startRun() {
       if (session.phase !== 'setup') return;
       controller.dispatchInput({ type: 'start', countdownMs: COUNTDOWN_DURATION_MS });
-      updateDeadline();
-      subscription = stepSource.subscribeToSteps((count) => {
-        if (Date.now() < deadlineMs) applySensorCount(count);
-      });
+      resetOrigin();
+      subscription = stepSource.subscribeToSteps((count) => void handleDelivery(count));
     },
     async pauseRun() {
-      await flushSteps(Math.min(Date.now(), deadlineMs));
+      await flushSteps(Math.min(Date.now(), getDeadlineMs()));
       controller.dispatchInput({ type: 'pause', reason: 'user' });
     },
     async resumeRun() {
       await flushSteps(Date.now());
       controller.dispatchInput({ type: 'resume' });
-      updateDeadline();
+      resetOrigin();
     },
   };
 }

@@ -82,6 +82,15 @@ test('a camera session pauses and is checkpointed in the background', async () =
   expect(await recoverSession()).toMatchObject({ count: 3, durationSec: 2 });
 });
 
+test('Result keeps the screen awake through a rest, until the idle timeout', async () => {
+  const { controller } = await startSession('rope');
+  controller.dispatchInput({ type: 'finish' });
+  vi.advanceTimersByTime(4 * 60_000);
+  expect(controller.snapshotStore.getState().isIdle).toBe(false);
+  vi.advanceTimersByTime(2 * 60_000);
+  expect(controller.snapshotStore.getState().isIdle).toBe(true);
+});
+
 test.each([
   [9, 'discarded', 0],
   [12, 'saved', 1],

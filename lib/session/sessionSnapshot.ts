@@ -1,5 +1,5 @@
 import { getControlProgress } from '@/core/session/controlGesture';
-import { getTimerSec, getTotal, getSegment, isPlayerLocked } from '@/core/session/selectors';
+import { getTimerSec, getTotal, getSegment, isFramed, isPlayerLocked } from '@/core/session/selectors';
 import { getStatusMessage } from '@/core/session/statusMessage';
 import type { Session, SessionPhase } from '@/core/session/types';
 import type { Framing } from '@/core/pose/types';
@@ -7,6 +7,7 @@ import type { Framing } from '@/core/pose/types';
 import { translateMessage } from './translateMessage';
 
 const PLACEMENT_ADVICE_DELAY_MS = 10_000;
+const IDLE_TIMEOUT_MS = 5 * 60_000;
 const PROGRESS_STEP_COUNT = 20;
 
 /** The slowly changing values that React renders; everything per frame is drawn by the overlay. */
@@ -16,6 +17,8 @@ export interface SessionSnapshot {
   /** Whether every player is in position. */
   isFramed: boolean;
   isPlayerLocked: boolean;
+  /** A pause or Result has outlasted a rest, so the screen no longer waits for a held pose. */
+  isIdle: boolean;
   statusText: string;
   needsPlacementAdvice: boolean;
   cameraAspectRatio: number | null;
@@ -34,8 +37,11 @@ export function createSnapshot(session: Session): SessionSnapshot {
     phase,
     cameraAspectRatio,
     framing: getSegment(session).framing,
-    isFramed: session.players.every((player) => player.framingHint === null),
+    isFramed: isFramed(session),
     isPlayerLocked: isPlayerLocked(session),
+    isIdle:
+      (phase === 'paused' || phase === 'finished') &&
+      session.clockMs - session.phaseStartMs > IDLE_TIMEOUT_MS,
     statusText: statusMessage ? translateMessage(statusMessage) : '',
     needsPlacementAdvice: phase === 'setup' && session.clockMs > PLACEMENT_ADVICE_DELAY_MS,
     total: getTotal(session, session.definition.rankingField),

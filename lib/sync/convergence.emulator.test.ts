@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { ApiError } from '@/core/api/errors';
-import { createSampleSession } from '@/dev/database/sampleRecords';
+import { createSampleMeal, createSampleSession } from '@/dev/database/sampleRecords';
 import { createTestDevice } from '@/dev/testing/createTestDevice';
 import { createTestServer } from '@/dev/testing/createTestServer';
 import { getRecordCollection, getSyncStateReference } from '@/functions/sync/syncDocuments';
@@ -16,12 +16,20 @@ import { readLifetimeTotals, readXp } from '@/lib/db/totalQueries';
 
 import { syncAccount, type SyncOptions } from './syncAccount';
 
-const FAULTS = ['none', 'dropRequest', 'dropResponse', 'duplicate', 'delay', 'terminate'] as const;
+const FAULTS = [
+  'none',
+  'dropRequest',
+  'dropResponse',
+  'dropDownload',
+  'duplicate',
+  'delay',
+  'terminate',
+] as const;
 const INJECTED_ERROR = new ApiError('needs-connection', 'Injected fault');
 
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(1),
-  action: fc.constantFrom('finishSession', 'recoverSession', 'deleteSession', 'winStars'),
+  action: fc.constantFrom('finishSession', 'recoverSession', 'deleteSession', 'winStars', 'editMeals'),
   value: fc.nat(3),
   fault: fc.constantFrom(...FAULTS),
 });
@@ -31,6 +39,7 @@ const SCENARIOS = fc.sample(fc.array(stepArbitrary, { minLength: 30, maxLength: 
 });
 
 const server = createTestServer();
+const getKcalById = (meals) => Object.fromEntries(meals.map(({ id, kcal }) => [id, kcal]));
 
 /** A delayed upload joins `delayedUploads`. `terminate` ends the app before it stores the server's reply. */
 async function syncWithFault(
@@ -53,6 +62,8 @@ async function syncWithFault(
         if (['delay', 'dropRequest', 'dropResponse'].includes(fault)) throw INJECTED_ERROR;
         return sendUpload();
       },
+      downloadChanges: (cursor) =>
+        fault === 'dropDownload' ? Promise.reject(INJECTED_ERROR) : device.transport.downloadChanges(cursor),
     },
   }).catch((error) => expect(error).toBe(INJECTED_ERROR));
 }
@@ -69,9 +80,21 @@ test.each(SCENARIOS.map((steps) => ({ steps })))(
     const sessionIds = new Set<string>();
     let maxStars = 0;
 
-    for (const { deviceIndex, action, value, fault } of steps) {
+    // Each device edits a meal of its own, and both edit the shared one.
+    const ownMeals = [createSampleMeal(), createSampleMeal()];
+    const sharedMeal = createSampleMeal();
+    const editMeals = async (deviceIndex: number, kcal: number) => {
+      ownMeals[deviceIndex].kcal = kcal;
+      for (const meal of [ownMeals[deviceIndex], { ...sharedMeal, kcal }])
+        await saveRecord('meal', meal, devices[deviceIndex].database);
+    };
+    for (const deviceIndex of [0, 1]) await editMeals(deviceIndex, 500);
+
+    for (const [stepIndex, { deviceIndex, action, value, fault }] of steps.entries()) {
       const { database } = devices[deviceIndex];
-      if (action === 'winStars') {
+      if (action === 'editMeals') {
+        await editMeals(deviceIndex, stepIndex);
+      } else if (action === 'winStars') {
         await saveRecord('partyProgress', { id: '1-1', stars: value }, database);
         maxStars = Math.max(maxStars, value);
       } else if (action === 'deleteSession') {
@@ -100,11 +123,17 @@ test.each(SCENARIOS.map((steps) => ({ steps })))(
     expect((await getSyncStateReference(firestore, user.userId).get()).get('totalDurationSec')).toBe(
       60 * sessionIds.size,
     );
+    const serverMeals = (await getRecordCollection(firestore, user.userId, 'meal').get()).docs.map(
+      (document) => document.data(),
+    );
+    expect(serverMeals).toEqual(expect.arrayContaining(ownMeals));
+    expect(ownMeals.map(({ kcal }) => kcal)).toContain(getKcalById(serverMeals)[sharedMeal.id]);
     const serverXp = (await getUserReference(firestore, user.userId).get()).get('xp');
     for (const { database } of devices) {
       await database.read(async (executor) => {
         expect(getSortedIds(await readRecords(executor, 'session'))).toEqual(expectedIds);
         expect((await readRecords(executor, 'partyProgress')).at(0)?.stars ?? 0).toBe(maxStars);
+        expect(getKcalById(await readRecords(executor, 'meal'))).toEqual(getKcalById(serverMeals));
         expect(await readLifetimeTotals(executor)).toMatchObject([{ count: 50 * sessionIds.size }]);
         expect(await readXp(executor)).toBe(serverXp);
         expect(await countUnsyncedChanges(executor)).toBe(0);

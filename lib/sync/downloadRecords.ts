@@ -1,4 +1,5 @@
 import { ACTIVITY_IDS } from '@/core/activities/ids';
+import type { EndpointOutput } from '@/core/api/endpoints';
 import { type Change, getChangeKey } from '@/core/api/syncEndpoints';
 import { isRecordType, RECORD_TYPE_NAMES, RECORD_TYPES } from '@/core/sync/recordTypes';
 import { resolveConflict } from '@/core/sync/resolveConflict';
@@ -6,11 +7,14 @@ import type { AccountDatabase, SqlExecutor } from '@/lib/db/accountDatabase';
 import { defineLocalValue } from '@/lib/db/localValue';
 import { readRows, type RecordRow, writeRows } from '@/lib/db/recordRows';
 
+import { storeServerProfile } from './syncProfile';
 import type { SyncTransport } from './syncTransport';
 
 /** A release skips the types and activities that it lacks, so one that adds any downloads from the start. */
 const KNOWN_NAMES = [...RECORD_TYPE_NAMES, ...ACTIVITY_IDS].join();
 const downloadPosition = defineLocalValue<{ cursor: number; knownNames: string }>('downloadPosition');
+
+type DownloadPage = EndpointOutput<'downloadChanges'>;
 
 function parseChange({ type, id, data }: Change): RecordRow[] {
   if (!isRecordType(type)) return [];
@@ -39,15 +43,30 @@ async function storeChanges(executor: SqlExecutor, changes: Change[]): Promise<v
 }
 
 /** Each page is stored with its cursor in one transaction, so an interrupted download resumes. */
-export async function downloadRecords(database: AccountDatabase, transport: SyncTransport): Promise<void> {
-  for (let hasMore = true; hasMore;) {
-    const position = await database.read(downloadPosition.read);
-    const page = await transport.downloadChanges(position?.knownNames === KNOWN_NAMES ? position.cursor : 0);
-    if (page.changes.length === 0) return;
-    await database.write('refresh', async (executor) => {
-      await storeChanges(executor, page.changes);
-      await downloadPosition.write(executor, { cursor: page.cursor, knownNames: KNOWN_NAMES });
-    });
-    hasMore = page.hasMore;
+export async function downloadRecords(
+  database: AccountDatabase,
+  transport: SyncTransport,
+  onProfileMissing?: () => void,
+): Promise<void> {
+  async function storePage({ changes, cursor, profile }: DownloadPage): Promise<void> {
+    if (changes.length > 0) {
+      await database.write('refresh', async (executor) => {
+        await storeChanges(executor, changes);
+        await downloadPosition.write(executor, { cursor, knownNames: KNOWN_NAMES });
+      });
+    }
+    // The profile opens Home on a new device, which must not start with an empty history.
+    if (profile === null) onProfileMissing?.();
+    else await storeServerProfile(database, profile);
   }
+
+  const position = await database.read(downloadPosition.read);
+  let page = await transport.downloadChanges(position?.knownNames === KNOWN_NAMES ? position.cursor : 0);
+  while (page.hasMore) {
+    // The next page downloads while this one is stored. Both settle before a failure ends the sync.
+    const steps = [transport.downloadChanges(page.cursor), storePage(page)] as const;
+    await Promise.allSettled(steps);
+    [page] = await Promise.all(steps);
+  }
+  await storePage(page);
 }

@@ -3,8 +3,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { isApiError } from '@/core/api/errors';
 
 const INITIAL_DELAY_MS = 1000;
-/** Bounds the wait after a connection returns without a network event, as behind a captive portal. */
-const MAX_OFFLINE_DELAY_MS = 20_000;
+/** A connection can return without a network event. This plus one request timeout stays under 30 s. */
+const MAX_OFFLINE_DELAY_MS = 10_000;
 const MAX_SERVER_FAULT_DELAY_MS = 300_000;
 
 export interface RetryingTask {

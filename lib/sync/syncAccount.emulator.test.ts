@@ -4,8 +4,9 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { ApiError } from '@/core/api/errors';
 import type { RecordType } from '@/core/sync/recordTypes';
 import { createSampleMeal, createSampleSession } from '@/dev/database/sampleRecords';
+import type { TestUser } from '@/dev/testing/createInProcessServer';
 import { createTestDevice } from '@/dev/testing/createTestDevice';
-import { createTestServer, type TestUser } from '@/dev/testing/createTestServer';
+import { createTestServer } from '@/dev/testing/createTestServer';
 import { createTestTask, createTestTeam } from '@/dev/testing/teamSteps';
 import { SESSION_EFFECTS } from '@/functions/sync/sessionEffects';
 import { getRecordCollection } from '@/functions/sync/syncDocuments';
@@ -30,7 +31,7 @@ let user: TestUser;
 let phone: SyncOptions;
 let tablet: SyncOptions;
 
-const readLocal = <Type extends RecordType>(device: SyncOptions, type: Type) =>
+const readLocalRecords = <Type extends RecordType>(device: SyncOptions, type: Type) =>
   device.database.read((executor) => readRecords(executor, type));
 const readRemote = async <Type extends RecordType>(type: Type) =>
   (await getRecordCollection(server.context.firestore, user.userId, type).get()).docs.map((document) =>
@@ -81,7 +82,7 @@ test('a session uploaded twice at once, and again after a lost response, counts 
   expect(await readServerXp()).toBe(FIRST_SESSION_XP);
   expect((await user.call('getTeam', { teamId })).tasks).toMatchObject([{ progress: 50 }]);
   for (const device of [phone, tablet]) {
-    expect(await readLocal(device, 'session')).toMatchObject([{ count: 50, syncState: 'synced' }]);
+    expect(await readLocalRecords(device, 'session')).toMatchObject([{ count: 50, syncState: 'synced' }]);
     expect(await device.database.read(readXp)).toBe(FIRST_SESSION_XP);
   }
 
@@ -106,14 +107,14 @@ test('a new device downloads a history of several batches, with the profile', as
   await queueMeals(Array.from({ length: 260 }, () => createSampleMeal()));
   await syncInOrder(phone, tablet);
   expect(await phone.database.read(countUnsyncedChanges)).toBe(0);
-  expect(await readLocal(tablet, 'meal')).toHaveLength(260);
+  expect(await readLocalRecords(tablet, 'meal')).toHaveLength(260);
   expect(await tablet.database.read(readProfile)).toMatchObject({ nickname: user.nickname });
 });
 
 test('a rejected record stays on the device and blocks no other', async () => {
   await queueMeals([createSampleMeal({ kcal: 5001, date: '2026-03-01' }), createSampleMeal()]);
   await syncAccount(phone);
-  expect(await readLocal(phone, 'meal')).toMatchObject([
+  expect(await readLocalRecords(phone, 'meal')).toMatchObject([
     { syncState: 'rejected', rejectionCode: 'invalid-input' },
     { syncState: 'synced' },
   ]);
@@ -142,7 +143,7 @@ test('an edit made during an upload survives it, and a late copy of that upload'
     return phone.transport.uploadChanges(...parameters);
   });
   await syncWithUpload(uploadChanges);
-  expect(await readLocal(phone, 'meal')).toMatchObject([{ kcal: 600, syncState: 'pending' }]);
+  expect(await readLocalRecords(phone, 'meal')).toMatchObject([{ kcal: 600, syncState: 'pending' }]);
   await syncAccount(phone);
   await phone.transport.uploadChanges(...uploadChanges.mock.calls[0]);
   expect(await readRemote('meal')).toMatchObject([{ kcal: 600 }]);
@@ -170,8 +171,8 @@ test('a deletion wins over a later edit, and takes back the minutes', async () =
   await syncInOrder(phone, tablet, phone);
   expect([
     await readRemote('session'),
-    await readLocal(phone, 'session'),
-    await readLocal(tablet, 'session'),
+    await readLocalRecords(phone, 'session'),
+    await readLocalRecords(tablet, 'session'),
   ]).toEqual([[], [], []]);
   expect(await readServerXp()).toBe(FIRST_SESSION_XP - 1);
 });
@@ -182,7 +183,7 @@ test('a stored session takes a video, but no other result', async () => {
   await saveSession(createSampleSession({ id: session.id, count: 200, videoId: 'video' }), tablet.database);
   await syncInOrder(phone, tablet, phone);
   for (const device of [phone, tablet])
-    expect(await readLocal(device, 'session')).toMatchObject([{ count: 50, videoId: 'video' }]);
+    expect(await readLocalRecords(device, 'session')).toMatchObject([{ count: 50, videoId: 'video' }]);
 });
 
 test('stars merge by maximum, and other records by order of arrival', async () => {
@@ -196,8 +197,8 @@ test('stars merge by maximum, and other records by order of arrival', async () =
   }
   await syncInOrder(phone, tablet, phone);
   for (const device of [phone, tablet]) {
-    expect(await readLocal(device, 'partyProgress')).toMatchObject([{ stars: 3 }]);
-    expect(await readLocal(device, 'meal')).toMatchObject([{ kcal: 1 }]);
+    expect(await readLocalRecords(device, 'partyProgress')).toMatchObject([{ stars: 3 }]);
+    expect(await readLocalRecords(device, 'meal')).toMatchObject([{ kcal: 1 }]);
   }
 });
 
@@ -208,6 +209,17 @@ test('profile edits of different fields on two devices both survive', async () =
   await syncInOrder(phone, tablet, phone);
   for (const { database } of [phone, tablet])
     expect(await database.read(readProfile)).toMatchObject({ isHidden: true, dailyGoalMin: 45 });
+});
+
+test('a download keeps the profile edit whose upload failed, and takes the other fields', async () => {
+  await syncInOrder(phone, tablet);
+  await saveProfile({ dailyGoalMin: 45 }, tablet.database);
+  await syncAccount(tablet);
+  await saveProfile({ isHidden: true }, phone.database);
+  const transport = { ...phone.transport, uploadProfile: () => Promise.reject(new Error('Injected fault')) };
+  await expect(syncAccount({ ...phone, transport })).rejects.toThrow('Injected fault');
+  expect(await phone.database.read(readProfile)).toMatchObject({ isHidden: true, dailyGoalMin: 45 });
+  expect(await phone.database.read(countUnsyncedChanges)).toBe(1);
 });
 
 test('the server corrects startedAt by the clock offset, and decides the ranking itself', async () => {

@@ -2,7 +2,7 @@ import { isApiError } from '@/core/api/errors';
 import type { AccountDatabase } from '@/lib/db/accountDatabase';
 
 import { downloadRecords } from './downloadRecords';
-import { syncProfile } from './syncProfile';
+import { uploadProfile } from './syncProfile';
 import type { SyncTransport } from './syncTransport';
 import { uploadRecords } from './uploadRecords';
 
@@ -23,11 +23,9 @@ export async function syncAccount({
   onProfileMissing,
 }: SyncOptions): Promise<void> {
   const steps = [
-    async () => {
-      if (!(await syncProfile(database, transport))) onProfileMissing?.();
-    },
+    () => uploadProfile(database, transport),
     () => uploadRecords(database, transport, deviceId),
-    () => downloadRecords(database, transport),
+    () => downloadRecords(database, transport, onProfileMissing),
   ];
   let lastError: unknown;
   for (const runStep of steps) {

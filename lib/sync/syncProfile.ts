@@ -1,9 +1,10 @@
+import type { Profile } from '@/core/schemas/profile';
 import type { AccountDatabase } from '@/lib/db/accountDatabase';
 import { getChangedFields, pickFields, storedProfile } from '@/lib/db/profileStore';
 
 import type { SyncTransport } from './syncTransport';
 
-async function uploadProfile(database: AccountDatabase, transport: SyncTransport): Promise<void> {
+export async function uploadProfile(database: AccountDatabase, transport: SyncTransport): Promise<void> {
   const sent = await database.read(storedProfile.read);
   if (sent === null || sent.pendingFields.length === 0) return;
   await transport.uploadProfile(pickFields(sent.profile, sent.pendingFields));
@@ -14,13 +15,10 @@ async function uploadProfile(database: AccountDatabase, transport: SyncTransport
   });
 }
 
-/** Uploads the changed fields and takes all others from the server. Returns whether the server has a profile. */
-export async function syncProfile(database: AccountDatabase, transport: SyncTransport): Promise<boolean> {
-  await uploadProfile(database, transport);
-  const serverProfile = await transport.downloadProfile();
-  if (serverProfile === null) return false;
+/** Takes every field from `serverProfile`, except those that await upload. */
+export async function storeServerProfile(database: AccountDatabase, serverProfile: Profile): Promise<void> {
   const localProfile = (await database.read(storedProfile.read))?.profile;
-  if (getChangedFields(localProfile ?? {}, serverProfile).length === 0) return true;
+  if (getChangedFields(localProfile ?? {}, serverProfile).length === 0) return;
   await database.write('refresh', async (executor) => {
     const { profile = serverProfile, pendingFields = [] } = (await storedProfile.read(executor)) ?? {};
     await storedProfile.write(executor, {
@@ -28,5 +26,4 @@ export async function syncProfile(database: AccountDatabase, transport: SyncTran
       pendingFields,
     });
   });
-  return true;
 }

@@ -9,7 +9,4 @@ export interface SyncTransport {
 
   /** A field whose value is undefined is removed. */
   uploadProfile(fields: Partial<Profile>): Promise<void>;
-
-  /** Resolves to null when the server confirms that there is no profile. */
-  downloadProfile(): Promise<Profile | null>;
 }

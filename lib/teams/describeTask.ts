@@ -9,12 +9,6 @@ export function getActivityTitle(activity: ActivityId): string {
   return t(`${ACTIVITY_DEFINITIONS[activity].textKey}.title`);
 }
 
-/** Names what the activity counts, such as jumps or steps. */
-export function getCountLabel(activity: ActivityId): string {
-  const { textKey } = ACTIVITY_DEFINITIONS[activity];
-  return t([`${textKey}.countLabel`, `${textKey}.unit`]).toLowerCase();
-}
-
 export function getTaskTitle({ name, activity }: TeamTask): string {
   return name ? localizeText(name) : getActivityTitle(activity);
 }

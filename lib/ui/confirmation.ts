@@ -21,8 +21,12 @@ export function resolveConfirmation(isConfirmed: boolean): void {
   useConfirmationStore.setState({ request: null });
 }
 
+export function dismissConfirmation(): void {
+  resolveConfirmation(false);
+}
+
 /** Shows the confirmation dialog. Resolves to false when it is dismissed or replaced by another request. */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
-  resolveConfirmation(false);
+  dismissConfirmation();
   return new Promise((resolve) => useConfirmationStore.setState({ request: { ...options, resolve } }));
 }

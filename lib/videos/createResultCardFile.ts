@@ -3,8 +3,8 @@ import { t } from 'i18next';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import type { SessionRecord } from '@/core/schemas/session';
 import { formatClock } from '@/core/session/formatClock';
-import { getRankingValue } from '@/core/session/ranking';
-import { formatNumber } from '@/lib/format';
+import { formatDate, formatNumber } from '@/lib/format';
+import { formatMainFigure } from '@/lib/history/formatMainFigure';
 import { formatMode } from '@/lib/session/formatSession';
 import type { Appearance } from '@/overlays/types';
 import { drawResultCard, RESULT_CARD_SIZE, type ResultCard } from '@/overlays/video/drawResultCard';
@@ -24,12 +24,15 @@ export async function createResultCardFile(
     calories: formatNumber(record.calories, 1),
     ...(record.maxCombo > 0 && { combo: formatNumber(record.maxCombo) }),
   };
+  // The record of a competitive session holds the total of both players.
+  const results = record.playerMode === 'competitive' ? record.playerResults : [record];
+  const mainFigures = results.map((result) => formatMainFigure({ ...record, ...result }));
   const card: ResultCard = {
     appName: t('common.appName'),
-    date: record.localDate,
+    date: formatDate(record.localDate, 'long'),
     title: [t(`${textKey}.title`), formatMode(record)].filter(Boolean).join(' · '),
-    value: formatNumber(getRankingValue(record)),
-    unit: t(`${textKey}.unit`),
+    value: mainFigures.map(({ value }) => value).join(' : '),
+    unit: mainFigures[0].unit,
     figures: Object.entries(figures).map(([id, value]) => ({ label: t(`activity.figures.${id}`), value })),
     appearance,
   };

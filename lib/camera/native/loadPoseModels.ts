@@ -6,6 +6,8 @@ import { loadModelSet } from '@/core/pose/inference/models';
 import { MODEL_ASSETS } from '../modelAssets';
 import type { PoseModels } from './estimatePoses';
 
+let models: Promise<PoseModels> | null = null;
+
 /** Android release builds cannot open a bundled asset by its id, so it is copied to a file first. */
 async function loadModel(assetId: number): Promise<TfliteModel> {
   const { localUri } = await Asset.fromModule(assetId).downloadAsync();
@@ -13,7 +15,14 @@ async function loadModel(assetId: number): Promise<TfliteModel> {
   return loadTensorflowModel({ url: localUri! }, []);
 }
 
-/** An interpreter is not thread-safe and each camera has its own frame thread, so cameras do not share these. */
+/**
+ * Loads the models once per process. Creating them blocks the JS thread, and they hold about 70 MB of which
+ * the garbage collector is not told.
+ */
 export function loadPoseModels(): Promise<PoseModels> {
-  return loadModelSet(MODEL_ASSETS, loadModel);
+  models ??= loadModelSet(MODEL_ASSETS, loadModel).catch((error: unknown) => {
+    models = null;
+    throw error;
+  });
+  return models;
 }

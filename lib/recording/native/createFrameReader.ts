@@ -20,7 +20,8 @@ export const createFrameReader: CreateFrameReader = (video) => {
     // A seek to the current position, which starts at 0, delivers no image.
     const targetMs = clamp(timeMs, 2 * VIDEO_FRAME_INTERVAL_MS, video.duration() - VIDEO_FRAME_INTERVAL_MS);
     const previousMs = video.currentTime();
-    if (image && targetMs - previousMs < VIDEO_FRAME_INTERVAL_MS) return image;
+    // `timeMs` is rounded, so consecutive frames can be only 33 ms apart.
+    if (image && targetMs - previousMs < Math.floor(VIDEO_FRAME_INTERVAL_MS)) return image;
     video.seek(targetMs);
     // Where the camera dropped a frame, no new image arrives and the previous one is repeated.
     await pollUntil(

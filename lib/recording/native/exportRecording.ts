@@ -21,12 +21,13 @@ import {
 import { getFilePath, getVideoDirectory, getVideoFile } from '@/lib/videos/nativePaths';
 import { updateLocalVideo } from '@/lib/videos/videoStore';
 
+import { waitForRecording } from '../recordingStore';
 import { createFrameComposer } from './createFrameComposer';
 import type { Manifest } from './types';
 
 /** Gives 720 x 1280, whose sides are multiples of 16, as some Android encoders require. */
 const PIXELS_PER_UNIT = 4 / 3;
-const THUMBNAIL_PIXELS_PER_UNIT = 0.3;
+const THUMBNAIL_PIXELS_PER_UNIT = 0.5;
 const BITS_PER_SEC = 4_000_000;
 /** Each holds a camera image whose size the garbage collector cannot see. The UI thread is done with older ones. */
 const RETAINED_PICTURE_COUNT = 4;
@@ -50,6 +51,8 @@ function scaleSize({ width, height }: Size, scale: number): Size {
 export async function exportRecording(videoId: string, view: ExportView, signal: AbortSignal): Promise<void> {
   const database = getDatabase();
   const key = { userId: database.userId, videoId };
+  // Until then, the manifest lacks the last clip and the sound.
+  await waitForRecording(videoId);
   const manifest = JSON.parse(await getVideoFile(key, MANIFEST_FILE_NAME).text()) as Manifest;
   const { rules, overlay } = await loadActivity(manifest.start.settings.activityId);
   const replay = createReplay(manifest.start, await getVideoFile(key, REPLAY_LOG_FILE_NAME).text(), rules);
@@ -71,9 +74,11 @@ export async function exportRecording(videoId: string, view: ExportView, signal:
     await view.showPicture(picture);
   }
 
-  await view.showStage(stage);
-  await view.recorder
-    .record({
+  try {
+    // The first draw compiles shaders and outlasts the recorder's wait, which would give a blank poster frame.
+    await showFrame(0);
+    await view.showStage(stage);
+    await view.recorder.record({
       output: getFilePath(getVideoFile(key, VIDEO_FILE_NAME)),
       ...scaleSize(stage, PIXELS_PER_UNIT),
       codec: 'h264',
@@ -84,8 +89,10 @@ export async function exportRecording(videoId: string, view: ExportView, signal:
       signal,
       onFrame: ({ frameIndex }) => showFrame(frameIndex),
       onProgress: ({ framesEncoded }) => view.onProgress(framesEncoded / frameCount),
-    })
-    .finally(dispose);
+    });
+  } finally {
+    dispose();
+  }
   await view.recorder
     .snapshot({
       output: getFilePath(getVideoFile(key, THUMBNAIL_FILE_NAME)),

@@ -37,7 +37,7 @@ function serializeFrame(scene) {
 
 async function startRecordedSession(settings, deviceOverrides = {}) {
   setDatabase(await openMemoryDatabase());
-  const live = await createLiveSession(settings);
+  const live = createLiveSession(settings);
   const scene = {
     session: live.session,
     overlay: OVERLAY_LOADERS[settings.activityId](),

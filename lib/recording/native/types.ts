@@ -10,7 +10,7 @@ export interface ClipFrame {
 }
 
 /** The camera's file from one countdown to the next pause. */
-export interface Clip {
+interface Clip {
   fileName: string;
   frames: ClipFrame[];
 }

@@ -82,7 +82,9 @@ export function startCanvasRecording(
     const video = new Blob(chunks, { type: 'video/mp4' });
     if (video.size === 0) throw new Error('MediaRecorder produced no data');
     await storeBlob(key, VIDEO_FILE_NAME, video);
-    await storeBlob(key, THUMBNAIL_FILE_NAME, await createThumbnail(canvas));
+    await createThumbnail(canvas)
+      .then((thumbnail) => storeBlob(key, THUMBNAIL_FILE_NAME, thumbnail))
+      .catch(console.warn);
     return { state: 'saved', durationMs };
   }
 

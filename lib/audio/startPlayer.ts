@@ -8,10 +8,3 @@ export function startPlayer(player: Pick<AudioPlayer, 'play'>): void {
     console.warn('AudioPlayer.play failed', error);
   }
 }
-
-/** Without `remove`, Android's audio module keeps the released player for the life of the app. */
-export function releasePlayer(player: AudioPlayer): void {
-  player.pause();
-  player.remove();
-  player.release();
-}

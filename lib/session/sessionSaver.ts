@@ -1,0 +1,90 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { SessionRecord } from '@/core/schemas/session';
+import { createRecord, isEmptyRecord } from '@/core/session/createRecord';
+import type { Session } from '@/core/session/types';
+import { getLocalDate } from '@/core/time/localDate';
+import { getDatabase } from '@/lib/db/currentDatabase';
+import {
+  clearSessionCheckpoint,
+  saveSession,
+  saveSessionCheckpoint,
+  type SessionOutcome,
+} from '@/lib/db/sessionStore';
+
+const CHECKPOINT_INTERVAL_MS = 5000;
+
+export type SessionEnding =
+  | { status: 'saving' | 'discarded' | 'failed' }
+  | { status: 'saved'; record: SessionRecord; outcome: SessionOutcome };
+
+/** Stores the activity's own records, idempotently, before the session's record is stored. */
+export type FinishHandler<State> = (record: SessionRecord, session: Session<State>) => Promise<void>;
+
+export interface SessionSaver {
+  /** Null until the session finishes. */
+  readonly endingStore: StoreApi<SessionEnding | null>;
+  /** Saves the record of a finished session once, and otherwise a checkpoint when one is due. */
+  saveProgress(): void;
+  saveCheckpoint(): void;
+  /** Called automatically at the finish; call it again after a `failed` ending. */
+  saveRecord(): Promise<void>;
+  /** Keeps the next start from recovering a session with a `failed` ending. */
+  discardRecord(): Promise<void>;
+}
+
+/** Stores `session` under `id`, in the database of the account that is open now. */
+export function createSessionSaver<State>(
+  id: string,
+  session: Session<State>,
+  onFinish?: FinishHandler<State>,
+): SessionSaver {
+  const database = getDatabase();
+  const endingStore = createStore<SessionEnding | null>(() => null);
+  let startDate: Date | undefined;
+  let nextCheckpointMs = 0;
+
+  function getRecord(): SessionRecord {
+    // A run whose countdown ends with the app suspended is first updated long after its start.
+    startDate ??= new Date(Date.now() - (session.elapsedMs - session.joinTimeMs));
+    return createRecord(session, {
+      id,
+      startedAt: startDate.toISOString(),
+      localDate: getLocalDate(startDate),
+    });
+  }
+
+  function saveCheckpoint(): void {
+    const record = getRecord();
+    nextCheckpointMs = session.elapsedMs + CHECKPOINT_INTERVAL_MS;
+    if (!isEmptyRecord(record)) saveSessionCheckpoint(record, database).catch(console.error);
+  }
+
+  async function saveRecord(): Promise<void> {
+    const record = getRecord();
+    endingStore.setState({ status: isEmptyRecord(record) ? 'discarded' : 'saving' }, true);
+    if (isEmptyRecord(record)) return;
+    try {
+      await saveSessionCheckpoint(record, database);
+      await onFinish?.(record, session);
+      endingStore.setState({ status: 'saved', record, outcome: await saveSession(record, database) }, true);
+    } catch (error) {
+      console.error(`Saving session ${id} failed`, error);
+      endingStore.setState({ status: 'failed' }, true);
+    }
+  }
+
+  function saveProgress(): void {
+    if (endingStore.getState()) return;
+    if (session.phase === 'finished') void saveRecord();
+    else if (session.elapsedMs > nextCheckpointMs) saveCheckpoint();
+  }
+
+  return {
+    endingStore,
+    saveProgress,
+    saveCheckpoint,
+    saveRecord,
+    discardRecord: () => clearSessionCheckpoint(database).catch(console.error),
+  };
+}
