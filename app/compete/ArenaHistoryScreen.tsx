@@ -10,6 +10,7 @@ import { Pill } from '@/components/ui/Pill';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import type { PastMatch } from '@/core/arena/room';
+import { hasKnownActivity } from '@/core/competition/hasKnownActivity';
 import { useServerQuery } from '@/hooks/data/useServerQuery';
 import { formatRoomTitle } from '@/lib/arena/formatRoomTitle';
 import { formatRankingValue } from '@/lib/competition/formatRankingValue';
@@ -50,7 +51,7 @@ export function ArenaHistoryScreen(): ReactElement {
             />
           ) : (
             <ListGroup>
-              {matches.map((match) => (
+              {matches.filter(hasKnownActivity).map((match) => (
                 <PastMatchRow key={match.code} match={match} />
               ))}
             </ListGroup>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,12 +14,12 @@ import { ApiError, type ApiErrorCode } from '@/core/api/errors';
 import { getEntryRefusal, getRulesRefusal } from '@/core/arena/getEntryRefusal';
 import { ARENA_RULES_VERSION, ROOM_CODE_FORMAT, type Room } from '@/core/arena/room';
 import { canPlayInRoom } from '@/core/arena/selectors';
+import { hasKnownActivity } from '@/core/competition/hasKnownActivity';
 import { parseShortCode } from '@/core/competition/shortCode';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { useServerQuery, type ServerQuery } from '@/hooks/data/useServerQuery';
 import type { ScreenProps } from '@/types/navigation';
 
-/** Also the destination of a room's link. Opening it does not join the room. */
 const REFUSAL_CODES: ApiErrorCode[] = ['not-found', 'team-room', 'rate-limited'];
 
 function getRefusal({ data, error }: ServerQuery<EndpointOutput<'getArenaRoom'>>): ApiError | null {
@@ -30,6 +31,7 @@ function getRefusal({ data, error }: ServerQuery<EndpointOutput<'getArenaRoom'>>
 
 function RoomContent({ code, userId }: { code: string | null; userId: string }): ReactElement {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   // Once the flow is open it has its own connection, and no query result can interrupt it.
   const [playedRoom, setPlayedRoom] = useState<Room | null>(null);
   const query = useServerQuery(
@@ -40,13 +42,14 @@ function RoomContent({ code, userId }: { code: string | null; userId: string }):
   if (playedRoom)
     return <ArenaFlow initialRoom={playedRoom} userId={userId} onClose={() => setPlayedRoom(null)} />;
   const room = query.data?.room;
-  if (room && room.state !== 'expired' && !canPlayInRoom(room, userId)) {
+  if (room && hasKnownActivity(room) && room.state !== 'expired' && !canPlayInRoom(room, userId)) {
     return <RoomStandings room={room} userId={userId} />;
   }
   const refusal =
     code === null ? new ApiError('not-found', 'The route has no room code.') : getRefusal(query);
-  // A cached room may have ended since, so the camera waits for a fresh one.
-  if (room && !refusal && !query.error && query.fetchStatus === 'idle') setPlayedRoom(room);
+  // A cached room may have ended since, so the camera waits for a fresh one. Only a focused screen fetches it.
+  const isFresh = isFocused && !query.error && query.fetchStatus === 'idle';
+  if (room && !refusal && isFresh) setPlayedRoom(room);
 
   return (
     <Screen title={t('compete.segments.arena')}>
@@ -61,6 +64,7 @@ function RoomContent({ code, userId }: { code: string | null; userId: string }):
   );
 }
 
+/** Also the destination of a room's link. Opening it does not join the room. */
 export function ArenaRoomScreen({ route }: ScreenProps<{ code: string }>): ReactElement {
   const code = parseShortCode(route.params.code, ROOM_CODE_FORMAT);
   return <RoomContent key={code} code={code} userId={useAuthUser()?.uid ?? ''} />;

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,12 +13,12 @@ import { ARENA_RULES_VERSION, type RoomOptions } from '@/core/arena/room';
 import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { useServerQuery } from '@/hooks/data/useServerQuery';
 import { useMembership } from '@/hooks/membership/useMembership';
+import { useProfile } from '@/hooks/profile/useProfile';
 
-const DEFAULT_OPTIONS: RoomOptions = {
+const DEFAULT_OPTIONS: Omit<RoomOptions, 'visibility'> = {
   activity: 'rope',
   durationSec: 60,
   maxPlayers: 8,
-  visibility: 'public',
   teamId: null,
   rulesVersion: ARENA_RULES_VERSION,
 };
@@ -26,7 +27,12 @@ export function CreateRoomScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isMember = useMembership().isActive;
-  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const { isHidden } = useProfile();
+  const [requestId] = useState(() => randomUUID());
+  const [options, setOptions] = useState<RoomOptions>({
+    ...DEFAULT_OPTIONS,
+    visibility: isHidden ? 'private' : 'public',
+  });
   const changeOptions = (changes: Partial<RoomOptions>): void => setOptions({ ...options, ...changes });
   const isTeamOnly = options.visibility === 'team';
   const teamsQuery = useServerQuery('listMyTeams', {}, { isEnabled: isTeamOnly });
@@ -52,7 +58,7 @@ export function CreateRoomScreen(): ReactElement {
           label={t('arena.create.submit')}
           disabled={isTeamOnly && teamId === null}
           isLoading={isPending}
-          onPress={() => mutate({ ...options, teamId })}
+          onPress={() => mutate({ ...options, teamId, requestId })}
         />
       }
     >

@@ -16,7 +16,7 @@ import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';
 
 export function CreateTeamScreen(): ReactElement {
   const { t } = useTranslation();
-  const { closeToTeam } = useTeamNavigation();
+  const { popToTeam } = useTeamNavigation();
   const { isHidden } = useProfile();
   const [requestId] = useState(() => randomUUID());
   const { control, handleSubmit, formState } = useForm({
@@ -29,7 +29,7 @@ export function CreateTeamScreen(): ReactElement {
     isErrorInline: true,
     onSuccess: ({ teamId }) => {
       disableGuard();
-      closeToTeam(teamId);
+      popToTeam(teamId);
     },
   });
   const submitForm = (): void => void handleSubmit((settings) => mutate({ requestId, settings }))();

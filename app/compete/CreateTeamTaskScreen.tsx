@@ -16,13 +16,14 @@ import { TASK_DURATION_RANGE_DAYS, TASK_TARGET_RANGE, taskGoalSchema } from '@/c
 import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { useTeamNavigation } from '@/hooks/teams/useTeamNavigation';
 import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';
-import { getActivityTitle, getCountLabel } from '@/lib/teams/describeTask';
+import { formatCountUnit } from '@/lib/session/formatUnit';
+import { getActivityTitle } from '@/lib/teams/describeTask';
 import type { ScreenProps } from '@/types/navigation';
 
 export function CreateTeamTaskScreen({ route }: ScreenProps<{ teamId: string }>): ReactElement {
   const { t } = useTranslation();
   const { teamId } = route.params;
-  const { closeToTeam } = useTeamNavigation();
+  const { popToTeam } = useTeamNavigation();
   const [requestId] = useState(() => randomUUID());
   const schema = taskGoalSchema.extend({
     targetCount: createNumberField(TASK_TARGET_RANGE, t),
@@ -38,7 +39,7 @@ export function CreateTeamTaskScreen({ route }: ScreenProps<{ teamId: string }>)
     feature: 'teams',
     onSuccess: () => {
       disableGuard();
-      closeToTeam(teamId);
+      popToTeam(teamId);
     },
   });
 
@@ -57,7 +58,7 @@ export function CreateTeamTaskScreen({ route }: ScreenProps<{ teamId: string }>)
         control={control}
         name="targetCount"
         label={t('teams.tasks.target')}
-        suffix={getCountLabel(activity)}
+        suffix={formatCountUnit(activity, TASK_TARGET_RANGE.minimum)}
         inputMode="numeric"
       />
       <FormTextField

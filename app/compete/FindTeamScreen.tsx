@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ShortCodeForm } from '@/components/compete/ShortCodeForm';
 import { TeamDirectory } from '@/components/teams/TeamDirectory';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_SEARCH_TEXT_LENGTH, TEAM_CODE_FORMAT } from '@/core/teams/team';
 import { useServerMutation } from '@/hooks/data/useServerMutation';
@@ -14,13 +13,13 @@ const SEARCH_DEBOUNCE_MS = 400;
 
 export function FindTeamScreen(): ReactElement {
   const { t } = useTranslation();
-  const { closeToTeam } = useTeamNavigation();
+  const { popToTeam } = useTeamNavigation();
   const [typedText, setTypedText] = useState('');
   const [searchText, setSearchText] = useState('');
   const { mutate, isPending, errorMessage } = useServerMutation('joinTeam', {
     feature: 'teams.invitation',
     isErrorInline: true,
-    onSuccess: ({ teamId }) => closeToTeam(teamId),
+    onSuccess: ({ teamId }) => popToTeam(teamId),
   });
 
   useEffect(() => {
@@ -50,8 +49,7 @@ export function FindTeamScreen(): ReactElement {
         returnKeyType="search"
         onChangeText={setTypedText}
       />
-      <TeamDirectory searchText={searchText} onOpenTeam={closeToTeam} />
-      <Text variant="caption">{t('teams.privacy')}</Text>
+      <TeamDirectory searchText={searchText} onOpenTeam={popToTeam} />
     </Screen>
   );
 }

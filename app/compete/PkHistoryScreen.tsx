@@ -8,6 +8,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { StatCard } from '@/components/ui/StatCard';
+import { hasKnownActivity } from '@/core/competition/hasKnownActivity';
 import { PK_OUTCOMES } from '@/core/competition/pk';
 import { useServerQuery } from '@/hooks/data/useServerQuery';
 import { formatNumber } from '@/lib/format';
@@ -39,7 +40,7 @@ export function PkHistoryScreen(): ReactElement {
               />
             ) : (
               <PlayerSection title={t('pk.latestMatches')}>
-                {matches.map((match) => (
+                {matches.filter(hasKnownActivity).map((match) => (
                   <MatchRow key={match.id} match={match} />
                 ))}
               </PlayerSection>

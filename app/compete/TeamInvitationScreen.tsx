@@ -21,13 +21,13 @@ import type { ScreenProps } from '@/types/navigation';
 /** The destination of a team link. Opening it joins nothing. */
 export function TeamInvitationScreen({ route }: ScreenProps<{ code: string }>): ReactElement {
   const { t } = useTranslation();
-  const { openTeamList, closeToTeam } = useTeamNavigation();
+  const { openTeamList, popToTeam } = useTeamNavigation();
   const code = parseShortCode(route.params.code, TEAM_CODE_FORMAT);
   const query = useServerQuery('getTeamInvitation', { code: code ?? '' }, { isEnabled: code !== null });
   const { mutate, isPending, errorMessage } = useServerMutation('joinTeam', {
     feature: 'teams.invitation',
     isErrorInline: true,
-    onSuccess: ({ teamId }) => closeToTeam(teamId),
+    onSuccess: ({ teamId }) => popToTeam(teamId),
   });
   const errorCode = query.error?.code;
 
@@ -61,7 +61,7 @@ export function TeamInvitationScreen({ route }: ScreenProps<{ code: string }>): 
               <Button
                 label={t(isMember ? 'teams.invitation.open' : 'teams.invitation.join')}
                 isLoading={isPending}
-                onPress={() => (isMember ? closeToTeam(id) : mutate({ code }))}
+                onPress={() => (isMember ? popToTeam(id) : mutate({ code }))}
               />
               <Text variant="caption" align="center">
                 {t('teams.privacy')}

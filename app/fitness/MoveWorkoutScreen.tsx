@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { MissingContentScreen } from '@/components/fitness/MissingContentScreen';
 import { WorkoutFlow } from '@/components/fitness/WorkoutFlow';
+import { formatMoveVariant } from '@/core/fitness/moveVariant';
 import { routineMoveSchema } from '@/core/schemas/routine';
 import { useContent } from '@/hooks/data/useContent';
 import { localizeText } from '@/lib/content/localizeText';
@@ -13,12 +14,11 @@ export function MoveWorkoutScreen({ route }: ScreenProps<{ moveId: string; secon
   const move = useContent('moves').find(({ id }) => id === moveId);
   const { data: entry } = routineMoveSchema.safeParse({ moveId, seconds: Number(seconds) });
   if (!move || !entry) return <MissingContentScreen textKey="fitness.move" />;
-  // No routine id has an underscore.
   return (
     <WorkoutFlow
       title={localizeText(move.name)}
       sequence={{ moves: [entry], rounds: 1 }}
-      variant={`${moveId}_${entry.seconds}`}
+      variant={formatMoveVariant(entry)}
     />
   );
 }

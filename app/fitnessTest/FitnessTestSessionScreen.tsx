@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActivityFlow } from '@/components/activity/ActivityFlow';
+import { ItemResults } from '@/components/fitnessTest/ItemResults';
 import { TestControls } from '@/components/fitnessTest/TestControls';
 import { TestResultHeadline } from '@/components/fitnessTest/TestResultHeadline';
 import type { FitnessTestState, TestParameters } from '@/core/activities/fitnessTest/types';
 import { createFitnessTest } from '@/core/fitnessTest/createFitnessTest';
 import { getTestSubject } from '@/core/fitnessTest/grading';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { usePreferences } from '@/hooks/settings/usePreferences';
 import { useToday } from '@/hooks/time/useToday';
 import { saveFitnessTest } from '@/lib/fitnessTest/saveFitnessTest';
 import type { SessionController } from '@/lib/session/sessionController';
@@ -17,10 +17,7 @@ import type { SessionController } from '@/lib/session/sessionController';
 export function FitnessTestSessionScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const parameters: TestParameters = {
-    subject: getTestSubject(useProfile(), useToday()),
-    unitSystem: usePreferences().units,
-  };
+  const parameters: TestParameters = { subject: getTestSubject(useProfile(), useToday()) };
 
   function openHistory(): void {
     navigation.navigate('Tabs', { screen: 'Health' }, { pop: true });
@@ -39,6 +36,10 @@ export function FitnessTestSessionScreen(): ReactElement {
       renderResultHeadline={(record) => (
         <TestResultHeadline test={createFitnessTest(record, parameters.subject)} />
       )}
+      renderResultSection={(record) => {
+        const test = createFitnessTest(record, parameters.subject);
+        return test && <ItemResults test={test} />;
+      }}
     />
   );
 }

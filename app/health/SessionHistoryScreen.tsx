@@ -29,7 +29,7 @@ export function SessionHistoryScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('account.sessions')}
+      title={t('history.title')}
       headerRight={<ActivityFilter value={activity} onChange={setActivity} />}
       isScrollable={false}
     >

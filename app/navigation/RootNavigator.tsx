@@ -1,10 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
 
 import { AccountGate } from '@/components/account/AccountGate';
 import { LoadingState } from '@/components/ui/LoadingState';
 import type { AccountStatus } from '@/hooks/account/useAccountStatus';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
+import { dismissConfirmation } from '@/lib/ui/confirmation';
 
 import { useDeferredLink } from './linking';
 import { AUTH_ROUTES, ONBOARDING_ROUTES, STACK_ROUTES } from './routes';
@@ -21,9 +22,15 @@ const ROUTES_BY_STATUS: Record<AccountStatus, Record<string, { component: unknow
 
 function StackNavigator({ status }: { status: AccountStatus }): ReactElement {
   useDeferredLink(status === 'ready');
+  // A confirmation closes with its screen. Signing out removes screens without a `beforeRemove` event.
+  useEffect(dismissConfirmation, [status]);
 
   return (
-    <Stack.Navigator screenLayout={ScreenBoundary} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={ScreenBoundary}
+      screenListeners={{ beforeRemove: dismissConfirmation }}
+      screenOptions={{ headerShown: false }}
+    >
       {Object.entries(ROUTES_BY_STATUS[status]).map(([name, { component }]) => (
         <Stack.Screen key={name} name={name} component={component as ComponentType} />
       ))}

@@ -9,7 +9,12 @@ import { Screen } from '@/components/ui/Screen';
 
 interface LoadState<Props> {
   LoadedScreen?: ComponentType<Props>;
-  failure?: { error: unknown; wasOnline: boolean };
+  failure?: { error: unknown; needsConnection: boolean };
+}
+
+/** A download also fails while the browser still reports a connection. Expo names that error in release builds. */
+function isDownloadFailure(error: unknown): boolean {
+  return !onlineManager.isOnline() || (error instanceof Error && error.name === 'AsyncRequireError');
 }
 
 /** Unlike `React.lazy`, this retries a download that failed offline, and has no minimum fallback duration. */
@@ -21,7 +26,8 @@ export function createLazyScreen<Props extends object>(
   function startLoading(): void {
     loadScreen().then(
       (LoadedScreen) => useLoadState.setState({ LoadedScreen }),
-      (error: unknown) => useLoadState.setState({ failure: { error, wasOnline: onlineManager.isOnline() } }),
+      (error: unknown) =>
+        useLoadState.setState({ failure: { error, needsConnection: isDownloadFailure(error) } }),
     );
   }
 
@@ -36,7 +42,7 @@ export function createLazyScreen<Props extends object>(
 
     if (LoadedScreen) return <LoadedScreen {...props} />;
     if (!failure) return <LoadingState />;
-    if (failure.wasOnline) throw failure.error;
+    if (!failure.needsConnection) throw failure.error;
     return (
       <Screen title={t('common.appName')}>
         <OfflineState onRetry={startLoading} />

@@ -1,10 +1,12 @@
 import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Linking, Platform } from 'react-native';
 
 import { App } from '@/app/App';
+import { addCount } from '@/core/session/feedback';
 import { createDevServices } from '@/dev/createDevServices';
 import { openMemoryDatabase } from '@/dev/database/openMemoryDatabase';
 import { createSampleSession } from '@/dev/database/sampleRecords';
+import { advanceDevClock, setDevClockFrozen } from '@/dev/simulator/devClock';
 import { createTestProfile } from '@/dev/testing/createTestProfile';
 import { switchAccount } from '@/lib/account/accountLifecycle';
 import { getAuthUser } from '@/lib/auth/authUser';
@@ -14,6 +16,7 @@ import { saveRecord } from '@/lib/db/recordStore';
 import { initializeI18n } from '@/lib/i18n/initializeI18n';
 import { queryClient } from '@/lib/queryClient';
 import { setServices } from '@/lib/services';
+import { getConnectedController } from '@/lib/session/sessionController';
 
 import { AUTH_ROUTES, ONBOARDING_ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes';
 
@@ -97,5 +100,29 @@ test.each(CASES)('the link to $name shows its content', async ({ name, path, sta
   await new Promise(requestAnimationFrame);
 
   expect(screen.queryAllByTestId('error-state').length).toBe(0);
+  expect(consoleError.mock.calls.map(([message]) => String(message))).toEqual([]);
+});
+
+test('a rope session pauses and then ends on Result, on Android through the back button', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockClear();
+  const findView = (testId) => screen.findByTestId(testId, {}, { timeout: 90_000 });
+  const pressBackOrButton = (name) =>
+    Platform.OS === 'android'
+      ? DeviceEventEmitter.emit('hardwareBackPress')
+      : fireEvent.press(screen.getByRole('button', { name }));
+  setDevClockFrozen(true);
+  await openLink(STACK_ROUTES.Activity.path, 'ready');
+  await waitForContent('Activity', 2);
+
+  const { session, dispatchInput } = getConnectedController();
+  dispatchInput({ type: 'start', countdownMs: 0 });
+  addCount(session, 0, 12);
+  advanceDevClock(4000);
+  await findView('activity-running');
+  pressBackOrButton('Pause');
+  await findView('activity-paused');
+  pressBackOrButton('Finish');
+
+  expect(await findView('result-value')).toHaveTextContent('12');
   expect(consoleError.mock.calls.map(([message]) => String(message))).toEqual([]);
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { COMPETE_SEGMENTS } from '@/components/compete/competeSegments';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsShortScreen } from '@/hooks/ui/useIsShortScreen';
 import type { ScreenProps } from '@/types/navigation';
 
 type CompeteParams = { segment?: string } | undefined;
@@ -16,16 +17,17 @@ export function CompeteScreen({ route }: ScreenProps<CompeteParams>): ReactEleme
   const navigation = useNavigation<NavigationProp<{ Compete: CompeteParams }>>();
   const selectedKey = SEGMENT_KEYS.find((key) => key === route.params?.segment) ?? SEGMENT_KEYS[0];
   const Segment = COMPETE_SEGMENTS[selectedKey];
+  const hasTitle = !useIsShortScreen();
 
   return (
-    <Screen title={t('common.tabs.compete')} isScrollable={false}>
+    <Screen title={hasTitle ? t('common.tabs.compete') : undefined} isScrollable={false}>
       <SegmentedControl
         label={t('common.tabs.compete')}
         options={SEGMENT_KEYS.map((key) => ({ value: key, label: t(`compete.segments.${key}`) }))}
         value={selectedKey}
         onChange={(segment) => navigation.setParams({ segment })}
       />
-      {Segment && <Segment />}
+      <Segment />
     </Screen>
   );
 }

@@ -63,14 +63,13 @@ async function createRecorder(settings) {
   let reportFinish;
   return {
     filePath,
-    isRecording: true,
     startRecording: async (onFinished) => (reportFinish = onFinished),
     stopRecording: async () => reportFinish(new File(`file://${filePath}`).write('camera')),
   };
 }
 
 async function recordRope() {
-  const live = await createLiveSession(createSettings('rope'));
+  const live = createLiveSession(createSettings('rope'));
   const { id, session } = live;
   const clock = jest.spyOn(performance, 'now').mockImplementation(live.getTimeMs);
   recordSession(live, startCameraRecording, () => ({
@@ -105,12 +104,12 @@ function captureFrame() {
   };
 }
 
-function encodeFrames(frames, onCapture = () => {}) {
+function encodeFrames(onCapture = () => {}) {
   return async ({ totalFrames, onFrame, onProgress, signal, output }) => {
     for (let frameIndex = 0; frameIndex < totalFrames; frameIndex++) {
       if (signal.aborted) throw new Error('Recording was aborted');
       await onFrame({ frameIndex });
-      onProgress({ framesEncoded: frames.push(captureFrame()) });
+      onProgress({ framesEncoded: frameIndex + 1 });
       await onCapture(frameIndex);
     }
     new File(`file://${output}`).write('mp4');
@@ -152,7 +151,11 @@ test('Share exports the upright camera in step with the game, with sound, and Sa
   const sound = Buffer.from(soundFile.bytesSync());
   const frames = [];
   const { record } = getViewRecorder();
-  record.mockImplementation(encodeFrames(frames));
+  let frameBeforeStart;
+  record.mockImplementation((options) => {
+    frameBeforeStart = captureFrame();
+    return encodeFrames(() => frames.push(captureFrame()))(options);
+  });
   openVideo({ videoId, nextAction: 'share' });
   await waitFor(
     () => expect(shareAsync).toHaveBeenCalledWith(getFile('hopcade.mp4').uri, { mimeType: 'video/mp4' }),
@@ -170,6 +173,7 @@ test('Share exports the upright camera in step with the game, with sound, and Sa
     44 + (frames.length / 30) * 88_200,
   ]);
   expect(frames.map(({ wall }) => wall)).toEqual(frames.map(() => [128, 128, 128, 255]));
+  expect(frameBeforeStart).toEqual(frames[0]);
   // The timer changed 4 s into the clip: after the countdown and one second of play.
   const { cameraFrameIndex } = frames.find(({ timer }) => timer !== frames[0].timer);
   expect(Math.abs((cameraFrameIndex * 1000) / 30 - 4000)).toBeLessThanOrEqual(100);
@@ -191,18 +195,17 @@ test('Share exports the upright camera in step with the game, with sound, and Sa
 test('the raw files outlast a failure, the background and leaving the screen', async () => {
   const { videoId, getFile } = await recordRope();
   const { record } = getViewRecorder();
-  const cancelledFrames = [];
-  const leaveScreenHalfway = async (frameIndex) => {
+  const leaveScreenHalfway = jest.fn(async (frameIndex) => {
     if (frameIndex < 20) return;
     await screen.findByText(/Adding effects · 5\d%/, {}, WAIT_OPTIONS);
     screen.unmount();
-  };
+  });
   record
     .mockReset()
     .mockRejectedValueOnce(new Error('No space left'))
-    .mockImplementationOnce(encodeFrames([], () => AppState.addEventListener.mock.lastCall[1]('background')))
-    .mockImplementationOnce(encodeFrames(cancelledFrames, leaveScreenHalfway))
-    .mockImplementation(encodeFrames([]));
+    .mockImplementationOnce(encodeFrames(() => AppState.addEventListener.mock.lastCall[1]('background')))
+    .mockImplementationOnce(encodeFrames(leaveScreenHalfway))
+    .mockImplementation(encodeFrames());
 
   openVideo({ videoId });
   for (const message of [/could not be added/, /when you left the app/]) {
@@ -211,7 +214,7 @@ test('the raw files outlast a failure, the background and leaving the screen', a
   }
   await waitFor(() => expect(record).toHaveBeenCalledTimes(3), WAIT_OPTIONS);
   await expect(record.mock.results[2].value).rejects.toThrow('aborted');
-  expect([cancelledFrames.length, getFile('raw/clip0.mp4').exists]).toEqual([21, true]);
+  expect([leaveScreenHalfway.mock.calls.length, getFile('raw/clip0.mp4').exists]).toEqual([21, true]);
 
   openVideo({ videoId });
   expect(await screen.findByText('On this device', {}, WAIT_OPTIONS)).toBeVisible();
@@ -221,11 +224,11 @@ test('a recording made under other rules is exported without the game', async ()
   const { videoId, getFile } = await recordRope();
   const manifestFile = getFile('raw/manifest.json');
   manifestFile.write(manifestFile.textSync().replace(/"rulesVersion":\d+/, '"rulesVersion":0'));
-  const frames = [];
-  getViewRecorder().record.mockImplementation(encodeFrames(frames));
+  let firstFrame;
+  getViewRecorder().record.mockImplementation(encodeFrames(() => (firstFrame ??= captureFrame())));
   openVideo({ videoId });
   await screen.findByText('On this device', {}, WAIT_OPTIONS);
-  expect(frames.at(-1)).toMatchObject({
+  expect(firstFrame).toMatchObject({
     wall: [128, 128, 128, 255],
     timer: Array(100).fill('128,128,128,255').join(),
   });

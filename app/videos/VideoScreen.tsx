@@ -9,9 +9,9 @@ import { DeleteVideoButton } from '@/components/videos/DeleteVideoButton';
 import { VideoButtons } from '@/components/videos/VideoButtons';
 import { VideoExport } from '@/components/videos/VideoExport';
 import { VideoPlayer } from '@/components/videos/VideoPlayer';
-import type { DeliveryAction } from '@/hooks/videos/useFileDelivery';
 import { useVideo } from '@/hooks/videos/useVideo';
 import { useVideoDelivery } from '@/hooks/videos/useVideoDelivery';
+import type { DeliveryAction } from '@/lib/videos/deliverFile';
 import { describeVideo } from '@/lib/videos/describeVideo';
 import type { Video } from '@/lib/videos/types';
 import type { ScreenProps } from '@/types/navigation';
@@ -24,7 +24,7 @@ export function VideoScreen({
   const navigation = useNavigation();
   const { videoId, nextAction } = route.params;
   const query = useVideo(videoId);
-  const { deliverVideo } = useVideoDelivery(nextAction ?? 'share');
+  const { onPress: deliverVideo } = useVideoDelivery(nextAction ?? 'share', videoId);
   const playableVideo = query.data?.state === 'recording' ? null : query.data;
 
   function renderVideo(video: Video | null): ReactElement {
@@ -37,13 +37,7 @@ export function VideoScreen({
         />
       );
     if (video.state !== 'recording') return <VideoPlayer video={video} />;
-    return (
-      <VideoExport
-        key={videoId}
-        videoId={videoId}
-        onDone={() => nextAction && deliverVideo({ ...video, state: 'saved' })}
-      />
-    );
+    return <VideoExport key={videoId} videoId={videoId} onDone={() => nextAction && deliverVideo()} />;
   }
 
   return (

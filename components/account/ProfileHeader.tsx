@@ -41,7 +41,7 @@ export function ProfileHeader(): ReactElement {
             <Text variant="labelSmall" color="textSecondary">
               {t('account.xpProgress', {
                 xp: formatNumber(progress.xp),
-                target: formatNumber(progress.nextLevelXp),
+                remaining: progress.nextLevelXp - progress.xp,
               })}
             </Text>
           </Row>

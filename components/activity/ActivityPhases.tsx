@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -33,6 +33,7 @@ export function ActivityPhases({
   const isFocused = useIsFocused();
   const { controller, restartSession, changeChoices } = useSessionController(activity, props);
   const phase = useStore(controller.snapshotStore, (snapshot) => snapshot.phase);
+  const isIdle = useStore(controller.snapshotStore, (snapshot) => snapshot.isIdle);
   const [cameraStatus, setCameraStatus] = useState(LOADING_STATUS);
   const [panelInsets, setPanelInsets] = useState(NO_INSETS);
   const { definition } = activity;
@@ -42,7 +43,11 @@ export function ActivityPhases({
     : 'portrait';
   useActivityEnvironment(orientation, t(`${definition.textKey}.howTo`));
   useSessionRecording(activity, controller);
-  useScreenAwake(isFocused && phase !== 'finished', phase);
+  useScreenAwake(isFocused && !isIdle, phase);
+  // A link or a notification can open another screen over a running session.
+  useEffect(() => {
+    if (!isFocused) controller.dispatchInput({ type: 'pause', reason: 'background' });
+  }, [controller, isFocused]);
 
   function handleCameraStatus(status: CameraStatus): void {
     setCameraStatus(status);

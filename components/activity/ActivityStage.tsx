@@ -24,6 +24,7 @@ import {
   type Insets,
 } from '@/overlays/viewport';
 
+import { RotateHint } from './RotateHint';
 import { SceneDescription } from './SceneDescription';
 
 interface ActivityStageProps {
@@ -62,6 +63,8 @@ export function ActivityStage({
   );
   const clip = convertRectToScreen(camera.clip, viewport);
   const image = convertRectToScreen(camera.image, viewport);
+  const sceneRect = convertRectToScreen(phase === 'setup' ? camera.clip : safeArea, viewport);
+  const needsRotation = session.stage.width > session.stage.height && height > width;
 
   function drawFrame(painter: Painter): void {
     controller.update();
@@ -88,6 +91,7 @@ export function ActivityStage({
           <PainterView size={{ width, height }} draw={drawFrame} />
         </SceneDescription>
       )}
+      {phase !== 'finished' && needsRotation && <RotateHint top={sceneRect.y + sceneRect.height} />}
     </View>
   );
 }

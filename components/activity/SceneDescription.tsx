@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatClock } from '@/core/session/formatClock';
+import { formatRankingUnit } from '@/lib/session/formatUnit';
 import type { SessionController } from '@/lib/session/sessionController';
 
 interface SceneDescriptionProps {
@@ -13,9 +13,8 @@ interface SceneDescriptionProps {
 
 /** Gives the drawn scene an accessible name with its hint, total and timer. */
 export function SceneDescription({ controller, children }: SceneDescriptionProps): ReactElement {
-  const { t } = useTranslation();
   const { phase, statusText, total, timerSec } = useStore(controller.snapshotStore);
-  const unit = t(`${controller.session.definition.textKey}.unit`);
+  const unit = formatRankingUnit(controller.session.settings.activityId, total);
   const parts = phase === 'setup' ? [statusText] : [`${total} ${unit}`, formatClock(timerSec), statusText];
   return (
     <View

@@ -1,15 +1,17 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { LAYOUT, SPACING } from '@/constants/theme';
+import { useUnloadGuard } from '@/hooks/ui/useUnloadGuard';
 import type { SessionController } from '@/lib/session/sessionController';
-import { requestConfirmation } from '@/lib/ui/confirmation';
+import { dismissConfirmation, requestConfirmation } from '@/lib/ui/confirmation';
+import { ignoreRepeatedTaps } from '@/lib/ui/ignoreRepeatedTaps';
 
 interface SessionControlsProps {
   controller: SessionController;
@@ -34,9 +36,20 @@ export function SessionControls({ controller, isPaused, extraButton }: SessionCo
   }
 
   usePreventRemove(true, () => (isPaused ? finishSession() : void interruptSession()));
+  useUnloadGuard(true);
+  // A match can end while its confirmation is open.
+  useEffect(() => dismissConfirmation, []);
 
   return (
     <SafeAreaView style={styles.controls}>
+      {!isPaused && !isLiveMatch && (
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={ignoreRepeatedTaps(() => void interruptSession())}
+        />
+      )}
       {isPaused ? (
         <Row style={styles.pauseButtons}>
           <Button

@@ -1,16 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useScreenSize } from '@/hooks/ui/useScreenSize';
 import type { CameraStatus } from '@/lib/camera/types';
 import { NO_INSETS, type Insets } from '@/overlays/viewport';
 
+import { BestResultLine } from './BestResultLine';
 import { CameraLoadingCard } from './CameraLoadingCard';
 import { SetupHeader } from './SetupHeader';
 import { SetupHint } from './SetupHint';
 import { SetupOptions, type SetupOptionsProps } from './SetupOptions';
+
+/** Five mode segments fit in this width without wrapping. */
+const SIDE_PANEL_WIDTH = 320;
 
 interface SetupControlsProps extends SetupOptionsProps {
   title: string;
@@ -29,6 +33,7 @@ export function SetupControls({
 }: SetupControlsProps): ReactElement {
   const { controller } = optionProps;
   const frame = useScreenSize();
+  const sidePanelStyle = { width: SIDE_PANEL_WIDTH + useSafeAreaInsets().right };
   const isLandscape = frame.width > frame.height;
 
   function handlePanelLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -45,7 +50,7 @@ export function SetupControls({
       </SafeAreaView>
       <View
         onLayout={handlePanelLayout}
-        style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}
+        style={[styles.panel, isLandscape ? sidePanelStyle : styles.bottomPanel]}
       >
         <ScrollView
           tabIndex={0}
@@ -57,6 +62,7 @@ export function SetupControls({
             style={styles.panelContent}
           >
             {content ?? <SetupHint controller={controller} />}
+            {!content && <BestResultLine settings={controller.session.settings} />}
             <SetupOptions {...optionProps} />
           </SafeAreaView>
         </ScrollView>
@@ -70,7 +76,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   panel: { backgroundColor: COLORS.card },
   bottomPanel: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card, maxHeight: '48%' },
-  sidePanel: { maxWidth: '42%', width: 340 },
   scrollContent: { flexGrow: 1, justifyContent: 'center' },
   panelContent: { gap: SPACING.sm, padding: SPACING.md },
 });

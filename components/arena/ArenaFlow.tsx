@@ -10,8 +10,9 @@ import { useRematch } from '@/hooks/arena/useRematch';
 import type { RoomConnectionState } from '@/lib/arena/roomConnection';
 
 import { Lobby } from './Lobby';
+import { MatchHeadline } from './MatchHeadline';
 import { MatchLayer } from './MatchLayer';
-import { MatchStandings } from './MatchStandings';
+import { MatchRanking } from './MatchRanking';
 
 interface ArenaFlowProps {
   initialRoom: Room;
@@ -55,8 +56,9 @@ export function ArenaFlow({ initialRoom, userId, onClose }: ArenaFlowProps): Rea
       renderSessionLayer={(controller) => (
         <MatchLayer userId={userId} controller={controller} store={store} />
       )}
+      renderResultSection={() => <MatchRanking room={room} />}
       renderResultHeadline={(record) => (
-        <MatchStandings {...roomProps} deviceTotal={earlierTotal + getRankingValue(record)} />
+        <MatchHeadline {...roomProps} deviceTotal={earlierTotal + getRankingValue(record)} />
       )}
     />
   );

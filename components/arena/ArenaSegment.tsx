@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
+import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/constants/theme';
 import { ROOM_CODE_FORMAT } from '@/core/arena/room';
 import { useJoinRoom } from '@/hooks/arena/useJoinRoom';
@@ -65,6 +66,9 @@ export function ArenaSegment(): ReactElement {
                 <EmptyState icon="people" title={t('arena.emptyTitle')} message={t('arena.emptyMessage')} />
               }
             />
+            <Text variant="caption" align="center">
+              {t('arena.privacy')}
+            </Text>
           </>
         )}
       </QueryState>

@@ -7,6 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 import type { Participant } from '@/core/arena/room';
 
+const DIGIT_WIDTH = 22;
+
 interface LiveRankingProps {
   rows: readonly Participant[];
   userId: string;
@@ -16,6 +18,7 @@ interface LiveRankingProps {
 /** The ranking over the game, in type that is legible from 3 m. Offline, only the own count is current. */
 export function LiveRanking({ rows, userId, isOffline }: LiveRankingProps): ReactElement {
   const { t } = useTranslation();
+  const rankWidth = DIGIT_WIDTH * String(rows.at(-1)?.rank ?? 1).length;
 
   return (
     <View role="group" aria-label={t('arena.liveRanking')} style={styles.panel}>
@@ -29,11 +32,11 @@ export function LiveRanking({ rows, userId, isOffline }: LiveRankingProps): Reac
         const color = isOwn || isConnected || isFinal ? 'text' : 'textSecondary';
         if (isOffline && !isOwn) return null;
         return (
-          <Row key={index} accessible gap="sm" style={[styles.row, isOwn && styles.ownRow]} testID="live-row">
+          <Row key={index} accessible style={[styles.row, isOwn && styles.ownRow]} testID="live-row">
             <Text
               variant="title"
               color={rank === 1 && !isOwn ? 'highlight' : color}
-              style={[styles.text, styles.rank]}
+              style={[styles.text, { minWidth: rankWidth }]}
             >
               {isOffline ? '–' : rank}
             </Text>
@@ -55,6 +58,5 @@ const styles = StyleSheet.create({
   row: { borderRadius: RADII.small, paddingHorizontal: SPACING.sm },
   ownRow: { backgroundColor: COLORS.accentStrong },
   text: { fontSize: 32, fontVariant: ['tabular-nums'], lineHeight: 38 },
-  rank: { minWidth: 28 },
   name: { flex: 1 },
 });

@@ -9,7 +9,6 @@ import { MATCH_COUNTDOWN_MS } from '@/core/arena/timing';
 import { useServerMutation } from '@/hooks/data/useServerMutation';
 
 /** The host's Start button, or what the other players are waiting for. */
-
 export function StartControl({ room, isHost }: { room: Room; isHost: boolean }): ReactElement {
   const { t } = useTranslation();
   const { mutate, isPending, isSuccess } = useServerMutation('startArenaMatch', { feature: 'arena' });

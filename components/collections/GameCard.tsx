@@ -11,6 +11,7 @@ import { SPACING } from '@/constants/theme';
 import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import type { FunSportId, SportsShowId } from '@/core/activities/ids';
 import { useHardestLevelBest } from '@/hooks/history/useHardestLevelBest';
+import { usePreferences } from '@/hooks/settings/usePreferences';
 import { formatNumber } from '@/lib/format';
 import { formatMeasurement } from '@/lib/session/formatSession';
 
@@ -27,6 +28,7 @@ interface GameCardProps {
 export function GameCard({ activityId, tint, illustration, testID }: GameCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { units } = usePreferences();
   const best = useHardestLevelBest(activityId).data;
   const { textKey, playerModes } = ACTIVITY_DEFINITIONS[activityId];
   const level = best?.variant && t(`${textKey}.variants.${best.variant}`);
@@ -54,7 +56,9 @@ export function GameCard({ activityId, tint, illustration, testID }: GameCardPro
               })}
             />
           )}
-          {best?.measurement && !level && <Pill size="small" label={formatMeasurement(best.measurement)} />}
+          {best?.measurement && !level && (
+            <Pill size="small" label={formatMeasurement(best.measurement, units)} />
+          )}
           {playerModes.length > 1 && <Pill size="small" tone="info" label={t('funSports.twoPlayers')} />}
         </Row>
       </View>

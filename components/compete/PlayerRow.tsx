@@ -56,7 +56,7 @@ export function PlayerRow({
       )}
       <AvatarThumbnail avatar={player.avatar} size={36} />
       <View style={styles.name}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {isOwn ? t('compete.you') : player.nickname}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

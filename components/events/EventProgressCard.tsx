@@ -25,9 +25,7 @@ export function EventProgressCard({ event, standing, hasEnded }: EventProgressCa
 
   return (
     <Card>
-      <Text variant="overline">
-        {t('events.progress')} · {t([`${textKey}.countLabel`, `${textKey}.unit`])}
-      </Text>
+      <Text variant="overline">{t('events.progressWithUnit', { unit: t(`${textKey}.countLabel`) })}</Text>
       <Text variant="hero" testID="event-count">
         {formatNumber(count)}
         <Text variant="heading" color="textSecondary">{` / ${formatNumber(event.tiers.gold)}`}</Text>

@@ -50,7 +50,7 @@ export function MoveBreakdown({ record }: { record: SessionRecord }): ReactEleme
   if (results.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t('fitness.result.summary', { finished: finishedMoveCount, total: moveCount })} />
+      <SectionHeader title={t('fitness.result.summary', { finished: finishedMoveCount, count: moveCount })} />
       <ListGroup>
         {results.map((result) => (
           <MoveResultRow key={result.moveId} result={result} />

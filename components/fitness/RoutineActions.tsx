@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,32 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { COLORS } from '@/constants/theme';
-import { deleteRecord } from '@/lib/db/recordStore';
+import { useRecordDeletion } from '@/hooks/data/useRecordDeletion';
 import type { DisplayedRoutine } from '@/lib/fitness/displayedRoutine';
-import { confirmDeletion } from '@/lib/ui/confirmDeletion';
-import { showToast } from '@/lib/ui/toast';
 
 /** Any routine can be copied; only the user's own can be edited and deleted. */
 export function RoutineActions({ routine: { id, record } }: { routine: DisplayedRoutine }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deletion = useMutation({
-    mutationFn: () => deleteRecord('routine', id),
-    onSuccess() {
-      showToast(t('fitness.routine.deleted'));
-      navigation.goBack();
-    },
-    onError: () => showToast(t('common.saveFailed'), 'error'),
-  });
-
-  async function requestDeletion(): Promise<void> {
-    const isConfirmed = await confirmDeletion(
-      t('fitness.routine.deleteTitle'),
-      t('fitness.routine.deleteMessage'),
-    );
-    if (isConfirmed) deletion.mutate();
-  }
-
+  const requestDeletion = useRecordDeletion('routine', id, 'fitness.routine.delete');
   const buttonProps = { variant: 'secondary', size: 'small', style: styles.button } as const;
   return (
     <Row gap="sm">
@@ -56,7 +37,7 @@ export function RoutineActions({ routine: { id, record } }: { routine: Displayed
           icon="trash-outline"
           color={COLORS.danger}
           label={t('common.delete')}
-          onPress={() => void requestDeletion()}
+          onPress={requestDeletion}
         />
       )}
     </Row>

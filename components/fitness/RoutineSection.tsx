@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
@@ -13,6 +14,8 @@ import { type DisplayedRoutine, toDisplayedRoutine } from '@/lib/fitness/display
 import { getCategoryOptions } from './categories';
 import { RoutineCard } from './RoutineCard';
 
+const PAGE_SIZE = 8;
+
 function renderCard(routine: DisplayedRoutine): ReactElement {
   return <RoutineCard key={routine.id} routine={routine} />;
 }
@@ -20,6 +23,7 @@ function renderCard(routine: DisplayedRoutine): ReactElement {
 export function RoutineSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const ownRoutines = useRecords('routine', { isNewestFirst: true });
   const publishedRoutines = useContent('routines').map(toDisplayedRoutine);
 
@@ -27,8 +31,15 @@ export function RoutineSection(): ReactElement {
     <>
       <SectionHeader title={t('fitness.routine.mine')} />
       <QueryState query={ownRoutines}>
-        {(routines) => routines.map(toDisplayedRoutine).map(renderCard)}
+        {(routines) => routines.slice(0, visibleCount).map(toDisplayedRoutine).map(renderCard)}
       </QueryState>
+      {ownRoutines.data && ownRoutines.data.length > visibleCount && (
+        <Button
+          label={t('health.showMore')}
+          variant="secondary"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
       <ListGroup>
         <ListRow
           icon="add"

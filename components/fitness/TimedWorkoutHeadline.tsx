@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { Text } from '@/components/ui/Text';
 import type { SessionRecord } from '@/core/schemas/session';
 import { formatClock } from '@/core/session/formatClock';
@@ -13,9 +14,7 @@ export function TimedWorkoutHeadline({ record }: { record: SessionRecord }): Rea
   useEffect(() => void speakText(t('fitness.result.spoken')), [t]);
   return (
     <View>
-      <Text variant="display" align="center" numberOfLines={1} adjustsFontSizeToFit>
-        {formatClock(record.durationSec)}
-      </Text>
+      <FittedText variant="display" align="center" text={formatClock(record.durationSec)} />
       <Text variant="labelSmall" color="textSecondary" align="center">
         {t('fitness.result.spoken')}
       </Text>

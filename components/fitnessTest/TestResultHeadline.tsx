@@ -3,21 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { FitnessTest } from '@/core/schemas/fitnessTest';
-import { useFitnessTests } from '@/hooks/fitnessTest/useFitnessTests';
 import { speakText } from '@/lib/audio/speech';
 
-import { FitnessTestReport } from './FitnessTestReport';
+import { OverallGrade } from './OverallGrade';
 
 /** `test` is null when no item was measured. */
 export function TestResultHeadline({ test }: { test: FitnessTest | null }): ReactElement {
   const { t } = useTranslation();
-  const changes = useFitnessTests().data?.find((entry) => entry.test.id === test?.id)?.changes ?? {};
   const grade = test?.overallGrade;
   useEffect(() => {
     if (grade) void speakText(t('fitnessTest.speech.overall', { grade }));
   }, [grade, t]);
 
-  if (test) return <FitnessTestReport test={test} changes={changes} />;
+  if (test) return <OverallGrade test={test} />;
   return (
     <EmptyState
       icon="clipboard"

@@ -9,7 +9,7 @@ const TICK_LABEL_WIDTH = 72;
 /** The space above the plot, and below it for the tick labels. */
 const VERTICAL_MARGIN = 36;
 
-export interface ChartTick {
+interface ChartTick {
   label: string;
   /** Along the plot's width, in [0, 1]. */
   position: number;

@@ -19,7 +19,12 @@ export function Pager({ unit, label, hasNext, onMove }: PagerProps): ReactElemen
   const { t } = useTranslation();
   return (
     <Row gap="sm">
-      <IconButton icon="chevron-back" label={t(`health.previous.${unit}`)} onPress={() => onMove(-1)} />
+      <IconButton
+        icon="chevron-back"
+        label={t(`health.previous.${unit}`)}
+        isRepeatable
+        onPress={() => onMove(-1)}
+      />
       {label !== undefined && (
         <Text variant="label" align="center" aria-live="polite" style={styles.label}>
           {label}
@@ -29,6 +34,7 @@ export function Pager({ unit, label, hasNext, onMove }: PagerProps): ReactElemen
         icon="chevron-forward"
         label={t(`health.next.${unit}`)}
         disabled={!hasNext}
+        isRepeatable
         onPress={() => onMove(1)}
       />
     </Row>

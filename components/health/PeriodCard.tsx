@@ -33,8 +33,8 @@ export function PeriodCard({
   metric,
   summary,
   pager,
-  unitLabel,
   formatValue,
+  formatUnit,
 }: PeriodCardProps): ReactElement {
   const { t } = useTranslation();
   const { dailyGoalMin } = useProfile();
@@ -47,7 +47,10 @@ export function PeriodCard({
   const intervalUnit = unit === 'year' ? 'month' : 'day';
   const valueTexts = summary.intervals
     .filter((interval) => interval.total > 0)
-    .map((interval) => `${formatRange(intervalUnit, interval)}: ${formatValue(interval.total)} ${unitLabel}`);
+    .map(
+      (interval) =>
+        `${formatRange(intervalUnit, interval)}: ${formatValue(interval.total)} ${formatUnit(interval.total)}`,
+    );
 
   return (
     <Card>
@@ -59,7 +62,7 @@ export function PeriodCard({
           <Text variant="hero" testID="period-total">
             {formatValue(total)}{' '}
             <Text variant="label" color="textSecondary" style={styles.unit}>
-              {unitLabel}
+              {formatUnit(total)}
             </Text>
           </Text>
         </View>
@@ -80,7 +83,7 @@ export function PeriodCard({
             ? t('health.emptyPeriod')
             : t('health.dailyAverage', {
                 value: formatValue(dailyAverage),
-                unit: unitLabel,
+                unit: formatUnit(dailyAverage),
               })}
         </Text>
         {metric === 'minutes' && (

@@ -15,30 +15,26 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { SessionVideo } from '@/components/videos/SessionVideo';
 import { SPACING } from '@/constants/theme';
-import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import { isRecordSession } from '@/core/competition/leaderboard';
-import { getUnrankedReason } from '@/core/session/ranking';
 import { useBestResult } from '@/hooks/history/useBestResult';
 import type { StoredRecord } from '@/lib/db/recordQueries';
-import { formatNumber } from '@/lib/format';
-import { formatMode } from '@/lib/session/formatSession';
+import { formatMainFigure } from '@/lib/history/formatMainFigure';
+import { formatMode, formatUnrankedReason } from '@/lib/session/formatSession';
 
 import { ActivityArtwork } from './ActivityArtwork';
 import { SyncStateLabel } from './SyncStateLabel';
 
 export function SessionDetails({ session }: { session: StoredRecord<'session'> }): ReactElement {
   const { t } = useTranslation();
-  const { textKey, rankingField, standardMode } = ACTIVITY_DEFINITIONS[session.activity];
-  const unrankedReason = standardMode && getUnrankedReason(session);
+  const { value, unit } = formatMainFigure(session);
+  const unrankedReason = formatUnrankedReason(session);
   const isPersonalBest = useBestResult(session).data?.id === session.id;
   return (
     <>
       <Card style={styles.summary}>
         <ActivityArtwork activityId={session.activity} size={64} />
-        <Text variant="hero">{formatNumber(session[rankingField])}</Text>
-        <Text color="textSecondary">
-          {[t(`${textKey}.unit`), formatMode(session)].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="hero">{value}</Text>
+        <Text color="textSecondary">{[unit, formatMode(session)].filter(Boolean).join(' · ')}</Text>
         {isPersonalBest && (
           <Pill label={t('history.personalBest')} tone="gold" icon="trophy" style={styles.pill} />
         )}
@@ -52,7 +48,7 @@ export function SessionDetails({ session }: { session: StoredRecord<'session'> }
       {session.activity === 'workout' && <MoveBreakdown record={session} />}
       <PaceChart record={session} />
       <SessionVideo sessionId={session.id} />
-      {unrankedReason && <Notice message={t(`activity.unranked.${unrankedReason}`)} />}
+      {unrankedReason && <Notice message={unrankedReason} />}
       {isRecordSession(session) && <ChallengeButton record={session} />}
     </>
   );

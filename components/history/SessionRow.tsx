@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
+import { useSessionTitle } from '@/hooks/history/useSessionTitle';
 import type { SessionListItem } from '@/lib/db/sessionQueries';
-import { formatNumber, formatRelativeDate } from '@/lib/format';
+import { formatRelativeDate } from '@/lib/format';
+import { formatMainFigure } from '@/lib/history/formatMainFigure';
 
 import { ActivityArtwork } from './ActivityArtwork';
 import { SyncStateLabel } from './SyncStateLabel';
@@ -16,7 +17,8 @@ import { SyncStateLabel } from './SyncStateLabel';
 export function SessionRow({ session }: { session: SessionListItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { textKey, rankingField } = ACTIVITY_DEFINITIONS[session.activity];
+  const title = useSessionTitle(session);
+  const { value, unit } = formatMainFigure(session);
   // Beside a date, "1:00" would read as a time of day.
   const durationText =
     session.durationSec < 2 * secondsInMinute
@@ -26,12 +28,12 @@ export function SessionRow({ session }: { session: SessionListItem }): ReactElem
     <ListRow
       testID="session-row"
       leading={<ActivityArtwork activityId={session.activity} size={36} />}
-      title={t(`${textKey}.title`)}
+      title={title}
       subtitle={`${formatRelativeDate(session.localDate)} · ${durationText}`}
       trailing={
         <View style={styles.result}>
           <Text variant="label">
-            {formatNumber(session[rankingField])} <Text variant="caption">{t(`${textKey}.unit`)}</Text>
+            {value} <Text variant="caption">{unit}</Text>
           </Text>
           <SyncStateLabel syncState={session.syncState} />
         </View>

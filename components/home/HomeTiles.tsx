@@ -13,7 +13,7 @@ import { MazeChaseTile } from './MazeChaseTile';
 
 export function HomeTiles(): ReactElement {
   return (
-    <Grid>
+    <Grid fillsLastRow>
       <GameTile id="rope" activityId="rope" />
       <GameTile id="fruitSlice" activityId="fruit-slice" />
       <MazeChaseTile />

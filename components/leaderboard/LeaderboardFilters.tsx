@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RankedActivityPicker } from '@/components/compete/RankedActivityPicker';
+import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { LEADERBOARD_PERIODS, LEADERBOARD_SCOPES } from '@/core/competition/leaderboard';
+import { LEADERBOARD_PERIODS } from '@/core/competition/leaderboard';
 import { useBoardFilter } from '@/hooks/compete/useBoardFilter';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useNowMs } from '@/hooks/time/useNowMs';
@@ -18,22 +19,26 @@ export function LeaderboardFilters({ endMs }: { endMs: number | null }): ReactEl
   const filter = useBoardFilter();
   const { isHidden } = useProfile();
   const nowMs = useNowMs();
+  const isFriendsOnly = filter.scope === 'friends';
 
   return (
     <>
-      <ChipRow
-        label={t('leaderboard.period')}
-        leading={<RankedActivityPicker />}
-        options={LEADERBOARD_PERIODS.map((value) => ({ value, label: t(`leaderboard.periods.${value}`) }))}
-        value={filter.period}
-        onChange={(period) => useBoardFilter.setState({ period })}
-      />
+      <Row justify="space-between" style={styles.pickers}>
+        <RankedActivityPicker />
+        <Chip
+          role="checkbox"
+          label={t('friends.title')}
+          trailingIcon={isFriendsOnly ? 'checkmark' : 'people'}
+          isSelected={isFriendsOnly}
+          onPress={() => useBoardFilter.setState({ scope: isFriendsOnly ? 'everyone' : 'friends' })}
+        />
+      </Row>
       <Row>
         <ChipRow
-          label={t('leaderboard.scope')}
-          options={LEADERBOARD_SCOPES.map((value) => ({ value, label: t(`leaderboard.scopes.${value}`) }))}
-          value={filter.scope}
-          onChange={(scope) => useBoardFilter.setState({ scope })}
+          label={t('leaderboard.period')}
+          options={LEADERBOARD_PERIODS.map((value) => ({ value, label: t(`leaderboard.periods.${value}`) }))}
+          value={filter.period}
+          onChange={(period) => useBoardFilter.setState({ period })}
         />
         {endMs !== null && (
           <Text variant="caption" align="right" style={styles.timeLeft}>
@@ -41,9 +46,9 @@ export function LeaderboardFilters({ endMs }: { endMs: number | null }): ReactEl
           </Text>
         )}
       </Row>
-      {isHidden && filter.scope === 'everyone' && <Notice message={t('leaderboard.hidden')} />}
+      {isHidden && !isFriendsOnly && <Notice message={t('leaderboard.hidden')} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ timeLeft: { flex: 1 } });
+const styles = StyleSheet.create({ pickers: { flexWrap: 'wrap', rowGap: 0 }, timeLeft: { flex: 1 } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
@@ -14,8 +14,8 @@ function getLapseReason({ active, willRenew }: Entitlement): 'revoked' | 'overdu
   return willRenew ? 'overdue' : 'expired';
 }
 
-/** What a membership adds, and why the previous one ended. */
-export function MembershipOffer(): ReactElement {
+/** Why the previous membership ended, how to get one (`children`), and what it adds. */
+export function MembershipOffer({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { entitlement } = useMembership();
 
@@ -29,6 +29,7 @@ export function MembershipOffer(): ReactElement {
           })}
         />
       )}
+      {children}
       <BenefitTable />
     </>
   );

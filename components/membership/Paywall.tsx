@@ -23,22 +23,23 @@ export function Paywall({ billing }: { billing: Billing }): ReactElement {
 
   return (
     <Screen title={t('membership.title')} footer={<CheckoutFooter checkout={checkout} />}>
-      <MembershipOffer />
-      <QueryState query={checkout.products}>
-        {(products) => (
-          <View role="radiogroup" aria-label={t('membership.period')} style={styles.products}>
-            {products.map((product) => (
-              <ProductOption
-                key={product.id}
-                product={product}
-                savingPercent={getSavingPercent(product, products)}
-                isSelected={product.id === checkout.selectedProduct?.id}
-                onSelect={() => checkout.selectProduct(product.id)}
-              />
-            ))}
-          </View>
-        )}
-      </QueryState>
+      <MembershipOffer>
+        <QueryState query={checkout.products}>
+          {(products) => (
+            <View role="radiogroup" aria-label={t('membership.period')} style={styles.products}>
+              {products.map((product) => (
+                <ProductOption
+                  key={product.id}
+                  product={product}
+                  savingPercent={getSavingPercent(product, products)}
+                  isSelected={product.id === checkout.selectedProduct?.id}
+                  onSelect={() => checkout.selectProduct(product.id)}
+                />
+              ))}
+            </View>
+          )}
+        </QueryState>
+      </MembershipOffer>
       <Text variant="caption">{t('membership.terms')}</Text>
       <Row gap="xs" justify="center" style={styles.links}>
         <Button

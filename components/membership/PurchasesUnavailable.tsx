@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/theme';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
-import { showToast } from '@/lib/ui/toast';
+import { copyText } from '@/lib/sharing/copyText';
 
 import { MembershipOffer } from './MembershipOffer';
 
@@ -16,13 +15,8 @@ export function PurchasesUnavailable(): ReactElement {
   const { t } = useTranslation();
   const accountId = useAuthUser()?.uid ?? '';
 
-  async function copyAccountId(): Promise<void> {
-    if (await setStringAsync(accountId)) showToast(t('common.copied'), 'success');
-  }
-
   return (
-    <>
-      <MembershipOffer />
+    <MembershipOffer>
       <Card tint={COLORS.gold}>
         <Text variant="heading">{t('membership.unavailable.title')}</Text>
         <Text color="textSecondary">{t('membership.unavailable.message')}</Text>
@@ -32,9 +26,9 @@ export function PurchasesUnavailable(): ReactElement {
           label={t('membership.unavailable.copy')}
           icon="copy-outline"
           variant="secondary"
-          onPress={() => void copyAccountId()}
+          onPress={() => void copyText(accountId)}
         />
       </Card>
-    </>
+    </MembershipOffer>
   );
 }

@@ -8,7 +8,7 @@ import { ROUTINES } from '@/core/activities/party/routines';
 import type { StageId } from '@/core/activities/party/stages';
 import type { PartyProgress } from '@/core/schemas/partyProgress';
 import type { SessionRecord } from '@/core/schemas/session';
-import { saveRecord } from '@/lib/db/recordStore';
+import { saveStageStars } from '@/lib/party/saveStageStars';
 
 import { PartyMusic } from './PartyMusic';
 import { StageResult } from './StageResult';
@@ -23,17 +23,17 @@ export function StageFlow({ stageId, progress }: StageFlowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [replayCount, setReplayCount] = useState(0);
-  const [rewards, setRewards] = useState<StageRewards | null>(null);
+  const [rewards, setRewards] = useState<StageRewards>();
   const nextStageId = rewards?.nextStageId;
 
   // The session keeps this function from its creation, so `progress` is what the player had before it.
-  async function saveStars({ statistics: { stars } }: SessionRecord): Promise<void> {
-    if (stars > 0) await saveRecord('partyProgress', { id: stageId, stars });
-    setRewards(getStageRewards(progress, stageId, stars));
+  async function saveStars(record: SessionRecord): Promise<void> {
+    await saveStageStars(record);
+    setRewards(getStageRewards(progress, stageId, record.statistics.stars));
   }
 
   function replayStage(): void {
-    setRewards(null);
+    setRewards(undefined);
     setReplayCount(replayCount + 1);
   }
 

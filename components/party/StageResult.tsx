@@ -16,7 +16,7 @@ import { StarRating } from './StarRating';
 
 interface StageResultProps {
   record: SessionRecord;
-  rewards: StageRewards | null;
+  rewards?: StageRewards;
   /** Given when Result's main button leads to the next stage instead. */
   onPlayAgain?: () => void;
 }

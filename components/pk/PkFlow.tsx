@@ -5,9 +5,12 @@ import { ActivityFlow } from '@/components/activity/ActivityFlow';
 import { SetupHint } from '@/components/activity/SetupHint';
 import { PlayerRow } from '@/components/compete/PlayerRow';
 import { PartyMusic } from '@/components/party/PartyMusic';
+import { StageResult } from '@/components/party/StageResult';
 import type { PkTarget } from '@/core/competition/pk';
 import { getDefaultMode } from '@/core/session/createSettings';
+import { saveStageStars } from '@/lib/party/saveStageStars';
 
+import { PkComparison } from './PkComparison';
 import { PkVerdict } from './PkVerdict';
 
 export function PkFlow({ targetId, target }: { targetId: string; target: PkTarget }): ReactElement {
@@ -28,6 +31,13 @@ export function PkFlow({ targetId, target }: { targetId: string; target: PkTarge
         <>
           <PlayerRow player={player} subtitle={t('pk.recordToBeat')} value={value} testID="pk-target" />
           <SetupHint controller={controller} />
+        </>
+      )}
+      onFinish={saveStageStars}
+      renderResultSection={(record) => (
+        <>
+          <PkComparison record={record} target={target} />
+          {activity === 'party' && <StageResult record={record} />}
         </>
       )}
       renderSessionLayer={(controller) => <PartyMusic controller={controller} />}

@@ -12,6 +12,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/constants/theme';
+import { hasKnownActivity } from '@/core/competition/hasKnownActivity';
 import { useBoardFilter } from '@/hooks/compete/useBoardFilter';
 import { useServerQuery } from '@/hooks/data/useServerQuery';
 
@@ -41,7 +42,7 @@ export function PkSegment(): ReactElement {
                 icon="flash"
                 tint={TINTS.amber}
                 title={t('pk.history')}
-                value={t('pk.totals', totals)}
+                subtitle={t('pk.totals', totals)}
                 onPress={() => navigation.navigate('PkHistory')}
               />
               <ListRow
@@ -56,7 +57,7 @@ export function PkSegment(): ReactElement {
                 onPress={() => navigation.navigate('Friends')}
               />
             </ListGroup>
-            <ChallengeList challenges={challenges} />
+            <ChallengeList challenges={challenges.filter(hasKnownActivity)} />
             <Row justify="space-between" style={styles.recordsHeader}>
               <Text role="heading" variant="heading">
                 {t('pk.records')}

@@ -15,7 +15,7 @@ export function PlanProgressBar({
 }): ReactElement {
   const { t } = useTranslation();
   const { completedCount, workoutCount } = getPlanProgress(plan, enrollment.completedDays);
-  const label = t('plans.progress', { completedCount, workoutCount });
+  const label = t('plans.progress', { completedCount, count: workoutCount });
   return (
     <>
       <ProgressBar label={label} progress={completedCount / workoutCount} color={COLORS.success} />

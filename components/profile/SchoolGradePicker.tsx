@@ -9,7 +9,7 @@ export function SchoolGradePicker(props: { value: number; onChange(grade: number
   const { t } = useTranslation();
   const options = Array.from({ length: SCHOOL_GRADE_RANGE.maximum + 1 }, (_, grade) => ({
     value: grade,
-    label: grade === NO_SCHOOL_GRADE ? t('profile.gradeByAge') : t('profile.grade', { grade }),
+    label: grade === NO_SCHOOL_GRADE ? t('profile.gradeByAge') : t(`profile.grades.${grade}`),
   }));
   return (
     <OptionPicker variant="row" icon="school" label={t('profile.schoolGrade')} options={options} {...props} />

@@ -5,20 +5,18 @@ import { BADGE_OUTLINES, BADGE_TONES, createBadgeFrame } from '@/assets/art/badg
 import { Artwork } from '@/components/ui/Artwork';
 import { Text } from '@/components/ui/Text';
 
-const EMBLEM_SIZE = 88;
 const FRAME_ART = createBadgeFrame(BADGE_OUTLINES.rosette, BADGE_TONES.gold);
 
-export function LevelEmblem({ level }: { level: number }): ReactElement {
+export function LevelEmblem({ level, size }: { level: number; size: number }): ReactElement {
+  const fontSize = size / (1 + String(level).length);
   return (
-    <View aria-hidden style={styles.emblem}>
-      <Artwork art={FRAME_ART} size={EMBLEM_SIZE} style={StyleSheet.absoluteFill} />
-      <Text variant={level < 10 ? 'hero' : 'title'} maxFontSizeMultiplier={1}>
+    <View aria-hidden style={[styles.emblem, { height: size, width: size }]}>
+      <Artwork art={FRAME_ART} size={size} style={StyleSheet.absoluteFill} />
+      <Text variant="hero" maxFontSizeMultiplier={1} style={{ fontSize }}>
         {level}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  emblem: { alignItems: 'center', height: EMBLEM_SIZE, justifyContent: 'center', width: EMBLEM_SIZE },
-});
+const styles = StyleSheet.create({ emblem: { alignItems: 'center', justifyContent: 'center' } });

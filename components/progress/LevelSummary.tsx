@@ -17,12 +17,12 @@ export function LevelSummary({ level, xp, nextLevelXp, fraction }: LevelProgress
   return (
     <Card tint={COLORS.gold} testID="level-summary">
       <Row gap="lg">
-        <LevelEmblem level={level} />
+        <LevelEmblem level={level} size={88} />
         <View style={styles.details}>
           <Text variant="title">{t('common.level', { level })}</Text>
           <ProgressBar label={t('account.levelProgress')} progress={fraction} color={COLORS.success} />
           <Text variant="labelSmall">
-            {t('account.xpProgress', { xp: formatNumber(xp), target: formatNumber(nextLevelXp) })}
+            {t('account.xpProgress', { xp: formatNumber(xp), remaining: nextLevelXp - xp })}
           </Text>
         </View>
       </Row>

@@ -55,11 +55,11 @@ export function LevelUpCelebration({ level }: { level: number }): ReactElement {
           />
         ))}
         <Animated.View style={{ transform: [{ scale }] }}>
-          <LevelEmblem level={level} />
+          <LevelEmblem level={level} size={60} />
         </Animated.View>
       </View>
       <View style={styles.text}>
-        <Text variant="hero" color="highlight" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="title" color="highlight">
           {t('progress.levelUp')}
         </Text>
         <Text variant="label">{t('progress.levelReached', { level })}</Text>
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.md,
     justifyContent: 'center',
-    padding: SPACING.md,
+    padding: SPACING.sm,
   },
   emblem: { alignItems: 'center', justifyContent: 'center' },
   confetti: { borderRadius: 2, height: 6, position: 'absolute', width: 12 },

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { COLORS, SPACING } from '@/constants/theme';
+import { hasComparableResult } from '@/core/history/sessionSummary';
 import { computeMedian } from '@/core/math/scalar';
 import type { SessionRecord } from '@/core/schemas/session';
 import { computePace } from '@/core/session/pace';
@@ -20,7 +21,7 @@ const SLOW_RATE_RATIO = 0.5;
 
 export function PaceChart({ record }: { record: SessionRecord }): ReactElement | null {
   const { t } = useTranslation();
-  if (record.count < MIN_COUNT) return null;
+  if (record.count < MIN_COUNT || !hasComparableResult(record)) return null;
   const intervals = computePace(record.countTimeline, MAX_BAR_COUNT);
   const rates = intervals.map((interval) => interval.ratePerMin).filter((rate) => rate > 0);
   const peakRate = Math.max(...rates);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
+import { FittedText } from '@/components/ui/FittedText';
 import { Grid } from '@/components/ui/Grid';
 import { Text } from '@/components/ui/Text';
 import { PLAYER_COLORS } from '@/constants/theme';
@@ -20,18 +21,18 @@ export function PlayerComparison({ record }: { record: SessionRecord }): ReactEl
           <Text variant="label" align="center" numberOfLines={1}>
             {names[index]}
           </Text>
-          <Text
+          <FittedText
             variant="hero"
             align="center"
             color={index === 0 ? 'accent' : 'secondPlayer'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            text={formatNumber(result[getContestField(record)])}
             testID={`result-player-${index}`}
-          >
-            {formatNumber(result[getContestField(record)])}
-          </Text>
+          />
           <Text variant="caption" align="center">
-            {t('activity.result.playerDetails', { combo: result.maxCombo, misses: result.missCount })}
+            {t('activity.result.playerDetails', {
+              combo: formatNumber(result.maxCombo),
+              misses: formatNumber(result.missCount),
+            })}
           </Text>
         </Card>
       ))}

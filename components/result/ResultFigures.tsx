@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RopeGradeCard } from '@/components/fitnessTest/RopeGradeCard';
+import { LevelUpCelebration } from '@/components/progress/LevelUpCelebration';
 import { Text } from '@/components/ui/Text';
 import { SessionVideo } from '@/components/videos/SessionVideo';
-import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import type { SessionRecord } from '@/core/schemas/session';
-import { getUnrankedReason } from '@/core/session/ranking';
 import type { SessionOutcome } from '@/lib/db/sessionStore';
+import { formatUnrankedReason } from '@/lib/session/formatSession';
 
 import { LevelCard } from './LevelCard';
 import { PaceChart } from './PaceChart';
@@ -22,13 +21,13 @@ interface ResultFiguresProps {
 }
 
 export function ResultFigures({ record, outcome, section, details }: ResultFiguresProps): ReactElement {
-  const { t } = useTranslation();
-  const unrankedReason = ACTIVITY_DEFINITIONS[record.activity].standardMode && getUnrankedReason(record);
+  const unrankedReason = formatUnrankedReason(record);
   // New badges go above the fold, since the player cannot scroll from a distance.
   const hasNewAchievements = outcome.newAchievements.length > 0;
 
   return (
     <>
+      {outcome.levelAfter > outcome.levelBefore && <LevelUpCelebration level={outcome.levelAfter} />}
       {section}
       <RopeGradeCard record={record} />
       {record.players === 2 && <PlayerComparison record={record} />}
@@ -40,7 +39,7 @@ export function ResultFigures({ record, outcome, section, details }: ResultFigur
       <SessionVideo sessionId={record.id} />
       {unrankedReason && (
         <Text variant="caption" align="center">
-          {t(`activity.unranked.${unrankedReason}`)}
+          {unrankedReason}
         </Text>
       )}
     </>

@@ -3,15 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import { summarizeSession } from '@/core/history/sessionSummary';
 import type { SessionRecord } from '@/core/schemas/session';
+import { formatClock } from '@/core/session/formatClock';
 import { getRankingValue } from '@/core/session/ranking';
-import { getWinnerIndex } from '@/core/session/winner';
+import { useScreenSize } from '@/hooks/ui/useScreenSize';
 import type { SessionOutcome } from '@/lib/db/sessionStore';
 import { formatNumber } from '@/lib/format';
+import { formatWinner, isTimeTrial } from '@/lib/session/describeResult';
+import { formatRankingUnit } from '@/lib/session/formatUnit';
 
 interface ResultHeadlineProps {
   record: SessionRecord;
@@ -30,39 +34,40 @@ function formatComparison({ record, outcome }: ResultHeadlineProps, t: TFunction
 
 export function ResultHeadline(props: ResultHeadlineProps): ReactElement {
   const { t } = useTranslation();
+  const { width, height } = useScreenSize();
   const { record, outcome } = props;
   if (record.playerMode === 'competitive') {
-    const winnerIndex = getWinnerIndex(record);
-    const winner = winnerIndex === null ? 'draw' : winnerIndex === 0 ? 'left' : 'right';
     return (
       <Text variant="hero" align="center">
-        {t(`activity.winner.${winner}`)}
+        {formatWinner(record)}
       </Text>
     );
   }
 
-  const valueText = formatNumber(getRankingValue(record));
-  const unit = t(`${ACTIVITY_DEFINITIONS[record.activity].textKey}.unit`);
+  const total = formatNumber(getRankingValue(record));
+  const unit = formatRankingUnit(record.activity, getRankingValue(record));
+  const [valueText, caption] = isTimeTrial(record)
+    ? [formatClock(record.durationSec), `${total} ${unit}`]
+    : [total, unit];
+  const recordPill = outcome.isNewRecord && <Pill tone="gold" label={t('activity.result.newRecord')} />;
+  // In landscape, a line of its own for the pill would push the caption under the buttons.
+  const isLandscape = width > height;
   return (
     <View style={styles.headline}>
-      {outcome.isNewRecord && <Pill tone="gold" label={t('activity.result.newRecord')} />}
-      <Text
-        variant={valueText.length > 6 ? 'hero' : 'display'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        testID="result-value"
-        style={valueText.length === 6 && styles.longValue}
-      >
-        {valueText}
-      </Text>
-      <Text variant="labelSmall" color="textSecondary" align="center">
-        {[unit, formatComparison(props, t)].filter(Boolean).join(' · ')}
-      </Text>
+      {!isLandscape && recordPill}
+      <FittedText variant="display" align="center" text={valueText} testID="result-value" />
+      <Row gap="sm" style={styles.captionRow}>
+        <Text variant="labelSmall" color="textSecondary" align="center" style={styles.caption}>
+          {[caption, formatComparison(props, t)].filter(Boolean).join(' · ')}
+        </Text>
+        {isLandscape && recordPill}
+      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   headline: { alignItems: 'center' },
-  longValue: { fontSize: 84 },
+  captionRow: { maxWidth: '100%' },
+  caption: { flexShrink: 1 },
 });

@@ -12,39 +12,39 @@ interface ResultLayoutProps {
 }
 
 /**
- * One column above the actions in portrait, and two that scroll separately in landscape. The element tree is
- * the same in both, so a rotation keeps an open sheet and a running export.
+ * Two columns that scroll separately in landscape, and one above the actions in portrait or without `figures`.
+ * The element tree is the same in both, so a rotation keeps an open sheet and a running export.
  */
 export function ResultLayout({ summary, figures, actions }: ResultLayoutProps): ReactElement {
   const { width, height } = useScreenSize();
   const [actionsHeight, setActionsHeight] = useState(0);
-  const isLandscape = width > height;
+  const hasColumns = width > height && Boolean(figures);
   const columnProps = {
     // `scrollEnabled: false` would also block a browser's touch scrolling of the outer view.
     alwaysBounceVertical: false,
     nestedScrollEnabled: true,
-    tabIndex: isLandscape ? 0 : -1,
+    tabIndex: hasColumns ? 0 : -1,
     contentContainerStyle: styles.content,
   } as const;
 
   return (
-    <Screen isScrollable={false} contentStyle={isLandscape && styles.wideScreen}>
+    <Screen isScrollable={false} contentStyle={hasColumns && styles.wideScreen}>
       <View style={styles.fill}>
         <ScrollView
           tabIndex={0}
-          scrollEnabled={!isLandscape}
-          contentContainerStyle={[styles.content, isLandscape && styles.columns]}
+          scrollEnabled={!hasColumns}
+          contentContainerStyle={[styles.content, hasColumns && styles.columns]}
         >
-          <ScrollView {...columnProps} style={isLandscape && [styles.fill, { marginBottom: actionsHeight }]}>
+          <ScrollView {...columnProps} style={hasColumns && [styles.fill, { marginBottom: actionsHeight }]}>
             {summary}
           </ScrollView>
-          <ScrollView {...columnProps} style={isLandscape && styles.fill}>
+          <ScrollView {...columnProps} style={hasColumns && styles.fill}>
             {figures}
           </ScrollView>
         </ScrollView>
         <View
           onLayout={({ nativeEvent }) => setActionsHeight(nativeEvent.layout.height)}
-          style={[styles.actions, isLandscape && styles.cornerActions]}
+          style={[styles.actions, hasColumns && styles.cornerActions]}
         >
           {actions}
         </View>

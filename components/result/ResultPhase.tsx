@@ -10,6 +10,7 @@ import type { Action } from '@/components/ui/types';
 import type { SessionController } from '@/lib/session/sessionController';
 import { requestConfirmation } from '@/lib/ui/confirmation';
 
+import { HeldPoseAction } from './HeldPoseAction';
 import { PrimaryResultAction } from './PrimaryResultAction';
 import { ResultActions } from './ResultActions';
 import { ResultFigures } from './ResultFigures';
@@ -77,9 +78,17 @@ export function ResultPhase({ controller, title, primaryAction, ...props }: Resu
   );
   const actions = canContinue && (
     <>
-      <PrimaryResultAction controller={controller} action={primaryAction} />
+      <PrimaryResultAction
+        action={primaryAction}
+        hasCamera={controller.session.definition.inputSource === 'camera'}
+      />
       {ending.status === 'saved' && <ResultActions record={ending.record} />}
     </>
   );
-  return <ResultLayout summary={summary} figures={figures} actions={actions} />;
+  return (
+    <>
+      <ResultLayout summary={summary} figures={figures} actions={actions} />
+      {canContinue && <HeldPoseAction controller={controller} action={primaryAction} />}
+    </>
+  );
 }

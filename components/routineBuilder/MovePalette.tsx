@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { getCategoryOptions } from '@/components/fitness/categories';
@@ -13,6 +13,8 @@ import type { PaletteDragHandlers } from '@/hooks/fitness/usePaletteDrag';
 
 import { PaletteCard } from './PaletteCard';
 
+const NOMINAL_CARD_WIDTH = 78;
+
 interface MovePaletteProps {
   dragHandlers: PaletteDragHandlers;
   onAdd(move: Move): void;
@@ -21,8 +23,14 @@ interface MovePaletteProps {
 export function MovePalette({ dragHandlers, onAdd }: MovePaletteProps): ReactElement {
   const { t } = useTranslation();
   const [category, setCategory] = useState<FitnessCategory>('hiit');
+  const [cardWidth, setCardWidth] = useState(NOMINAL_CARD_WIDTH);
   const catalogMoves = useContent('moves');
   const moves = [null, category].flatMap((value) => catalogMoves.filter((move) => move.category === value));
+
+  /** Half of a card at the edge shows that the row scrolls. A browser gives a covered screen a width of 0. */
+  function fitCards({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0) setCardWidth(layout.width / (Math.floor(layout.width / NOMINAL_CARD_WIDTH) + 0.5));
+  }
 
   return (
     <Card style={styles.palette}>
@@ -32,9 +40,15 @@ export function MovePalette({ dragHandlers, onAdd }: MovePaletteProps): ReactEle
         value={category}
         onChange={setCategory}
       />
-      <ScrollView key={category} horizontal keyboardShouldPersistTaps="handled">
+      <ScrollView key={category} horizontal keyboardShouldPersistTaps="handled" onLayout={fitCards}>
         {moves.map((move) => (
-          <PaletteCard key={move.id} move={move} dragHandlers={dragHandlers} onPress={() => onAdd(move)} />
+          <PaletteCard
+            key={move.id}
+            move={move}
+            width={cardWidth}
+            dragHandlers={dragHandlers}
+            onPress={() => onAdd(move)}
+          />
         ))}
       </ScrollView>
     </Card>

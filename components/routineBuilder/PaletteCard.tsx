@@ -20,11 +20,12 @@ const SCROLL_OFFSET_X = 16;
 
 interface PaletteCardProps {
   move: Move;
+  width: number;
   dragHandlers: PaletteDragHandlers;
   onPress(): void;
 }
 
-export function PaletteCard({ move, dragHandlers, onPress }: PaletteCardProps): ReactElement {
+export function PaletteCard({ move, width, dragHandlers, onPress }: PaletteCardProps): ReactElement {
   const { t } = useTranslation();
   const isLocked = !useMembership().isActive && move.premium;
   const name = localizeText(move.name);
@@ -50,7 +51,7 @@ export function PaletteCard({ move, dragHandlers, onPress }: PaletteCardProps): 
             .join(', ')}
           onPressIn={() => setWasDragged(false)}
           onPress={() => wasDragged || onPress()}
-          style={styles.card}
+          style={[styles.card, { width }]}
         >
           <MoveThumbnail move={move} size={PALETTE_THUMBNAIL_SIZE} />
           <View style={[styles.badge, isLocked && styles.lockedBadge]}>
@@ -70,7 +71,7 @@ export function PaletteCard({ move, dragHandlers, onPress }: PaletteCardProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: SPACING.xs, paddingTop: 6, width: 78 },
+  card: { alignItems: 'center', gap: SPACING.xs, paddingTop: 6 },
   name: { fontSize: 11, lineHeight: 14 },
   badge: {
     alignItems: 'center',

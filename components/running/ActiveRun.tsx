@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useScreenAwake } from '@/hooks/activity/useScreenAwake';
 import type { OutdoorRun } from '@/hooks/running/useOutdoorRun';
 import { useTouchLock } from '@/hooks/running/useTouchLock';
+import { useUnloadGuard } from '@/hooks/ui/useUnloadGuard';
 
 import { RunDashboard } from './RunDashboard';
 import { UnlockButton } from './UnlockButton';
@@ -22,6 +23,7 @@ export function ActiveRun({ run, needsScreenOn }: { run: OutdoorRun; needsScreen
   const isPaused = phase === 'paused';
   const { isLocked, unlockScreen } = useTouchLock(needsScreenOn && phase === 'running');
   useScreenAwake(needsScreenOn && !isPaused);
+  useUnloadGuard(true);
   usePreventRemove(true, () => {
     if (!isLocked) void run.pauseRun();
   });

@@ -32,7 +32,10 @@ export function RunModeCard({ activityId, tint, onPress }: RunModeCardProps): Re
           <Pill
             size="small"
             icon="footsteps"
-            label={t(stepCount ? 'running.totalSteps' : 'running.noRuns', { value: formatNumber(stepCount) })}
+            label={t(stepCount ? 'running.totalSteps' : 'running.noRuns', {
+              value: formatNumber(stepCount),
+              count: stepCount,
+            })}
           />
         )}
       </View>

@@ -14,7 +14,9 @@ export function RunningTile(): ReactElement {
   return (
     <HomeTile
       id="running"
-      summary={stepCount ? t('running.totalSteps', { value: formatNumber(stepCount) }) : undefined}
+      summary={
+        stepCount ? t('running.totalSteps', { value: formatNumber(stepCount), count: stepCount }) : undefined
+      }
       onPress={() => navigation.navigate('Running')}
     />
   );

@@ -8,6 +8,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { isApiError } from '@/core/api/errors';
 import { useAuthUser } from '@/hooks/auth/useAuthUser';
 import { deleteCurrentAccount } from '@/lib/account/deleteCurrentAccount';
+import { disconnectApple } from '@/lib/auth/disconnectApple';
 import { signOutUser } from '@/lib/auth/signOutUser';
 import { countUnsyncedChanges } from '@/lib/db/countUnsyncedChanges';
 import { getDatabase } from '@/lib/db/currentDatabase';
@@ -18,8 +19,12 @@ export function AccountSettings(): ReactElement {
   const { t } = useTranslation();
   const user = useAuthUser();
   const deletion = useMutation({
-    mutationFn: deleteCurrentAccount,
-    onSuccess: () => showToast(t('settings.deleteAccount.done')),
+    async mutationFn() {
+      // A user who cannot confirm with Apple must still be able to delete the account.
+      if (!(await disconnectApple()) && !(await confirmDeletion('settings.deleteAccount.apple'))) return;
+      await deleteCurrentAccount();
+      showToast(t('settings.deleteAccount.done'));
+    },
     onError: (error) =>
       showToast(
         t(
@@ -41,14 +46,17 @@ export function AccountSettings(): ReactElement {
     if (isConfirmed) await signOutUser();
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('settings.deleteAccount.title'),
-      message: t('settings.deleteAccount.message'),
-      confirmLabel: t('settings.deleteAccount.confirm'),
+  function confirmDeletion(keyPrefix: string): Promise<boolean> {
+    return requestConfirmation({
+      title: t(`${keyPrefix}.title`),
+      message: t(`${keyPrefix}.message`),
+      confirmLabel: t(`${keyPrefix}.confirm`),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
+  }
+
+  async function requestDeletion(): Promise<void> {
+    if (await confirmDeletion('settings.deleteAccount')) deletion.mutate();
   }
 
   return (
@@ -65,7 +73,7 @@ export function AccountSettings(): ReactElement {
           icon="trash"
           isDestructive
           title={t(deletion.isPending ? 'settings.deleteAccount.running' : 'settings.deleteAccount.action')}
-          onPress={deletion.isPending ? undefined : () => void confirmDeletion()}
+          onPress={deletion.isPending ? undefined : () => void requestDeletion()}
         />
       </ListGroup>
     </>

@@ -43,7 +43,7 @@ export function MemberList({ team, isOwner }: { team: TeamDetails; isOwner: bool
           />
         );
       })}
-      {selectedMember && (
+      {isOwner && selectedMember && (
         <MemberSheet teamId={team.id} member={selectedMember} onClose={() => setSelectedId(null)} />
       )}
     </PlayerSection>

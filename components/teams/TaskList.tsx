@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/theme';
+import { hasKnownActivity } from '@/core/competition/hasKnownActivity';
 import type { TeamDetails } from '@/core/teams/team';
 import { formatDate } from '@/lib/format';
 import { getTaskTitle } from '@/lib/teams/describeTask';
@@ -25,9 +26,10 @@ export function TaskList({ team, isOwner }: { team: TeamDetails; isOwner: boolea
   const navigation = useNavigation();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const selectedTask = team.tasks.find((task) => task.id === selectedId);
-  const openTasks = team.tasks.filter((task) => task.state === 'open').reverse();
-  const closedTasks = team.tasks.filter((task) => task.state !== 'open');
+  const tasks = team.tasks.filter(hasKnownActivity);
+  const selectedTask = tasks.find((task) => task.id === selectedId);
+  const openTasks = tasks.filter((task) => task.state === 'open').reverse();
+  const closedTasks = tasks.filter((task) => task.state !== 'open');
   const visibleTasks = [
     ...openTasks,
     ...closedTasks.slice(0, isExpanded ? undefined : COLLAPSED_CLOSED_TASK_COUNT),
@@ -39,7 +41,7 @@ export function TaskList({ team, isOwner }: { team: TeamDetails; isOwner: boolea
 
   return (
     <PlayerSection title={t('teams.tasks.title')} action={isOwner ? createAction : undefined}>
-      {team.tasks.length === 0 && (
+      {tasks.length === 0 && (
         <Card>
           <Text color="textSecondary">
             {t(isOwner ? 'teams.tasks.emptyOwner' : 'teams.tasks.emptyMember')}
@@ -59,7 +61,7 @@ export function TaskList({ team, isOwner }: { team: TeamDetails; isOwner: boolea
           <TaskSummary task={task} />
         </Card>
       ))}
-      {visibleTasks.length < team.tasks.length && (
+      {visibleTasks.length < tasks.length && (
         <Button label={t('common.seeAll')} variant="plain" size="small" onPress={() => setIsExpanded(true)} />
       )}
       {selectedTask && (

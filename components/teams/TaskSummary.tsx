@@ -11,7 +11,8 @@ import type { TeamTask } from '@/core/teams/teamTask';
 import { useNowMs } from '@/hooks/time/useNowMs';
 import { formatEventTime } from '@/lib/events/formatEventTime';
 import { formatNumber } from '@/lib/format';
-import { getCountLabel, getTaskTitle } from '@/lib/teams/describeTask';
+import { formatCountUnit } from '@/lib/session/formatUnit';
+import { getTaskTitle } from '@/lib/teams/describeTask';
 
 const STATE_STYLES = {
   open: { tone: 'gold', color: COLORS.highlight },
@@ -34,7 +35,7 @@ export function TaskSummary({ task }: { task: TeamTask }): ReactElement {
         <Text variant="number" style={styles.count} testID="task-progress">
           {formatNumber(progress)}
           <Text variant="labelSmall" color="textSecondary" style={styles.target}>
-            {` / ${formatNumber(targetCount)} ${getCountLabel(task.activity)}`}
+            {` / ${formatNumber(targetCount)} ${formatCountUnit(task.activity, targetCount)}`}
           </Text>
         </Text>
         <Pill size="small" tone={tone} icon={state === 'done' ? 'checkmark' : undefined} label={stateLabel} />

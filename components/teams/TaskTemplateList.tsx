@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useContent } from '@/hooks/data/useContent';
 import { localizeText } from '@/lib/content/localizeText';
 import { formatNumber } from '@/lib/format';
-import { getCountLabel } from '@/lib/teams/describeTask';
+import { formatCountUnit } from '@/lib/session/formatUnit';
 
 interface TaskTemplateListProps {
   isDisabled: boolean;
@@ -29,7 +29,7 @@ export function TaskTemplateList({ isDisabled, onSelect }: TaskTemplateListProps
           <ListRow
             key={id}
             title={localizeText(name)}
-            subtitle={`${formatNumber(targetCount)} ${getCountLabel(activity)} · ${t('teams.tasks.days', { count: durationDays })}`}
+            subtitle={`${formatNumber(targetCount)} ${formatCountUnit(activity, targetCount)} · ${t('teams.tasks.days', { count: durationDays })}`}
             leading={<ActivityArtwork activityId={activity} size={36} />}
             testID={`task-template-${id}`}
             trailing={

@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Pill } from '@/components/ui/Pill';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
 import { MAX_TEAM_MEMBER_COUNT, type TeamSummary } from '@/core/teams/team';
 import { useServerMutation } from '@/hooks/data/useServerMutation';
 import { useServerQuery } from '@/hooks/data/useServerQuery';
@@ -72,6 +73,7 @@ export function TeamDirectory({ searchText, onOpenTeam }: TeamDirectoryProps): R
           )
         }
       </QueryState>
+      <Text variant="caption">{t('teams.privacy')}</Text>
     </>
   );
 }

@@ -19,7 +19,11 @@ export function TeamsSegment(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useServerQuery('listMyTeams', {});
-  const openTeam = (teamId: string): void => navigation.navigate('Team', { teamId });
+
+  function openTeam(teamId: string): void {
+    // The reply to a join can arrive after the user has left.
+    if (navigation.isFocused()) navigation.navigate('Team', { teamId });
+  }
 
   return (
     <QueryState query={query}>

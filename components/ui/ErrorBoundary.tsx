@@ -8,7 +8,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** React logs the error. Retrying reloads the app, because `React.lazy` caches a failed import. */
+/** React logs the error. Retrying reloads the app, which also fetches a newer web build. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
   override state = { hasError: false };
 

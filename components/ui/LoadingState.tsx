@@ -4,19 +4,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '@/constants/theme';
 
-import { Text } from './Text';
-
-export function LoadingState({ message }: { message?: string }): ReactElement {
+export function LoadingState(): ReactElement {
   const { t } = useTranslation();
 
   return (
     <View style={styles.state} testID="loading-state">
-      <ActivityIndicator aria-label={message ?? t('common.loading')} color={COLORS.accent} size="large" />
-      {message ? (
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      ) : null}
+      <ActivityIndicator aria-label={t('common.loading')} color={COLORS.accent} size="large" />
     </View>
   );
 }
@@ -25,7 +18,6 @@ const styles = StyleSheet.create({
   state: {
     alignItems: 'center',
     flexGrow: 1,
-    gap: SPACING.md,
     justifyContent: 'center',
     padding: SPACING.xxl,
   },

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '@/constants/theme';
+import { ignoreRepeatedTaps } from '@/lib/ui/ignoreRepeatedTaps';
 
 interface ModalFrameProps {
   label: string;
@@ -44,7 +45,7 @@ export function ModalFrame({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={() => onClose()}
+          onPress={ignoreRepeatedTaps(() => onClose())}
           style={StyleSheet.absoluteFill}
         />
         {children}

@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 
@@ -9,6 +9,8 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 import type { OptionValue, SingleChoiceProps } from './types';
+
+const ROW_COUNT_ABOVE_SELECTION = 3;
 
 interface OptionPickerProps<Value extends OptionValue>
   extends SingleChoiceProps<Value>, Pick<ListRowProps, 'icon' | 'tint'> {
@@ -26,6 +28,12 @@ export function OptionPicker<Value extends OptionValue>({
 }: OptionPickerProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function scrollToSelection({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const y = Math.max(0, layout.y - ROW_COUNT_ABOVE_SELECTION * layout.height);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  }
 
   return (
     <>
@@ -39,7 +47,7 @@ export function OptionPicker<Value extends OptionValue>({
           onPress={() => setIsOpen(true)}
         />
       )}
-      <Sheet isVisible={isOpen} title={label} onClose={() => setIsOpen(false)}>
+      <Sheet isVisible={isOpen} title={label} scrollViewRef={scrollViewRef} onClose={() => setIsOpen(false)}>
         <View role="radiogroup" aria-label={label}>
           {options.map((option) => {
             const isSelected = option.value === value;
@@ -48,6 +56,7 @@ export function OptionPicker<Value extends OptionValue>({
                 key={option.value}
                 role="radio"
                 aria-checked={isSelected}
+                onLayout={isSelected ? scrollToSelection : undefined}
                 onPress={() => {
                   setIsOpen(false);
                   onChange(option.value);
@@ -55,7 +64,6 @@ export function OptionPicker<Value extends OptionValue>({
               >
                 <ListRow
                   title={option.label}
-                  subtitle={option.description}
                   trailing={
                     <Icon
                       name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, LAYOUT, SPACING } from '@/constants/theme';
+import { useIsShortScreen } from '@/hooks/ui/useIsShortScreen';
 
 import { ScreenHeader } from './ScreenHeader';
 
@@ -24,7 +25,7 @@ interface ScreenProps {
   onBack?(): void;
   /** Pass false when a child scrolls by itself, such as a `FlatList`. */
   isScrollable?: boolean;
-  /** Stays below the content and above the keyboard. */
+  /** Stays below the content and above the keyboard. On a short screen it scrolls with the content. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -48,7 +49,13 @@ export function Screen({
 
   const isPushed = tabBarHeight === undefined && navigation?.getState()?.routes[0]?.key !== route?.key;
   const paddingBottom = (tabBarHeight ?? insets.bottom) + SPACING.lg;
-  const bodyStyle = [styles.column, styles.body, { paddingBottom: footer ? SPACING.md : paddingBottom }];
+  const isFooterInline = useIsShortScreen() && isScrollable;
+  const hasFixedFooter = Boolean(footer) && !isFooterInline;
+  const bodyStyle = [
+    styles.column,
+    styles.body,
+    { paddingBottom: hasFixedFooter ? SPACING.md : paddingBottom },
+  ];
 
   return (
     <KeyboardAvoidingView
@@ -75,11 +82,12 @@ export function Screen({
           contentContainerStyle={[bodyStyle, contentStyle]}
         >
           {children}
+          {footer && isFooterInline ? <View style={styles.footer}>{footer}</View> : null}
         </ScrollView>
       ) : (
         <View style={[bodyStyle, styles.fixedBody, contentStyle]}>{children}</View>
       )}
-      {footer ? <View style={[styles.column, styles.footer, { paddingBottom }]}>{footer}</View> : null}
+      {hasFixedFooter && <View style={[styles.column, styles.footer, { paddingBottom }]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
 }

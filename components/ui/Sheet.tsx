@@ -1,9 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationRouteContext, useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, type Ref, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, LAYOUT, RADII, SPACING } from '@/constants/theme';
+import { useUnsavedChangesGuard } from '@/hooks/ui/useUnsavedChangesGuard';
 import { confirmDiscard } from '@/lib/ui/confirmDiscard';
 
 import { ConfirmationHost } from './ConfirmationHost';
@@ -20,7 +22,21 @@ interface SheetProps {
   hasUnsavedChanges?: boolean;
   onClose(): void;
   footer?: ReactNode;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
+}
+
+/** A link or the browser's back button navigates beneath a modal. A sheet with unsaved changes stays open. */
+function NavigationGuard({
+  hasUnsavedChanges = false,
+  onClose,
+}: Pick<SheetProps, 'hasUnsavedChanges' | 'onClose'>): null {
+  const navigation = useNavigation();
+  useUnsavedChangesGuard(hasUnsavedChanges);
+  useEffect(() => {
+    if (!hasUnsavedChanges) return navigation.addListener('blur', () => onClose());
+  }, [navigation, hasUnsavedChanges, onClose]);
+  return null;
 }
 
 export function Sheet({
@@ -29,10 +45,12 @@ export function Sheet({
   hasUnsavedChanges,
   onClose,
   footer,
+  scrollViewRef,
   children,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isInScreen = use(NavigationRouteContext) !== undefined;
   if (!isVisible) return null;
 
   async function requestClose(): Promise<void> {
@@ -48,12 +66,17 @@ export function Sheet({
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={() => void requestClose()} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         {footer ? <View style={styles.content}>{footer}</View> : null}
       </View>
       <ConfirmationHost />
+      {isInScreen && <NavigationGuard hasUnsavedChanges={hasUnsavedChanges} onClose={onClose} />}
     </ModalFrame>
   );
 }

@@ -36,6 +36,7 @@ export function Stepper({
         icon="remove"
         label={t('common.decrease', { label })}
         disabled={value <= minimum}
+        isRepeatable
         onPress={() => onChange(clamp(value - step, minimum, maximum))}
       />
       <Text variant="label" align="center" aria-live="polite" style={styles.value}>
@@ -45,6 +46,7 @@ export function Stepper({
         icon="add"
         label={t('common.increase', { label })}
         disabled={value >= maximum}
+        isRepeatable
         onPress={() => onChange(clamp(value + step, minimum, maximum))}
       />
     </Row>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
+import { ignoreRepeatedTaps } from '@/lib/ui/ignoreRepeatedTaps';
 
 import { ListRow, type ListRowProps } from './ListRow';
 import { Row } from './Row';
@@ -22,11 +23,12 @@ export function SwitchRow({ value, disabled, onChange, ...rowProps }: SwitchRowP
         accessible={false}
         tabIndex={-1}
         disabled={disabled}
-        onPress={() => onChange(!value)}
-        style={styles.label}
-      >
+        onPress={ignoreRepeatedTaps(() => onChange(!value))}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.label}>
         <ListRow {...rowProps} />
-      </Pressable>
+      </View>
       <Switch
         aria-label={rowProps.title}
         value={value}
@@ -41,6 +43,7 @@ export function SwitchRow({ value, disabled, onChange, ...rowProps }: SwitchRowP
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  // Presses pass through to the target that covers the whole row.
+  label: { flex: 1, pointerEvents: 'none' },
   switch: { alignSelf: 'center', height: 28 },
 });

@@ -12,7 +12,7 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
-const HAN_CHARACTER = /[\u3400-\u9fff]/;
+export const HAN_CHARACTER = /[\u3400-\u9fff]/;
 const LARGE_FONT_SIZE = 24;
 
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactElement {

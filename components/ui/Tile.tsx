@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -14,13 +14,11 @@ interface TileProps {
   /** One of `TINTS`. */
   tint: string;
   art: VectorArt;
-  /** Shown in the bottom left corner, such as a small `Pill`. */
-  badge?: ReactNode;
   onPress(): void;
   testID?: string;
 }
 
-export function Tile({ title, subtitle, tint, art, badge, onPress, testID }: TileProps): ReactElement {
+export function Tile({ title, subtitle, tint, art, onPress, testID }: TileProps): ReactElement {
   return (
     <Card tint={tint} onPress={onPress} style={styles.tile} testID={testID}>
       <Text variant="heading" style={styles.title}>
@@ -28,7 +26,6 @@ export function Tile({ title, subtitle, tint, art, badge, onPress, testID }: Til
       </Text>
       {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       <View style={styles.footer}>
-        <View style={styles.badge}>{badge}</View>
         <Artwork art={art} size={66} />
       </View>
     </Card>
@@ -38,6 +35,5 @@ export function Tile({ title, subtitle, tint, art, badge, onPress, testID }: Til
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 0, paddingBottom: SPACING.sm, paddingHorizontal: 14, paddingTop: SPACING.md },
   title: { fontSize: 17, lineHeight: 22 },
-  footer: { alignItems: 'flex-end', flexDirection: 'row', flexGrow: 1, marginRight: -SPACING.xs },
-  badge: { alignItems: 'flex-start', flex: 1, paddingBottom: SPACING.xs },
+  footer: { alignItems: 'flex-end', flexGrow: 1, justifyContent: 'flex-end', marginRight: -SPACING.xs },
 });

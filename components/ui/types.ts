@@ -1,9 +1,8 @@
 export type OptionValue = string | number;
 
-export interface Option<Value extends OptionValue> {
+interface Option<Value extends OptionValue> {
   value: Value;
   label: string;
-  description?: string;
 }
 
 export interface SingleChoiceProps<Value extends OptionValue> {

@@ -11,7 +11,7 @@ import { isRecordingSupported } from '@/lib/recording/isRecordingSupported';
 import type { SessionController } from '@/lib/session/sessionController';
 import { setupOptionsStore } from '@/lib/session/setupOptions';
 
-/** A browser's prompt can stay unanswered, which must not block the session for good. */
+/** A browser's prompt can stay unanswered, which must not block the session indefinitely. */
 const PROMPT_HOLD_DURATION_MS = 15_000;
 
 export function RecordingToggle({ controller }: { controller: SessionController }): ReactElement {

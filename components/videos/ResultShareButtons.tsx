@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import type { SessionRecord } from '@/core/schemas/session';
 import { useAppearance } from '@/hooks/activity/useAppearance';
-import { useFileDelivery } from '@/hooks/videos/useFileDelivery';
 import { useVideo } from '@/hooks/videos/useVideo';
 import { useVideoDelivery } from '@/hooks/videos/useVideoDelivery';
 import { recordingStore } from '@/lib/recording/recordingStore';
@@ -21,35 +20,17 @@ interface ResultShareButtonsProps {
 export function ResultShareButtons({ record, style }: ResultShareButtonsProps): ReactElement {
   const { t } = useTranslation();
   const appearance = useAppearance();
-  const { data: video, isPending, isFetching } = useVideo(record.id);
-  const isStoring = useStore(recordingStore, (statuses) => statuses[record.id]?.step === 'storing');
-  const isWaiting = isStoring || isPending || (isFetching && video?.state === 'recording');
-  const saving = useVideoDelivery('save');
-  const sharing = useVideoDelivery('share');
-  const cardSharing = useFileDelivery('share');
+  const { data: video } = useVideo(record.id);
+  const wasRecorded = useStore(recordingStore, (statuses) => record.id in statuses);
+  const hasVideo = video === undefined ? wasRecorded : video !== null;
+  const saving = useVideoDelivery('save', record.id);
+  const sharing = useVideoDelivery('share', record.id, () => createResultCardFile(record, appearance));
   const buttonProps = { variant: 'secondary', size: 'small', style } as const;
 
   return (
     <>
-      {video && (
-        <Button
-          label={t('videos.save')}
-          isLoading={isWaiting || saving.isPending}
-          onPress={() => saving.deliverVideo(video)}
-          {...buttonProps}
-        />
-      )}
-      <Button
-        label={t('common.share')}
-        disabled={isWaiting}
-        isLoading={sharing.isPending || cardSharing.isPending}
-        onPress={() =>
-          video
-            ? sharing.deliverVideo(video)
-            : cardSharing.mutate(() => createResultCardFile(record, appearance))
-        }
-        {...buttonProps}
-      />
+      {hasVideo && <Button label={t('videos.save')} {...saving} {...buttonProps} />}
+      <Button label={t('common.share')} {...sharing} {...buttonProps} />
     </>
   );
 }

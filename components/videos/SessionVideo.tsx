@@ -12,7 +12,8 @@ import { VideoRow } from './VideoRow';
 export function SessionVideo({ sessionId }: { sessionId: string }): ReactElement {
   const { t } = useTranslation();
   const { data: video } = useVideo(sessionId);
-  const stopReason = useStore(recordingStore, (statuses) => statuses[sessionId]?.earlyStopReason);
+  const { step, earlyStopReason: stopReason } =
+    useStore(recordingStore, (statuses) => statuses[sessionId]) ?? {};
   return (
     <>
       {stopReason && (
@@ -21,7 +22,7 @@ export function SessionVideo({ sessionId }: { sessionId: string }): ReactElement
           message={t(`videos.stopReasons.${stopReason}`)}
         />
       )}
-      {video && <VideoRow video={video} />}
+      {video && step !== 'storing' && <VideoRow video={video} />}
     </>
   );
 }

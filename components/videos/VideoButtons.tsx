@@ -14,8 +14,8 @@ import { VideoStatePill } from './VideoStatePill';
 
 export function VideoButtons({ video }: { video: Video }): ReactElement {
   const { t } = useTranslation();
-  const saving = useVideoDelivery('save');
-  const sharing = useVideoDelivery('share');
+  const saving = useVideoDelivery('save', video.id);
+  const sharing = useVideoDelivery('share', video.id);
   const upload = useVideoUpload(video);
   const buttonProps = { size: 'small', style: styles.button } as const;
 
@@ -29,19 +29,8 @@ export function VideoButtons({ video }: { video: Video }): ReactElement {
       </Row>
       <Row gap="sm" align="stretch">
         {upload && <Button variant="secondary" {...upload} {...buttonProps} />}
-        <Button
-          label={t('videos.save')}
-          variant="secondary"
-          isLoading={saving.isPending}
-          onPress={() => saving.deliverVideo(video)}
-          {...buttonProps}
-        />
-        <Button
-          label={t('common.share')}
-          isLoading={sharing.isPending}
-          onPress={() => sharing.deliverVideo(video)}
-          {...buttonProps}
-        />
+        <Button label={t('videos.save')} variant="secondary" {...saving} {...buttonProps} />
+        <Button label={t('common.share')} {...sharing} {...buttonProps} />
       </Row>
     </>
   );

@@ -14,10 +14,8 @@ import type { Size } from '@/core/math/geometry';
 import { useScreenAwake } from '@/hooks/activity/useScreenAwake';
 import { useVideoExport } from '@/hooks/videos/useVideoExport';
 
-import type { VideoExportProps } from './types';
-
 /** Android encodes the window's pixels where the canvas is, so nothing may cover it or round its corners. */
-export function VideoExport({ videoId, onDone }: VideoExportProps): ReactElement {
+export function VideoExport({ videoId, onDone }: { videoId: string; onDone(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status, progress, stage, picture, recorderSessionId, restartExport } = useVideoExport(

@@ -20,7 +20,7 @@ import { VideoThumbnail } from './VideoThumbnail';
 export function VideoRow({ video }: { video: Video }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sharing = useVideoDelivery('share');
+  const sharing = useVideoDelivery('share', video.id);
   const upload = useVideoUpload(video);
   const { title, subtitle } = describeVideo(video);
 
@@ -43,8 +43,8 @@ export function VideoRow({ video }: { video: Video }): ReactElement {
         <IconButton
           icon="share-outline"
           label={t('common.share')}
-          disabled={sharing.isPending}
-          onPress={() => sharing.deliverVideo(video)}
+          disabled={sharing.isLoading}
+          onPress={sharing.onPress}
         />
         <DeleteVideoButton video={video} />
       </Row>

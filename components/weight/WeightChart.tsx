@@ -13,7 +13,7 @@ import { useUnit } from '@/hooks/settings/useUnit';
 import { formatDate } from '@/lib/format';
 
 /** The space before the first point and after the last, as a fraction of the plot's width. */
-const EDGE_FRACTION = 0.05;
+const EDGE_FRACTION = 0.08;
 /** In the displayed unit. It keeps the points off the axis limits. */
 const AXIS_MARGIN = 0.3;
 const POINT_SIZE = 8;

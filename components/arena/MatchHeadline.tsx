@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlayerRow } from '@/components/compete/PlayerRow';
-import { PlayerSection } from '@/components/compete/PlayerSection';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Room } from '@/core/arena/room';
 import { findParticipant } from '@/core/arena/selectors';
 import { formatClock } from '@/core/session/formatClock';
-import { getDeletedPlayer } from '@/lib/competition/getDeletedPlayer';
 import { formatNumber } from '@/lib/format';
 
 import { FinalRank } from './FinalRank';
 
-interface MatchStandingsProps {
+interface MatchHeadlineProps {
   room: Room;
   userId: string;
   isOffline?: boolean;
@@ -21,8 +18,8 @@ interface MatchStandingsProps {
   deviceTotal?: number;
 }
 
-/** The final ranks, or the live ones while the match goes on without this player. */
-export function MatchStandings({ room, userId, isOffline, deviceTotal }: MatchStandingsProps): ReactElement {
+/** The player's final rank, or the time left while the match goes on without them. */
+export function MatchHeadline({ room, userId, isOffline, deviceTotal }: MatchHeadlineProps): ReactElement {
   const { t } = useTranslation();
   const isFinished = room.state === 'finished';
   const ownResult = isFinished ? findParticipant(room, userId) : undefined;
@@ -47,16 +44,6 @@ export function MatchStandings({ room, userId, isOffline, deviceTotal }: MatchSt
           message={t('arena.result.notAccepted', { value: formatNumber(deviceTotal) })}
         />
       )}
-      <PlayerSection title={t(isFinished ? 'arena.finalRanks' : 'arena.liveRanking')}>
-        {room.participants.map(({ player, rank, total }, index) => (
-          <PlayerRow
-            key={player?.userId ?? index}
-            player={player ?? getDeletedPlayer()}
-            rank={rank}
-            value={total}
-          />
-        ))}
-      </PlayerSection>
     </>
   );
 }

@@ -1,4 +1,0 @@
-export interface VideoExportProps {
-  videoId: string;
-  onDone(): void;
-}
