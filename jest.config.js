@@ -30,6 +30,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // By default, two cores give one worker.
+  maxWorkers: '100%',
   // A screen's modules are compiled while its test runs.
   testTimeout: 180_000,
 };

@@ -11,7 +11,12 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['**/*.test.ts'], exclude: [DEPENDENCIES, EMULATOR_TESTS] },
+        test: {
+          name: 'unit',
+          include: ['**/*.test.ts'],
+          exclude: [DEPENDENCIES, EMULATOR_TESTS],
+          maxWorkers: '100%',
+        },
       },
       {
         extends: true,

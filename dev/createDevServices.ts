@@ -10,7 +10,7 @@ export function createDevServices(): Services {
     getMonotonicTimeMs: getDevTimeMs,
     loadSocialAuthProvider: async () =>
       (await import('./auth/fakeSocialAuthProvider')).FAKE_SOCIAL_AUTH_PROVIDER,
-    loadBilling: async () => (await import('./billing/fakeBilling')).FAKE_BILLING,
+    loadBilling: async () => (await import('./billing/fakeBilling')).getFakeBilling(),
     loadMediaStore: async () => (await import('./media/fakeMediaStore')).FAKE_MEDIA_STORE,
     loadStepSource: async () => (await import('./pedometer/fakeStepSource')).FAKE_STEP_SOURCE,
     loadPoseSource: async () => (await import('./simulator/createDevPoseSource')).createDevPoseSource(),

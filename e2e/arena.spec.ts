@@ -1,13 +1,13 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { getAdminFirestore } from '@/dev/getAdminFirestore';
 import { grantMembership } from '@/dev/testing/grantMembership';
 import { getRooms } from '@/functions/arena/roomDocuments';
 
-import { createAccount, getAdminFirestore } from './support/accounts';
+import { createAccount } from './support/accounts';
 import { advanceTime, enableSimulator, expectPhase, setBehavior } from './support/activity';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { getField, pressButton } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 
 const WALL_CLOCK_ERROR_MS = 5 * 60_000;
@@ -53,7 +53,9 @@ test(
   'ranks two devices live and at the end, through a wrong clock and a restart',
   { tag: '@acceptance-08' },
   async ({ openDevice }) => {
-    const accounts = await Promise.all(['Hana', 'Gus'].map((nickname) => createAccount({ nickname })));
+    const accounts = await Promise.all(
+      ['Hana', 'Gus'].map((nickname) => createAccount({ nickname, isHidden: true })),
+    );
     await grantMembership(getAdminFirestore(), accounts[0].uid);
     const pages = await Promise.all(accounts.map(openDevice));
     const [host, guest] = pages;
@@ -64,8 +66,9 @@ test(
     await expect(guest.getByRole('button', { name: /Create a room/ })).toContainText('Premium');
     await expect(host.getByRole('button', { name: /Create a room/ })).not.toContainText('Premium');
     await pressButton(host, /Create a room/);
+    await expect(host.getByRole('radio', { name: 'By code' })).toBeChecked();
     await host.getByRole('radio', { name: '180 s' }).click();
-    await captureScreen(host, 'arena-create');
+    await checkScreen(host, 'arena-create');
     await pressButton(host, 'Create room');
     await expect(host.getByRole('button', { name: 'Waiting for a second player' })).toBeDisabled();
     const codeText = await host.getByTestId('short-code').innerText();
@@ -77,35 +80,37 @@ test(
     await setBehavior(guest, 'absent');
     for (const page of pages) await advanceTime(page, 1);
     await expectRows(guest, 'lobby-player', ['Hana In frame', 'You Not in frame']);
-    await captureScreen(guest, 'arena-lobby-guest');
+    await checkScreen(guest, 'arena-lobby-guest');
     await setBehavior(guest, 'standing');
     await advanceTime(guest, 1);
     await expectRows(host, 'lobby-player', ['You In frame', 'Gus In frame']);
-    await expectAccessible(host);
-    await captureScreen(host, 'arena-lobby-host');
+    await checkScreen(host, 'arena-lobby-host');
 
     await pressButton(host, 'Start 15 s countdown');
     await Promise.all(pages.map((page) => expectServerClock(page, code)));
-    await captureScreen(guest, 'arena-countdown');
+    await checkScreen(guest, 'arena-countdown');
     await advanceMatch(code, 15);
     await playJumps(host, code, 12);
     await playJumps(guest, code, 7);
     await expectRows(host, 'live-row', ['1 You 12', '2 Gus 7']);
     await expectRows(guest, 'live-row', ['1 Hana 12', '2 You 7']);
-    await captureScreen(guest, 'arena-match');
+    await checkScreen(guest, 'arena-match');
 
     await guest.reload();
     await playJumps(guest, code, 8);
     await expectRows(host, 'live-row', ['1 Gus 15', '2 You 12']);
     await expectRows(guest, 'live-row', ['1 You 15', '2 Hana 12']);
-    await captureScreen(guest, 'arena-return');
+    await checkScreen(guest, 'arena-return');
 
+    await pressButton(host, 'Finish');
+    await expect(host.getByText('Leave the match?')).toBeVisible();
     await getRoomReference(code).update({ startAtMs: Date.now() - 180_000 });
     await expect(host.getByTestId('final-rank')).toHaveText('#2');
+    await expect(host.getByText('Leave the match?')).toBeHidden();
     await expect(guest.getByTestId('final-rank')).toHaveText('#1');
     await expectRows(host, 'player-row', ['1 Gus 15', '2 You 12']);
     await expectRows(guest, 'player-row', ['1 You 15', '2 Hana 12']);
-    await captureScreen(guest, 'arena-result');
+    await checkScreen(guest, 'arena-result');
 
     await pressButton(guest, 'Rematch');
     await pressButton(host, 'Rematch');
@@ -116,6 +121,6 @@ test(
     await guest.getByRole('radio', { name: 'Arena' }).click();
     await pressButton(guest, 'Past results');
     await expectRows(guest, 'past-match', [/Rope · 180 s\s+15 jumps.*\s+#1 of 2/]);
-    await captureScreen(guest, 'arena-history');
+    await checkScreen(guest, 'arena-history');
   },
 );

@@ -1,6 +1,7 @@
 import { getChromiumLaunchOptions } from '@/scripts/chromium';
 
 import { expectPhase, readResult } from './support/activity';
+import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/test';
 
 test.use({
@@ -27,10 +28,16 @@ test('recovers from a failed model download and from a lost camera, and releases
   };
   const retryButton = page.getByRole('button', { name: 'Try again' });
 
-  await context.route(/pose-landmark.*\.tflite/, (route) => route.abort());
+  let failDownload;
+  const downloadFailure = new Promise((resolve) => (failDownload = resolve));
+  await context.route(/pose-landmark.*\.tflite/, (route) => downloadFailure.then(() => route.abort()));
   await page.goto('/');
   await page.getByTestId('tile-rope').click();
+  await expect(page.getByText('Getting the camera ready')).toBeVisible();
+  await checkScreen(page, 'camera-loading');
+  failDownload();
   await expect(page.getByText('Body tracking could not start')).toBeVisible();
+  await checkScreen(page, 'camera-error');
   await context.unrouteAll();
   await retryButton.click();
   await expectCameraReady();

@@ -1,7 +1,6 @@
 import { advanceTime, enableSimulator, setBehavior } from './support/activity';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { pressButton } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 
 /** Returns the half of the canvas that holds the yellow ring of a raised hand. */
@@ -20,6 +19,7 @@ test('Camera check shows the pose rate, the latency and the raised hand, mirrore
   await page.goto('/settings');
   await pressButton(page, 'Camera check');
   await expect(page.getByTestId('raised-hand')).toHaveText('Step into view');
+  await checkScreen(page, 'camera-check-empty');
 
   for (const [behavior, side] of [
     ['pointRight', 'Left'],
@@ -34,6 +34,5 @@ test('Camera check shows the pose rate, the latency and the raised hand, mirrore
   }
   await expect(page.getByTestId('pose-rate')).toHaveText('30 per sec');
   await expect(page.getByTestId('pose-latency')).toHaveText('0 ms');
-  await expectAccessible(page);
-  await captureScreen(page, 'camera-check');
+  await checkScreen(page, 'camera-check');
 });

@@ -1,7 +1,6 @@
 import { getChromiumLaunchOptions } from '@/scripts/chromium';
 
-import { captureScreen } from './support/captureScreen';
-import { expectAccessible } from './support/expectAccessible';
+import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/test';
 
 test.use({
@@ -18,8 +17,7 @@ test(
     await page.goto('/');
     await page.getByTestId('tile-rope').click();
     await expect(page.getByText('Hopcade needs the camera')).toBeVisible();
-    await expectAccessible(page);
-    await captureScreen(page, 'camera-denied');
+    await checkScreen(page, 'camera-denied');
     await page.getByRole('button', { name: 'Settings' }).click();
     await expect(page.getByRole('dialog')).toContainText('site settings');
     await page.getByRole('button', { name: 'Cancel' }).click();

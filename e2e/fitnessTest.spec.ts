@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { createAccount, getAdminFirestore, signIn } from './support/accounts';
+import { getAdminFirestore } from '@/dev/getAdminFirestore';
+
+import { createAccount, signIn } from './support/accounts';
 import { advanceTime, enableSimulator, playToResult, setBehavior, startSession } from './support/activity';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { pressButton } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 
 const PORTRAIT = { width: 390, height: 844 };
@@ -20,7 +21,8 @@ test('a pupil takes the whole test, then part of it, and gets the same rope grad
   const account = await createAccount({
     gender: 'female',
     birthYear: new Date().getFullYear() - 11,
-    heightCm: 152,
+    // The simulated jump is 0.85 body heights, which at this height is in the middle of grade B.
+    heightCm: 160,
   });
   await signIn(page, account);
   await enableSimulator(page);
@@ -31,23 +33,27 @@ test('a pupil takes the whole test, then part of it, and gets the same rope grad
   await page.getByRole('radio', { name: 'Grade 3' }).click();
   await expect(page.getByText('A from 125 jumps')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await captureScreen(page, 'test-intro');
+  await checkScreen(page, 'test-intro');
+  await pressButton(page, /^Long jump/);
+  await expect(page.getByRole('dialog')).toContainText('Stand side-on');
+  await checkScreen(page, 'test-item-sheet');
+  await pressButton(page.getByRole('dialog'), 'Close');
 
   await pressButton(page, 'Start the test');
   await page.setViewportSize(LANDSCAPE);
   await expect(page.getByTestId('scene')).toBeVisible();
-  await captureScreen(page, 'test-setup');
+  await checkScreen(page, 'test-setup');
   await startSession(page);
   await advanceTime(page, 63);
-  await captureScreen(page, 'test-rest');
+  await checkScreen(page, 'test-rest');
   await setBehavior(page, 'pointRight');
   await advanceTime(page, 3);
   await expect(page.getByTestId('scene')).toHaveAccessibleName(/Lie back, knees bent/);
-  await captureScreen(page, 'test-framing');
+  await checkScreen(page, 'test-framing');
   await setBehavior(page, 'skilled');
   await playToResult(page);
 
-  await captureScreen(page, 'test-result-landscape');
+  await checkScreen(page, 'test-result-landscape');
   await page.setViewportSize(PORTRAIT);
   await expect(page.getByTestId('activity-finished')).toContainText(/Female, school grade 3\s*4 of 4 items/);
   await expect(page.getByTestId('overall-grade')).toHaveAccessibleName('Grade B');
@@ -55,8 +61,7 @@ test('a pupil takes the whole test, then part of it, and gets the same rope grad
   await expect(page.getByTestId('test-item-sit-up')).toContainText(/30 reps.*6 more for B.*National Student/);
   await expect(page.getByTestId('test-item-long-jump')).toContainText(/Estimated grade.*Camera estimate/);
   await expectItemGrade(page, 'sit-and-reach', 'C');
-  await expectAccessible(page);
-  await captureScreen(page, 'test-result');
+  await checkScreen(page, 'test-result');
   const listServerIds = async (collection: string): Promise<string[]> =>
     (await getAdminFirestore().collection(`users/${account.uid}/${collection}`).get()).docs.map(
       ({ id }) => id,
@@ -69,7 +74,7 @@ test('a pupil takes the whole test, then part of it, and gets the same rope grad
   await startSession(page);
   await pressButton(page, 'Skip');
   await advanceTime(page, 30);
-  await captureScreen(page, 'test-portrait');
+  await checkScreen(page, 'test-portrait');
   await pressButton(page, 'Retake');
   await advanceTime(page, 13.2);
   await setBehavior(page, { movement: 'sit-up', loopCount: 12 });
@@ -79,13 +84,14 @@ test('a pupil takes the whole test, then part of it, and gets the same rope grad
   await pressButton(page, 'Skip');
   await playToResult(page);
   await expect(page.getByTestId('test-item-rope')).toContainText('Not measured');
-  await captureScreen(page, 'test-partial-result');
 
   await pressButton(page, 'See test history');
   const cards = page.getByTestId('screen-FitnessTestHistory').getByTestId('fitness-test-card');
   await expect(cards).toHaveText([/1 of 4 items.*Sit-ups−1812 repsD/, /4 of 4 items/]);
-  await captureScreen(page, 'test-history');
+  await checkScreen(page, 'test-history');
   await cards.first().click();
+  await expect(page.getByTestId('test-item-sit-up')).toContainText('12 reps−18');
+  await checkScreen(page, 'test-report');
   await pressButton(page, 'Delete test');
   await pressButton(page.getByRole('dialog'), 'Delete');
   await expect(cards).toHaveCount(1);
@@ -100,5 +106,5 @@ test('a pupil takes the whole test, then part of it, and gets the same rope grad
   await startSession(page);
   await playToResult(page);
   await expectItemGrade(page, 'rope', 'B');
-  await captureScreen(page, 'rope-grade');
+  await checkScreen(page, 'rope-grade');
 });

@@ -1,7 +1,7 @@
 import { CAMERA_GAME_IDS, FUN_SPORT_IDS, SPORTS_SHOW_IDS } from '@/core/activities/ids';
 
 import { advanceTime, enableSimulator, playToResult, readResult, startSession } from './support/activity';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { openGame, SCREEN_SIZES } from './support/games';
 import { expect, test } from './support/test';
 
@@ -29,10 +29,10 @@ for (const [collection, gameIds] of Object.entries({
         await startSession(page);
         await advanceTime(page, 21);
         await expect.poll(() => countSceneColors(page)).toBeGreaterThan(200);
-        await captureScreen(page, `game-${gameId}`);
+        await checkScreen(page, `game-${gameId}`);
         await playToResult(page);
         expect(await readResult(page, 'value')).toBeGreaterThan(0);
-        await captureScreen(page, `result-${gameId}`);
+        await checkScreen(page, `result-${gameId}`);
         await page.getByRole('button', { name: 'Close' }).click();
         await page.setViewportSize(SCREEN_SIZES.portrait);
         if (gameIds !== CAMERA_GAME_IDS || gameId === 'party')

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { createSampleSession } from '@/dev/database/sampleRecords';
+import { getAdminFirestore } from '@/dev/getAdminFirestore';
 import { getRecordCollection } from '@/functions/sync/syncDocuments';
 
-import { getAdminFirestore } from './support/accounts';
 import { enableSimulator, playToResult, readResult, setBehavior, startSession } from './support/activity';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { getField, pressButton, selectOption } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 import { uploadRecords } from './support/uploadRecords';
 
@@ -36,7 +35,7 @@ test(
     for (const text of ['No sessions in this period', 'No meals logged', 'No sessions yet — try Rope']) {
       await expect(health.getByText(text)).toBeVisible();
     }
-    await captureScreen(page, 'health-empty');
+    await checkScreen(page, 'health-empty');
 
     await context.setOffline(true);
     await pressButton(page, 'Add meal');
@@ -54,12 +53,15 @@ test(
     await expect(diet.getByText('No meals logged')).toBeVisible();
     await pressButton(diet, 'Add meal');
     await pressButton(page, 'Noodles · 500');
-    await captureScreen(page, 'meal-sheet');
+    await checkScreen(page, 'meal-sheet');
     await pressButton(page, 'Save');
     await diet.getByTestId('meal-row').click();
-    await submitEntry(page, { Calories: '1,200' });
+    await submitEntry(page, {
+      Meal: 'Braised beef noodle soup with pickled greens and a fried egg',
+      Calories: '1,200',
+    });
     await expect(diet.getByTestId('diet-eaten')).toHaveText('1,200 kcal');
-    await captureScreen(page, 'diet');
+    await checkScreen(page, 'diet');
     await diet.getByTestId('meal-row').click();
     await pressButton(page, 'Delete');
     await pressButton(page.getByRole('dialog', { name: 'Delete this entry?' }), 'Delete');
@@ -110,12 +112,11 @@ test.describe('at 00:55 on 18 December in Kolkata', () => {
       await submitEntry(page, { Weight: text });
       await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(message);
     }
-    await captureScreen(page, 'weight-sheet');
+    await checkScreen(page, 'weight-sheet');
     await submitEntry(page, { Weight: ' ６５,５ ' });
     await expect(page.getByTestId('body-card')).toContainText(/65\.5 kg.*22\.7Healthy range/);
     await expect(page.getByTestId('weight-change')).toContainText('−3 kgTrend: −0.5 kg a week');
-    await captureScreen(page, 'weight');
-    await expectAccessible(page);
+    await checkScreen(page, 'weight');
 
     await pressButton(page, 'Back');
     await switchUnits(page, 'Imperial');
@@ -173,16 +174,15 @@ test.describe('at 00:55 on 18 December in Kolkata', () => {
     await expect(page.getByTestId('result-xp')).toHaveText('+11 XP');
     await expect(page.getByTestId('achievement-row')).toContainText('Unlocked: 100 in a minute');
     expect(await readResult(page, 'calories')).toBe(16.5);
-    await captureScreen(page, 'level-up');
+    await checkScreen(page, 'level-up');
     await pressButton(page, 'Close');
 
     await pressButton(page, 'Level 2 · 2-day streak');
-    await expect(page.getByTestId('level-summary')).toContainText('201 / 300 XP');
+    await expect(page.getByTestId('level-summary')).toContainText('201 XP · 99 to next level');
     await expect(page.getByTestId('level-up')).toHaveCount(0);
-    await captureScreen(page, 'achievements');
-    await expectAccessible(page);
+    await checkScreen(page, 'achievements');
     await pressButton(page, 'Fruit salad, 160 / 500');
-    await expect(page.getByRole('dialog')).toContainText('Cut 500 fruit in Fruit Slice.');
+    await expect(page.getByRole('dialog')).toContainText('Slice 500 fruit in Fruit Slice.');
     await pressButton(page.getByRole('dialog'), 'Close');
     await pressButton(page, 'Back');
 
@@ -191,8 +191,7 @@ test.describe('at 00:55 on 18 December in Kolkata', () => {
     await expect(health.getByTestId('period-total')).toHaveText('61 min');
     await expect(chart).toHaveAccessibleName(/Thu, Dec 17: 20 min; Fri, Dec 18: 1 min$/);
     await chart.scrollIntoViewIfNeeded();
-    await captureScreen(page, 'health');
-    await expectAccessible(page);
+    await checkScreen(page, 'health');
     await chart.click({ position: { x: 55, y: 100 } });
     await expect(health.getByTestId('period-label')).toHaveText('Mon, Dec 14');
     await selectOption(page, 'Month');
@@ -204,11 +203,13 @@ test.describe('at 00:55 on 18 December in Kolkata', () => {
     await pressButton(page, 'Activity: All activities');
     await page.getByRole('radio', { name: 'Rope' }).click();
     await expect(health.getByTestId('period-total')).toHaveText('105 jumps');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await checkScreen(page, 'health-year');
 
     await pressButton(health, 'See all');
     const rows = page.getByTestId('screen-SessionHistory').getByTestId('session-row');
     await expect(rows.first()).toContainText(/Rope.*Today/);
-    await captureScreen(page, 'session-history');
+    await checkScreen(page, 'session-history');
     await expect(async () => {
       await rows.last().scrollIntoViewIfNeeded();
       expect(await rows.count()).toBe(37);

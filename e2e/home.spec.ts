@@ -1,5 +1,4 @@
-import { captureScreen } from './support/captureScreen';
-import { expectAccessible } from './support/expectAccessible';
+import { checkScreen } from './support/checkScreen';
 import { signUp } from './support/signUp';
 import { expect, test } from './support/test';
 
@@ -14,10 +13,23 @@ test('a new account opens on an empty Home', { tag: '@acceptance-01' }, async ({
   await expect(page.getByText('No sessions yet — try Rope')).toBeVisible();
   await expect(page.getByText('Level 1')).toBeVisible();
   expect(requestedUrls.filter((url) => /canvaskit|litert|\.tflite/.test(url))).toEqual([]);
-  await captureScreen(page, 'home-empty');
-  await expectAccessible(page);
+  await checkScreen(page, 'home-empty');
 
   await page.getByRole('tab', { name: 'Account' }).click();
   await expect(page.getByText('Mia', { exact: true })).toBeVisible();
-  await captureScreen(page, 'account');
+  await checkScreen(page, 'account');
+});
+
+test('Home and its first sync load neither the other screens nor the Firestore client', async ({
+  page,
+  account: _account,
+}) => {
+  const requestedUrls = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+
+  await page.goto('/');
+
+  await expect(page.getByText('No sessions yet — try Rope')).toBeVisible();
+  expect(requestedUrls).toContainEqual(expect.stringContaining('/downloadChanges'));
+  expect(requestedUrls.filter((url) => /profileDocument|signedInScreens/.test(url))).toEqual([]);
 });

@@ -1,8 +1,7 @@
 import { PORTS } from '@/dev/ports';
-import { getRecordCollection } from '@/functions/sync/syncDocuments';
 
-import { getAdminFirestore } from './support/accounts';
 import { enableSimulator, playToResult, setBehavior, startSession } from './support/activity';
+import { countServerSessions } from './support/sessions';
 import { expect, test } from './support/test';
 
 const isFunctionCall = (url: URL) => Number(url.port) === PORTS.functions;
@@ -12,8 +11,6 @@ test('a session counts once after the page closes during its upload and the func
   context,
   account,
 }) => {
-  const countServerSessions = async () =>
-    (await getRecordCollection(getAdminFirestore(), account.uid, 'session').get()).size;
   await enableSimulator(page);
   await page.goto('/');
   await page.getByTestId('tile-rope').click();
@@ -26,7 +23,7 @@ test('a session counts once after the page closes during its upload and the func
   await playToResult(page);
   await upload;
   await page.close();
-  expect(await countServerSessions()).toBe(1);
+  expect(await countServerSessions(account)).toBe(1);
 
   const nextPage = await context.newPage();
   const home = nextPage.getByTestId('screen-Home');
@@ -49,5 +46,5 @@ test('a session counts once after the page closes during its upload and the func
   await nextPage.getByRole('tab', { name: 'Home' }).click();
   await expect(home.getByTestId('session-row')).toContainText(/50 jumps.*Synced/);
   await expect(eventProgress).toHaveAttribute('aria-valuenow', '5');
-  expect(await countServerSessions()).toBe(1);
+  expect(await countServerSessions(account)).toBe(1);
 });

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createAccount, signIn } from './support/accounts';
 import { enableSimulator } from './support/activity';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { pressButton, selectOption } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
 import { addSyncedSessions } from './support/sessions';
 import { expect, test } from './support/test';
 
@@ -26,20 +25,20 @@ test('the leaderboard pins the own rank, recovers from outages, starts a PK and 
   await page.goto('/compete?segment=leaderboard');
   const ownRow = page.getByTestId('own-rank-row');
   const leaderRow = page.getByTestId('player-row').filter({ hasText: nickname });
+  const friendsFilter = page.getByRole('checkbox', { name: 'Friends' });
   const offlineTitle = page.getByText('Needs connection', { exact: true });
 
   await selectOption(page, 'All time');
   await expect(leaderRow.getByTestId('player-rank')).toHaveText('1');
   await expect(ownRow.getByTestId('player-value')).toHaveText('42');
   await expect(ownRow).toBeInViewport({ ratio: 1 });
-  await captureScreen(page, 'leaderboard');
-  await expectAccessible(page);
+  await checkScreen(page, 'leaderboard');
 
   await test.step('a lost connection recovers by itself', async () => {
     await page.context().setOffline(true);
-    await selectOption(page, 'Friends');
+    await friendsFilter.click();
     await expect(offlineTitle).toBeVisible();
-    await captureScreen(page, 'leaderboard-offline');
+    await checkScreen(page, 'leaderboard-offline');
     await page.context().setOffline(false);
     await expect(ownRow.getByTestId('player-rank')).toHaveText('1');
     await expect(page.getByTestId('player-row')).toHaveCount(1);
@@ -56,23 +55,25 @@ test('the leaderboard pins the own rank, recovers from outages, starts a PK and 
     await page.unroute('**/getLeaderboard');
     await page.clock.fastForward(4000);
     await expect(page.getByText('No results yet')).toBeVisible();
-    await captureScreen(page, 'leaderboard-empty');
+    await checkScreen(page, 'leaderboard-empty');
   });
 
   await test.step('a record of other rules is refused', async () => {
-    await selectOption(page, 'Everyone');
+    await friendsFilter.click();
     await leaderRow.click();
-    await pressButton(page, 'PK this record');
+    await pressButton(page, 'Beat this record');
     await expect(page.getByText('Update Hopcade to play this')).toBeVisible();
+    await checkScreen(page, 'pk-refusal');
     await pressButton(page, 'Back');
   });
 
   await test.step('a row opens a PK against its record', async () => {
     await pressButton(page, 'Activity: Golf');
+    await checkScreen(page, 'leaderboard-activities');
     await selectOption(page, 'Rope · 60 s');
     await leaderRow.click();
-    await captureScreen(page, 'leaderboard-record');
-    await pressButton(page, 'PK this record');
+    await checkScreen(page, 'leaderboard-record');
+    await pressButton(page, 'Beat this record');
     await expect(page.getByTestId('pk-target')).toContainText('355');
   });
 

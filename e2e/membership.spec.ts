@@ -1,19 +1,23 @@
+import { getAdminFirestore } from '@/dev/getAdminFirestore';
 import { readEntitlement } from '@/functions/membership/readEntitlement';
 
-import { createAccount, getAdminFirestore } from './support/accounts';
-import { captureScreen } from './support/captureScreen';
+import { createAccount } from './support/accounts';
+import { checkScreen } from './support/checkScreen';
 import { getField, openDevPanel, pressButton } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
 import { buyMembership } from './support/membership';
 import { expect, test } from './support/test';
 
 const getScreen = (page) => page.getByTestId('screen-Membership');
 const readServerEntitlement = ({ uid }) => readEntitlement({ firestore: getAdminFirestore(), userId: uid });
 
-async function attemptPurchase(page, behavior) {
+async function selectPurchaseBehavior(page, behavior) {
   const panel = await openDevPanel(page, 'Billing');
   await panel.getByRole('radio', { name: behavior }).click();
   await pressButton(panel, 'Close');
+}
+
+async function attemptPurchase(page, behavior) {
+  await selectPurchaseBehavior(page, behavior);
   await pressButton(page, /^Subscribe/);
 }
 
@@ -36,8 +40,12 @@ test('a purchase fails, is cancelled and succeeds; the membership renews and exp
     /QuarterlySave 19%\$4\.00 \/ month\$11\.99/,
     /YearlySave 39%\$3\.00 \/ month\$35\.99/,
   ]);
-  await expectAccessible(page);
-  await captureScreen(page, 'membership');
+  await checkScreen(page, 'membership');
+
+  await selectPurchaseBehavior(page, 'Unavailable');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(screen).toContainText(new RegExp(`Purchases are unavailable.*${account.uid}`));
+  await checkScreen(page, 'membership-unavailable');
 
   await attemptPurchase(page, 'Fail');
   await expect(screen.getByRole('alert')).toContainText('could not complete the purchase');
@@ -49,7 +57,7 @@ test('a purchase fails, is cancelled and succeeds; the membership renews and exp
   await attemptPurchase(page, 'Succeed');
   await expect(page.getByTestId('membership-period')).toContainText('Quarterly');
   await expect(expiry).toContainText('Renews on');
-  await captureScreen(page, 'membership-status');
+  await checkScreen(page, 'membership-status');
   const firstExpiryText = await expiry.textContent();
   const firstExpiryMs = Date.parse((await readServerEntitlement(account)).expiresAt);
 
@@ -62,7 +70,7 @@ test('a purchase fails, is cancelled and succeeds; the membership renews and exp
   await expect(expiry).toContainText('Ends on');
   await changeSubscription(page, 'Expire');
   await expect(screen).toContainText('Your membership ended');
-  await captureScreen(page, 'membership-expired');
+  await checkScreen(page, 'membership-expired');
   await buyMembership(page);
   await expect(expiry).toContainText('Renews on');
 });
@@ -78,8 +86,10 @@ test('an unverified purchase is restored on a second device, but not by another 
   await expect(getScreen(page)).toContainText('has no active membership');
   await pressButton(page, /^Subscribe/);
   await expect(getScreen(page)).toContainText('could not confirm it yet');
-  await captureScreen(page, 'membership-unconfirmed');
-  await page.close();
+  await checkScreen(page, 'membership-unconfirmed');
+  // Closing the page would remove its route, and let a retried submission reach the server.
+  await page.goto('about:blank');
+  expect(await readServerEntitlement(account)).toBeNull();
 
   const secondDevice = await openDevice(account);
   await secondDevice.goto('/membership');

@@ -9,9 +9,8 @@ import {
   setBehavior,
   startSession,
 } from './support/activity';
-import { captureScreen } from './support/captureScreen';
-import { getField, pressButton } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
+import { checkScreen } from './support/checkScreen';
+import { getField, pressButton, selectOption } from './support/controls';
 import { addSyncedSessions } from './support/sessions';
 import { expect, test } from './support/test';
 
@@ -47,21 +46,29 @@ test('two users become friends, play a record, answer a challenge and block', as
     await getField(page, 'Add a friend').fill(invitation);
     await pressButton(page, 'Add');
     await expect(page.getByText('That is your own code')).toBeVisible();
-    await captureScreen(page, 'friends-empty');
+    await checkScreen(page, 'friends-empty');
     await pressButton(page, 'Back');
 
     await friendPage.goto(invitation.split('\n').at(-1));
     await expect(friendPage.getByText('Ana', { exact: true })).toBeVisible();
-    await captureScreen(friendPage, 'friend-link');
+    await checkScreen(friendPage, 'friend-link');
     await pressButton(friendPage, 'Send request');
     await expect(friendPage.getByText('Request sent to Ana.')).toBeVisible();
     await pressButton(friendPage, 'Back');
 
     await page.getByRole('tab', { name: 'Compete' }).click();
+    await selectOption(page, 'Leaderboard');
+    await expect(page.getByText('You are hidden')).toBeVisible();
+    await expect(page.getByText('Set your record')).toBeVisible();
+    await checkScreen(page, 'leaderboard-hidden');
+    await selectOption(page, 'PK');
+    await pressButton(page, /PK history/);
+    await expect(page.getByText('No matches yet')).toBeVisible();
+    await checkScreen(page, 'pk-history-empty');
+    await pressButton(page, 'Back');
     await pressButton(page, /Friends.*1 request/);
     await expect(page.getByTestId('incoming-row')).toContainText('Ben');
-    await captureScreen(page, 'friends');
-    await expectAccessible(page);
+    await checkScreen(page, 'friends');
     await pressButton(page, 'Accept Ben');
     await expect(page.getByTestId('friends-row')).toContainText('Ben');
     await pressButton(page, 'Back');
@@ -70,15 +77,15 @@ test('two users become friends, play a record, answer a challenge and block', as
   await test.step("a PK against the friend's record survives a lost connection", async () => {
     await page.getByTestId('friends-record').click();
     await expect(page.getByTestId('pk-target')).toContainText('40');
-    await captureScreen(page, 'pk-setup');
+    await checkScreen(page, 'pk-setup');
     await startSession(page);
     await advanceTime(page, 10);
-    await captureScreen(page, 'pk-session');
+    await checkScreen(page, 'pk-session');
     await page.context().setOffline(true);
     await playToResult(page);
     await expect(page.getByRole('heading', { name: 'You win!' })).toBeVisible();
     challengeValue = await readResult(page, 'value');
-    await captureScreen(page, 'pk-result');
+    await checkScreen(page, 'pk-result');
   });
 
   await test.step('Challenge friend waits for the connection, then sends', async () => {
@@ -87,7 +94,7 @@ test('two users become friends, play a record, answer a challenge and block', as
     await page.context().setOffline(false);
     await pressButton(page, 'Send to Ben');
     await expect(page.getByText('Sent', { exact: true })).toBeVisible();
-    await captureScreen(page, 'pk-challenge');
+    await checkScreen(page, 'pk-challenge');
     await pressButton(page.getByRole('dialog'), 'Close');
     await pressButton(page, 'Close');
   });
@@ -96,8 +103,7 @@ test('two users become friends, play a record, answer a challenge and block', as
     await friendPage.getByRole('tab', { name: 'Compete' }).click();
     await expect(friendPage.getByTestId('challenge-row')).toContainText(`${challengeValue} jumps`);
     await expect(friendPage.getByTestId('own-record')).toContainText('40');
-    await captureScreen(friendPage, 'pk');
-    await expectAccessible(friendPage);
+    await checkScreen(friendPage, 'pk');
     await pressButton(friendPage, 'Accept');
     await startSession(friendPage);
     await advanceTime(friendPage, 5);
@@ -112,7 +118,7 @@ test('two users become friends, play a record, answer a challenge and block', as
     await pressButton(page, /PK history/);
     await expect(page.getByTestId('total-win')).toHaveText('2');
     await expect(page.getByTestId('match-row').last()).toContainText(`${challengeValue} : 40`);
-    await captureScreen(page, 'pk-history');
+    await checkScreen(page, 'pk-history');
   });
 
   await test.step("a block closes the friend's record", async () => {

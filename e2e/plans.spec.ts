@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 
-import { getAdminFirestore } from './support/accounts';
+import { getAdminFirestore } from '@/dev/getAdminFirestore';
+
 import { advanceTime, enableSimulator, playToResult, setBehavior, startSession } from './support/activity';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { pressButton } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
 import { buyMembership } from './support/membership';
 import { expect, test } from './support/test';
 
@@ -20,7 +20,7 @@ test(
     await page.goto('/fitness');
     await page.getByRole('radio', { name: 'Plans' }).click();
     await expect(page.getByTestId('plan-strong-core')).toContainText('Premium');
-    await captureScreen(page, 'plans');
+    await checkScreen(page, 'plans');
     await page.getByTestId('plan-strong-core').click();
     await expect(page.getByTestId('screen-Membership')).toBeVisible();
     await expect(page.getByTestId('screen-Plan')).toHaveCount(0);
@@ -28,6 +28,7 @@ test(
     await buyMembership(page);
     const plan = page.getByTestId('screen-Plan');
     await expect(plan.getByRole('heading', { name: 'Strong Core' })).toBeVisible();
+    await checkScreen(page, 'plan-preview');
     await pressButton(plan, 'Join plan');
     await expect
       .poll(() => readEnrollments(account))
@@ -54,7 +55,7 @@ test('finishing today’s workout completes a plan day, and a missed day is made
 
   const card = page.getByTestId('screen-Home').getByTestId('today-workout');
   await expect(card).toContainText('Quick HIIT');
-  await captureScreen(page, 'home-plan');
+  await checkScreen(page, 'home-plan');
   await pressButton(card, 'Start day 1');
   await startSession(page);
   await advanceTime(page, 15);
@@ -69,15 +70,16 @@ test('finishing today’s workout completes a plan day, and a missed day is made
   await playToResult(page);
   await expect(page.getByText('7 of 8 moves done')).toBeVisible();
   await expect(page.getByText('Day 1 complete')).toBeVisible();
+  await checkScreen(page, 'plan-day-result');
   await pressButton(page, 'Done');
   await expect(card).toContainText('Done for today');
+  await expect(page.getByTestId('session-row').first()).toContainText('Quick HIIT');
   await expect.poll(() => readEnrollments(account)).toMatchObject([{ completedDays: [1] }]);
 
   await page.clock.setSystemTime(addDays(Date.now(), 2));
   await page.goto('/plans/first-week');
   await expect(plan.getByTestId('plan-day-2')).toContainText('Make up');
-  await expectAccessible(page);
-  await captureScreen(page, 'plan');
+  await checkScreen(page, 'plan');
   await pressButton(plan, 'Make up day 2');
   await setBehavior(page, 'lying');
   await startSession(page);

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { advanceTime, enableSimulator, playToResult, readResult, startSession } from './support/activity';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { openDevPanel, pressButton } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 
 async function configurePedometer(page: Page, role: 'radio' | 'switch', name: string): Promise<void> {
@@ -18,11 +17,11 @@ test('a minute of running in place shows steps, cadence and distance', async ({ 
   await page.goto('/');
   await page.getByTestId('tile-running').click();
   await expect(page.getByTestId('run-mode-run-in-place')).toContainText('No runs yet');
-  await expectAccessible(page);
+  await checkScreen(page, 'running-empty');
   await page.getByTestId('run-mode-run-in-place').click();
   await startSession(page);
   await advanceTime(page, 9.3);
-  await captureScreen(page, 'run-in-place');
+  await checkScreen(page, 'run-in-place');
   await playToResult(page);
 
   // The simulated runner takes a step every 350 ms.
@@ -31,12 +30,12 @@ test('a minute of running in place shows steps, cadence and distance', async ({ 
   await expect(page.getByTestId('run-cadence')).toHaveText(`${stepCount} steps/min`);
   const distanceKm = (stepCount * 0.55 * account.profile.heightCm) / 100_000;
   await expect(page.getByTestId('run-distance')).toHaveText(`${distanceKm.toFixed(2)} km`);
-  await captureScreen(page, 'run-in-place-result');
+  await checkScreen(page, 'run-in-place-result');
   await pressButton(page, 'Close');
   await expect(page.getByTestId('screen-Running').getByTestId('session-row')).toContainText(
     `${stepCount} steps`,
   );
-  await captureScreen(page, 'running');
+  await checkScreen(page, 'running');
 });
 
 test('an outdoor run recovers from a refusal, survives a suspension and excludes a pause', async ({
@@ -51,20 +50,20 @@ test('an outdoor run recovers from a refusal, survives a suspension and excludes
   await configurePedometer(page, 'radio', 'No sensor');
   await page.getByTestId('run-mode-outdoor-run').click();
   await expect(page.getByText('This device has no step counter')).toBeVisible();
-  await captureScreen(page, 'outdoor-unavailable');
+  await checkScreen(page, 'outdoor-unavailable');
   await pressButton(page, 'Back');
 
   await configurePedometer(page, 'radio', 'Denied');
   await page.getByTestId('run-mode-outdoor-run').click();
   await expect(page.getByText('Hopcade needs motion access')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
-  await captureScreen(page, 'outdoor-denied');
+  await checkScreen(page, 'outdoor-denied');
   await configurePedometer(page, 'radio', 'Granted');
   await configurePedometer(page, 'switch', 'Counts in the background');
   await skipTime(0);
   await pressButton(page, 'Try again');
   await expect(page.getByText('do not press the power button')).toBeVisible();
-  await captureScreen(page, 'outdoor-ready');
+  await checkScreen(page, 'outdoor-ready');
 
   await pressButton(page, 'Start run');
   await expect(page.getByTestId('run-time')).toHaveText('3');
@@ -72,14 +71,14 @@ test('an outdoor run recovers from a refusal, survives a suspension and excludes
   await expect(page.getByTestId('run-time')).toHaveText('5:00');
   await expect(page.getByTestId('run-steps')).toHaveText('808');
   await expect(page.getByRole('button', { name: 'Pause' })).toBeHidden();
-  await captureScreen(page, 'outdoor-locked');
+  await checkScreen(page, 'outdoor-locked');
   await page.getByRole('button', { name: 'Hold to unlock' }).hover();
   await page.mouse.down();
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
   await page.mouse.up();
   await pressButton(page, 'Pause');
   await expect(page.getByText('Paused', { exact: true })).toBeVisible();
-  await captureScreen(page, 'outdoor-paused');
+  await checkScreen(page, 'outdoor-paused');
   await skipTime(120);
   await pressButton(page, 'Finish');
 
@@ -87,7 +86,7 @@ test('an outdoor run recovers from a refusal, survives a suspension and excludes
   expect(await readResult(page, 'value')).toBe(808);
   expect(await readResult(page, 'calories')).toBeCloseTo((7.5 * account.profile.weightKg * 300) / 3600, 0);
   await expect(page.getByTestId('run-distance')).toHaveText('0.76 km');
-  await captureScreen(page, 'outdoor-result');
+  await checkScreen(page, 'outdoor-result');
   await pressButton(page, 'Again');
   await expect(page.getByRole('button', { name: 'Start run' })).toBeVisible();
 });

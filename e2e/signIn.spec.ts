@@ -4,9 +4,8 @@ import { fetchInboxMessages } from '@/dev/inbox/fetchInboxMessages';
 import { callAuthApi, fetchPasswordResetCode } from '@/dev/testing/httpClient';
 
 import { createAccount, createRandomEmail } from './support/accounts';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { getField, openDevPanel, pressButton } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 
 const expectScreen = (page, name) => expect(page.getByTestId(`screen-${name}`)).toBeVisible();
@@ -19,8 +18,7 @@ test('an e-mailed code opens the existing account after a typo, an outage and a 
   const { email } = await createAccount();
   await page.goto('/');
   await expect(page.getByRole('button', { name: 'Continue with Google' })).toBeVisible();
-  await captureScreen(page, 'sign-in');
-  await expectAccessible(page);
+  await checkScreen(page, 'sign-in');
 
   await getField(page, 'E-mail or phone number').fill('player@example');
   await pressButton(page, 'Send code');
@@ -37,8 +35,7 @@ test('an e-mailed code opens the existing account after a typo, an outage and a 
   const code = await fetchCode(email);
   await getField(page, 'Code').fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toContainText('That code is not right');
-  await captureScreen(page, 'sign-in-code');
-  await expectAccessible(page);
+  await checkScreen(page, 'sign-in-code');
 
   await page.clock.setFixedTime(Date.now() + 61_000);
   await expect(page.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
@@ -59,7 +56,7 @@ test('a phone number typed without its country code creates an account', async (
   const code = await fetchCode(`+1202555${lineNumber}`);
   await openDevPanel(page, 'Sign-in');
   await expect(page.getByRole('dialog')).toContainText(code);
-  await captureScreen(page, 'dev-sign-in');
+  await checkScreen(page, 'dev-sign-in');
   await page.getByRole('dialog').getByRole('button', { name: code }).click();
 
   await getField(page, 'Code').fill(code);
@@ -80,7 +77,7 @@ test('a user signs up with a password, forgets it and resets it on another devic
   await getField(page, 'Password').fill('short');
   await pressButton(page, 'Sign up');
   await expect(page.getByRole('alert')).toContainText('Use 8 to 128 characters');
-  await captureScreen(page, 'sign-up');
+  await checkScreen(page, 'sign-up');
   await getField(page, 'Password').fill('first password');
   await pressButton(page, 'Sign up');
   await expectScreen(page, 'Onboarding');
@@ -92,12 +89,12 @@ test('a user signs up with a password, forgets it and resets it on another devic
   await getField(secondPage, 'Password').fill('second password');
   await pressButton(secondPage, 'Sign in');
   await expect(secondPage.getByRole('alert')).toContainText('The e-mail or password is not right');
-  await captureScreen(secondPage, 'sign-in-password');
+  await checkScreen(secondPage, 'sign-in-password');
 
   await pressButton(secondPage, 'Forgot password?');
   await pressButton(secondPage, 'Send link');
   await expect(secondPage.getByText(`If ${email} has an account`)).toBeVisible();
-  await captureScreen(secondPage, 'reset-password');
+  await checkScreen(secondPage, 'reset-password');
   await callAuthApi('resetPassword', {
     oobCode: await fetchPasswordResetCode(email),
     newPassword: 'second password',

@@ -1,6 +1,6 @@
-import { enableSimulator, playToResult, readResult, startSession } from './support/activity';
-import { captureScreen } from './support/captureScreen';
-import { expectAccessible } from './support/expectAccessible';
+import { enableSimulator, expectPhase, playToResult, readResult, startSession } from './support/activity';
+import { checkScreen } from './support/checkScreen';
+import { SCREEN_SIZES } from './support/games';
 import { expect, test } from './support/test';
 
 test('groups the events and shows the best result after a penalty shoot-out', async ({
@@ -16,15 +16,18 @@ test('groups the events and shows the best result after a penalty shoot-out', as
   await expect(card).toContainText('Not played');
 
   await card.click();
+  await expectPhase(page, 'setup');
+  await page.setViewportSize(SCREEN_SIZES.landscape);
+  await checkScreen(page, 'sports-show-setup');
   await startSession(page);
   await playToResult(page);
   const score = await readResult(page, 'value');
 
+  await page.setViewportSize(SCREEN_SIZES.portrait);
   await page.goBack();
   await expect(card).toContainText(`Best ${score.toLocaleString('en')}`);
   await expect(card).toContainText(/\d goals/);
-  await expectAccessible(page);
-  await captureScreen(page, 'sports-show');
+  await checkScreen(page, 'sports-show');
   await page.getByTestId('sports-show-golf').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'sports-show-end');
+  await checkScreen(page, 'sports-show-end');
 });

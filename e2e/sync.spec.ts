@@ -1,19 +1,16 @@
 import { PORTS } from '@/dev/ports';
-import { getRecordCollection } from '@/functions/sync/syncDocuments';
 
-import { createAccount, getAdminFirestore } from './support/accounts';
+import { createAccount } from './support/accounts';
 import { enableSimulator, playToResult, setBehavior, startSession } from './support/activity';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { getField, pressButton } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
+import { countServerSessions } from './support/sessions';
 import { expect, test } from './support/test';
 
 const EMPTY_MESSAGE = 'No sessions yet — try Rope';
 const isDataServer = (url) => [PORTS.functions, PORTS.firestore].includes(Number(url.port));
 const getSessionRow = (page, screenName = 'Home') =>
   page.getByTestId(`screen-${screenName}`).getByTestId('session-row');
-const countServerSessions = async ({ uid }) =>
-  (await getRecordCollection(getAdminFirestore(), uid, 'session').get()).size;
 
 function returnToForeground(page) {
   return page.evaluate(() => {
@@ -43,6 +40,7 @@ async function changeAccount(page, { email, password }, expectedWarning) {
   await pressButton(page, /Sign out/);
   await expect(page.getByRole('dialog')).toContainText(expectedWarning);
   await pressButton(page.getByRole('dialog'), 'Sign out');
+  await expect(page.getByRole('button', { name: 'Continue with Google' })).toBeVisible();
   await page.getByRole('radio', { name: 'Password' }).click();
   await page.context().unroute(isDataServer);
   await getField(page, 'E-mail').fill(email);
@@ -57,7 +55,7 @@ test(
     await playRope(page, () => context.setOffline(true));
     await expect(getSessionRow(page)).toContainText(/50 jumps.*Waiting to sync/);
     await getSessionRow(page).scrollIntoViewIfNeeded();
-    await captureScreen(page, 'home-unsynced');
+    await checkScreen(page, 'home-unsynced');
     await page.getByRole('tab', { name: 'Health' }).click();
     await expect(page.getByTestId('period-total')).toHaveText('1 min');
     await expect(getSessionRow(page, 'Health')).toContainText(/50 jumps.*Waiting to sync/);
@@ -68,13 +66,17 @@ test(
     expect(await countServerSessions(account)).toBe(1);
 
     const secondDevice = await openDevice(account);
+    await secondDevice.route(isDataServer, (route) => route.abort());
     await secondDevice.goto('/');
+    await expect(secondDevice.getByText('Connect once to load your profile')).toBeVisible();
+    await checkScreen(secondDevice, 'new-device-offline');
+    await secondDevice.unroute(isDataServer);
+    await returnToForeground(secondDevice);
     await expect(getSessionRow(secondDevice)).toContainText(/50 jumps.*Synced/);
     await getSessionRow(secondDevice).click();
     await expect(secondDevice.getByText('Personal best')).toBeVisible();
     await expect(secondDevice.getByTestId('result-time')).toHaveText('1:00');
-    await captureScreen(secondDevice, 'session-detail');
-    await expectAccessible(secondDevice);
+    await checkScreen(secondDevice, 'session-detail');
     await pressButton(secondDevice, 'Delete session');
     await pressButton(secondDevice.getByRole('dialog'), 'Delete');
     await expect(secondDevice.getByText(EMPTY_MESSAGE)).toBeVisible();
@@ -96,7 +98,7 @@ test('an unsynced session survives a restart and another account, which never se
   const secondTab = await context.newPage();
   await secondTab.goto('/');
   await expect(secondTab.getByText('Hopcade is open in another tab')).toBeVisible();
-  await captureScreen(secondTab, 'second-tab');
+  await checkScreen(secondTab, 'second-tab');
   await page.close();
   await pressButton(secondTab, 'Try again');
   await expect(getSessionRow(secondTab)).toContainText('Waiting to sync');

@@ -2,19 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import { createAccount } from './support/accounts';
 import { enableSimulator, playToResult, setBehavior, startSession } from './support/activity';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { getField, pressButton } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
 import { addSyncedSessions } from './support/sessions';
 import { expect, test } from './support/test';
 
 const getTeamScreen = (page) => page.getByTestId('screen-Team');
 const getMemberRow = (page, name) => page.getByTestId('member-row').filter({ hasText: name });
 
-async function createTeam(page, name) {
+async function createTeam(page, name, screenName?) {
   await pressButton(page, 'Create team');
   await getField(page, 'Team name').fill(name);
-  await captureScreen(page, 'team-create');
+  if (screenName) await checkScreen(page, screenName);
   await pressButton(page.getByTestId('screen-CreateTeam'), 'Create team');
   await expect(getTeamScreen(page).getByText('1/30 members')).toBeVisible();
 }
@@ -23,16 +22,15 @@ test('a second check-in on one day is refused', { tag: '@acceptance-07' }, async
   await enableSimulator(page);
   await page.goto('/compete?segment=teams');
   await expect(page.getByText('Open teams', { exact: true })).toBeVisible();
-  await expectAccessible(page);
-  await captureScreen(page, 'teams-empty');
-  await createTeam(page, 'Early Birds');
+  await checkScreen(page, 'teams-empty');
+  await createTeam(page, 'Early Birds', 'team-create');
   const checkInCard = page.getByTestId('check-in-card');
 
   await pressButton(page, 'New task');
   await pressButton(page.getByTestId('task-template-rope-warm-up'), 'Start');
   await pressButton(checkInCard, 'Check in');
   await expect(checkInCard).toContainText('Finish a session today first');
-  await captureScreen(page, 'team-session-required');
+  await checkScreen(page, 'team-session-required');
 
   await test.step('the check-in uploads a session that is waiting to sync', async () => {
     await page.route('**/uploadChanges', (route) => route.abort());
@@ -54,12 +52,11 @@ test('a second check-in on one day is refused', { tag: '@acceptance-07' }, async
   await pressButton(checkInCard, 'Check in');
   await expect(checkInCard).toContainText('already checked in');
   await expect(page.getByTestId('check-in-count')).toHaveText('1/1');
-  await captureScreen(page, 'team-checked-in');
-  await expectAccessible(page);
+  await checkScreen(page, 'team-checked-in');
 
   await pressButton(page, 'Back');
   await expect(page.getByTestId('my-team-row')).toContainText('Checked in');
-  await captureScreen(page, 'teams-list');
+  await checkScreen(page, 'teams-list');
 });
 
 test('an owner sets a task, renames the team, removes a member and hands the team on', async ({
@@ -80,7 +77,7 @@ test('an owner sets a task, renames the team, removes a member and hands the tea
     await getField(memberPage, 'Search teams').fill(suffix.toUpperCase());
     await expect(memberPage.getByRole('heading', { name: 'Results' })).toBeVisible();
     await expect(memberPage.getByTestId('directory-row')).toContainText([`Owls ${suffix}`]);
-    await captureScreen(memberPage, 'team-find');
+    await checkScreen(memberPage, 'team-find');
     await pressButton(memberPage.getByTestId('directory-row'), 'Join');
     await expect(memberPage.getByTestId('member-row')).toHaveCount(2);
     await expect(memberPage.getByRole('button', { name: /New task|Edit team|Disband/ })).toHaveCount(0);
@@ -91,8 +88,7 @@ test('an owner sets a task, renames the team, removes a member and hands the tea
     await getField(page, 'Team target').fill('5');
     await pressButton(page, 'Set task');
     await expect(page.getByTestId('screen-CreateTeamTask').getByRole('alert')).toContainText('10');
-    await captureScreen(page, 'team-task-form');
-    await expectAccessible(page);
+    await checkScreen(page, 'team-task-form');
     await getField(page, 'Team target').fill('２００');
     await pressButton(page, 'Set task');
     await expect(page.getByTestId('task-progress')).toHaveText('0 / 200 jumps');
@@ -105,30 +101,31 @@ test('an owner sets a task, renames the team, removes a member and hands the tea
       '1You130',
       `2${account.profile.nickname}80`,
     ]);
-    await captureScreen(memberPage, 'team-task');
+    await checkScreen(memberPage, 'team-task');
   });
 
   await pressButton(page, 'Edit team');
   await getField(page, 'Team name').fill('Night Owls');
   await page.getByRole('switch', { name: /Open to everyone/ }).click();
-  await captureScreen(page, 'team-edit');
+  await checkScreen(page, 'team-edit');
   await pressButton(page, 'Save');
   await expect(getTeamScreen(page).getByRole('heading', { name: 'Night Owls' })).toBeVisible();
   await expect(getMemberRow(page, 'Robin')).toContainText('Checked in');
-  await captureScreen(page, 'team-owner');
+  await checkScreen(page, 'team-owner');
 
   await test.step('a removed member returns through a link with the new code', async () => {
     await getMemberRow(page, 'Robin').click();
-    await captureScreen(page, 'team-member');
+    await checkScreen(page, 'team-member');
     await pressButton(page, 'Remove from team');
     await pressButton(page, 'Remove');
     await expect(page.getByTestId('member-row')).toHaveCount(1);
     await memberPage.reload();
     await expect(memberPage.getByText('You are not in this team')).toBeVisible();
+    await checkScreen(memberPage, 'team-unavailable');
 
     await memberPage.goto(`/teams/join/${await page.getByTestId('short-code').textContent()}`);
     await expect(memberPage.getByText('Night Owls')).toBeVisible();
-    await captureScreen(memberPage, 'team-invitation');
+    await checkScreen(memberPage, 'team-invitation');
     await pressButton(memberPage, 'Join team');
     await expect(memberPage.getByTestId('member-row')).toHaveCount(2);
   });
@@ -142,11 +139,18 @@ test('an owner sets a task, renames the team, removes a member and hands the tea
   });
 
   await getMemberRow(page, 'Robin').click();
-  await pressButton(page, 'Make owner');
-  await pressButton(page, 'Transfer');
+  await test.step('a transfer whose reply is lost can be repeated', async () => {
+    await page.route('**/transferTeam', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await pressButton(page, 'Make owner');
+    await pressButton(page, 'Transfer');
+    await expect(page.getByRole('alert')).toContainText('Needs connection');
+    await pressButton(page, 'Make owner');
+    await pressButton(page, 'Transfer');
+    await expect(page.getByRole('button', { name: 'Make owner' })).toBeHidden();
+  });
   await expect(getMemberRow(page, 'Robin')).toContainText('Owner');
   await pressButton(page, 'Leave team');
-  await captureScreen(page, 'team-leave');
+  await checkScreen(page, 'team-leave');
   await pressButton(page, 'Leave');
   await expect(page.getByText('Move more with a team')).toBeVisible();
 

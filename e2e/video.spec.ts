@@ -1,10 +1,10 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { getAdminFirestore } from '@/dev/getAdminFirestore';
 import { MEDIA_DIRECTORY } from '@/dev/paths';
 import { runScheduledJobs } from '@/dev/testing/httpClient';
 
-import { getAdminFirestore } from './support/accounts';
 import {
   advanceTime,
   enableSimulator,
@@ -14,9 +14,8 @@ import {
   setBehavior,
   startSession,
 } from './support/activity';
-import { captureScreen } from './support/captureScreen';
+import { checkScreen } from './support/checkScreen';
 import { openDevPanel, pressButton } from './support/controls';
-import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/test';
 import { decodeVideoFile, downloadFile, installShareSheet } from './support/videos';
 
@@ -44,7 +43,7 @@ async function recordSession(page) {
   await startSession(page);
   await playFrames(page, 20);
   await playToResult(page);
-  await expect(page.getByRole('button', { name: 'Save video' })).toBeEnabled();
+  await expect(page.getByTestId('video-row')).toContainText('On this device');
 }
 
 async function setUploadBehavior(page, behavior) {
@@ -63,7 +62,7 @@ test(
     await expect(getToggle(page)).not.toBeChecked();
     await getToggle(page).check();
     await expect(page.getByText('Without sound')).toBeVisible();
-    await captureScreen(page, 'video-setup');
+    await checkScreen(page, 'video-setup');
     await setBehavior(page, 'standing');
     await startSession(page);
     await expect(getBadge(page)).toBeVisible();
@@ -78,7 +77,7 @@ test(
     }
     await setBehavior(page, 'skilled');
     await advanceTime(page, 20);
-    await captureScreen(page, 'video-recording');
+    await checkScreen(page, 'video-recording');
     await playToResult(page);
     await expect(getBadge(page)).toBeHidden();
 
@@ -87,7 +86,7 @@ test(
       'Save video',
       testInfo.outputPath('video.mp4'),
     );
-    await captureScreen(page, 'video-result');
+    await checkScreen(page, 'video-result');
     const { streams, frames } = decodeVideoFile(videoPath);
     expect(streams).toMatchObject([{ codec_name: 'h264' }]);
     const findChangesMs = ({ x, y }, threshold) => {
@@ -140,8 +139,7 @@ test('a video survives a reload, uploads, plays on a second device and is delete
   await expect(rows.last()).toContainText('Uploading');
   await setUploadBehavior(page, 'Refuse');
   await expect(rows.last()).toContainText('Upload failed');
-  await captureScreen(page, 'videos');
-  await expectAccessible(page);
+  await checkScreen(page, 'videos');
   await setUploadBehavior(page, 'Succeed');
   await pressButton(rows.last(), 'Retry upload');
   await expect(rows.last()).toContainText('Uploaded');
@@ -154,7 +152,7 @@ test('a video survives a reload, uploads, plays on a second device and is delete
   await expect(secondDevice.getByTestId('video-row')).toHaveCount(1);
   await pressButton(secondDevice, /Uploaded/);
   await expect(secondDevice.locator('video')).toHaveJSProperty('videoWidth', 960);
-  await captureScreen(secondDevice, 'video-player');
+  await checkScreen(secondDevice, 'video-player');
   const copyPath = await downloadFile(
     secondDevice.getByTestId('screen-Video'),
     'Save video',
@@ -162,9 +160,10 @@ test('a video survives a reload, uploads, plays on a second device and is delete
   );
   expect(readFileSync(copyPath).equals(readFileSync(join(remoteDirectory, remoteName)))).toBe(true);
   await pressButton(secondDevice.getByTestId('screen-Video'), 'Delete video');
+  await checkScreen(secondDevice, 'video-delete');
   await pressButton(secondDevice.getByRole('dialog'), 'Delete');
   await expect(secondDevice.getByText('No videos yet')).toBeVisible();
-  await captureScreen(secondDevice, 'videos-empty');
+  await checkScreen(secondDevice, 'videos-empty');
   await expect.poll(() => readdirSync(remoteDirectory)).toEqual([]);
   await expect.poll(async () => (await serverVideos.get()).size).toBe(0);
 
@@ -195,11 +194,16 @@ test('low storage ends the recording but not the session, which is shared as a p
   await advanceTime(page, 5, 'running');
   await expectPhase(page, 'running');
   await expect(getBadge(page)).toBeHidden();
-  await captureScreen(page, 'video-low-storage');
+  await checkScreen(page, 'video-low-storage');
   await playToResult(page);
+  expect(await page.getByRole('button', { name: 'Share' }).isEnabled(), 'Share is enabled at once').toBe(
+    true,
+  );
   expect(await readResult(page, 'value')).toBeGreaterThan(50);
   await expect(page.getByText('less than 200 MB')).toBeAttached();
   await expect(page.getByRole('button', { name: 'Save video' })).toBeHidden();
+  await page.getByText('less than 200 MB').scrollIntoViewIfNeeded();
+  await checkScreen(page, 'video-stopped');
 
   const card = readFileSync(
     await downloadFile(page.getByTestId('activity-finished'), 'Share', testInfo.outputPath('card.png')),

@@ -1,11 +1,7 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { getChromiumLaunchOptions } from '@/scripts/chromium';
 
 import { expect, test as base } from './support/test';
+import { createVideoCameraArguments } from './support/videoCamera';
 import { decodeVideoFile, downloadFile } from './support/videos';
 
 /** Grey, with a blue patch on the left of the unmirrored image. */
@@ -14,26 +10,8 @@ const CAMERA_IMAGE = 'color=gray:s=304x540:r=30:d=0.2,drawbox=x=0:y=330:w=80:h=8
 const test = base.extend({
   permissions: [['camera', 'microphone'], { scope: 'test' }],
   async launchOptions({ browserName: _browserName }, provide) {
-    const temporaryDirectory = mkdtempSync(join(tmpdir(), 'hopcade-camera-'));
-    const cameraPath = join(temporaryDirectory, 'camera.y4m');
-    execFileSync('ffmpeg', [
-      '-v',
-      'error',
-      '-f',
-      'lavfi',
-      '-i',
-      CAMERA_IMAGE,
-      '-pix_fmt',
-      'yuv420p',
-      cameraPath,
-    ]);
-    await provide(
-      getChromiumLaunchOptions([
-        '--use-fake-device-for-media-stream',
-        `--use-file-for-fake-video-capture=${cameraPath}`,
-      ]),
-    );
-    rmSync(temporaryDirectory, { recursive: true });
+    const cameraArguments = createVideoCameraArguments(['-f', 'lavfi', '-i', CAMERA_IMAGE], 'y4m');
+    await provide(getChromiumLaunchOptions(cameraArguments));
   },
 });
 

@@ -8,8 +8,12 @@ import { computeSum } from '@/core/math/scalar';
 
 const PLATFORMS = ['web', 'ios', 'android'];
 const HOME_SOURCE = 'app/tabs/HomeScreen.tsx';
-/** Home's lazy chunks: the screen, and the larger of the two languages. */
-const HOME_CHUNK_SOURCES = [HOME_SOURCE, 'lib/i18n/simplifiedChinese.ts'];
+/** Home's lazy chunks: the screen, the larger of the two languages, and the SQLite worker. */
+const HOME_CHUNK_SOURCES = [
+  HOME_SOURCE,
+  'lib/i18n/simplifiedChinese.ts',
+  'node_modules/expo-sqlite/web/worker.ts',
+];
 const MAX_HOME_GZIP_BYTES = 700_000;
 
 interface Bundle {

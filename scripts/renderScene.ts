@@ -1,11 +1,14 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { z } from 'zod';
+
 import { RULES_LOADERS } from '@/core/activities/rulesRegistry';
 import { playerModeSchema } from '@/core/schemas/session';
 import { createSession } from '@/core/session/createSession';
 import { createSettings } from '@/core/session/createSettings';
 import type { Session } from '@/core/session/types';
+import { UNIT_SYSTEMS } from '@/core/units/units';
 import { SKILLED_PLAYERS, type GameId } from '@/dev/bots/botRegistry';
 import { createTranslator } from '@/dev/rendering/createTranslator';
 import { drawSessionPreview } from '@/dev/rendering/drawSessionPreview';
@@ -13,8 +16,9 @@ import { createNodeRenderer } from '@/dev/rendering/nodeRenderer';
 import { simulateSession } from '@/dev/simulation/simulateSession';
 import { OVERLAY_LOADERS } from '@/overlays/overlayRegistry';
 
-const USAGE = `Usage: npm run render-scene -- <game> <output.png> [--at 5,15,30] [--players solo] [--seed 1] [--variant name] [--language en]
+const USAGE = `Usage: npm run render-scene -- <game> <output.png> [--at 5,15,30] [--players solo] [--seed 1] [--variant name] [--language en] [--units metric]
 Plays a game with the simulated player and draws Setup and each second of --at side by side.
+A negative second, as in --at=-1,5, is in the countdown.
 Games: ${Object.keys(SKILLED_PLAYERS).join(', ')}`;
 
 const CELL_GAP = 8;
@@ -28,16 +32,17 @@ async function renderContactSheet(): Promise<void> {
       seed: { type: 'string', default: '1' },
       variant: { type: 'string' },
       language: { type: 'string', default: 'en' },
+      units: { type: 'string', default: 'metric' },
     },
   });
   const [gameId, outputPath] = positionals as [GameId, string?];
   if (!(gameId in SKILLED_PLAYERS) || !outputPath) throw new Error(USAGE);
-  const { createBot, settings: overrides } = SKILLED_PLAYERS[gameId];
+  const { createBot } = SKILLED_PLAYERS[gameId];
   const settings = createSettings(gameId, {
-    ...overrides,
     ...(values.variant && { variant: values.variant }),
     playerMode: playerModeSchema.parse(values.players),
     seed: Number(values.seed),
+    unitSystem: z.enum(UNIT_SYSTEMS).parse(values.units),
   });
   const [rules, overlay] = [RULES_LOADERS[gameId](), OVERLAY_LOADERS[gameId]()];
   const renderImage = await createNodeRenderer();
@@ -70,7 +75,8 @@ async function renderContactSheet(): Promise<void> {
       maxDurationSec: Math.max(...timesSec) + 1,
       onFrame(session) {
         const timeSec = timesSec.at(cellIndex - 1);
-        if (timeSec !== undefined && (session.elapsedMs >= timeSec * 1000 || session.phase === 'finished'))
+        const timeMs = session.phase === 'countdown' ? -session.countdownRemainingMs : session.elapsedMs;
+        if (timeSec !== undefined && (timeMs >= timeSec * 1000 || session.phase === 'finished'))
           drawCell(session);
       },
     });

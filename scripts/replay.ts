@@ -61,7 +61,7 @@ function createActivityReplay(id: string, seedText: string): Replay {
   };
 }
 
-async function replayTraces(): Promise<void> {
+function replayTraces(): void {
   const { values, positionals: paths } = parseArgs({
     allowPositionals: true,
     options: {
@@ -76,7 +76,9 @@ async function replayTraces(): Promise<void> {
   for (const path of paths) console.log(JSON.stringify(replay(readTrace(path))));
 }
 
-replayTraces().catch((error: Error) => {
-  console.error(error.message);
+try {
+  replayTraces();
+} catch (error) {
+  console.error((error as Error).message);
   process.exitCode = 2;
-});
+}

@@ -9,8 +9,11 @@ import type { Billing } from '@/lib/membership/billing';
 
 import type { FakeStoreCommand, FakeStoreRequest, FakeSubscription } from './fakeStoreProtocol';
 
-/** `interrupt` charges and never answers, like an app that is killed while the store's sheet is open. */
-export type FakePurchaseBehavior = 'succeed' | 'fail' | 'cancel' | 'defer' | 'interrupt';
+/**
+ * `interrupt` charges and never answers, like an app that is killed while the store's sheet is open.
+ * `unavailable` is a build without a store adapter.
+ */
+export type FakePurchaseBehavior = 'succeed' | 'fail' | 'cancel' | 'defer' | 'interrupt' | 'unavailable';
 
 interface FakeBillingState {
   behavior: FakePurchaseBehavior;
@@ -41,7 +44,7 @@ export async function callFakeStore(command: FakeStoreCommand): Promise<FakeSubs
   return (await sendRequest({ ...command, storeAccountId })).data;
 }
 
-export const FAKE_BILLING: Billing = {
+const FAKE_BILLING: Billing = {
   managementUrl: 'https://store.hopcade.test/subscriptions',
   termsUrl: 'https://hopcade.test/terms',
   privacyUrl: 'https://hopcade.test/privacy',
@@ -64,3 +67,7 @@ export const FAKE_BILLING: Billing = {
   },
   getEntitlement: async () => (await callFakeStore({ action: 'read' }))?.entitlement ?? null,
 };
+
+export function getFakeBilling(): Billing | null {
+  return fakeBillingStore.getState().behavior === 'unavailable' ? null : FAKE_BILLING;
+}

@@ -1,6 +1,6 @@
 import type { Entitlement, MembershipPeriod } from '@/core/membership/entitlement';
 
-export type FakeSubscriptionAction = 'renew' | 'cancelRenewal' | 'expire' | 'refund';
+type FakeSubscriptionAction = 'renew' | 'cancelRenewal' | 'expire' | 'refund';
 
 export type FakeStoreCommand =
   { action: 'purchase'; period: MembershipPeriod } | { action: 'read' | FakeSubscriptionAction };

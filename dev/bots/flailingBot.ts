@@ -13,9 +13,9 @@ import type { Bot } from '../simulation/types';
 
 function createRandomPosture(random: Random): Posture {
   const createHand = (): Vector3 => {
-    const angle = random.getNumber(0, 2 * Math.PI);
+    const angleRad = random.getNumber(0, 2 * Math.PI);
     const reach = random.getNumber(0.15, 0.33);
-    return [Math.cos(angle) * reach, Math.sin(angle) * reach, 0.05];
+    return [Math.cos(angleRad) * reach, Math.sin(angleRad) * reach, 0.05];
   };
   const x = random.getNumber(-0.12, 0.12);
   const getFootHeight = (): number => ANKLE_HEIGHT + Math.max(0, random.getNumber(-0.4, 0.15));

@@ -20,7 +20,7 @@ export const HURDLE_RUN_PLAYER: SkilledPlayer<HurdleRunState> = {
   createBot() {
     const movementPlayer = createMovementPlayer();
     let laneIndex = CENTER_LANE_INDEX;
-    let answeredRowIndex = -1;
+    let handledRowIndex = -1;
     return ({ session: { state }, actionTimeMs }) => {
       const { row, move, remainingMs } = getNextMove(state.course, state.runner);
       if (row.obstacles[laneIndex] === 'barrier')
@@ -28,9 +28,9 @@ export const HURDLE_RUN_PLAYER: SkilledPlayer<HurdleRunState> = {
       if (
         (move === 'jump' || move === 'duck') &&
         remainingMs <= MOVE_LEAD_MS &&
-        row.index !== answeredRowIndex
+        row.index !== handledRowIndex
       ) {
-        answeredRowIndex = row.index;
+        handledRowIndex = row.index;
         movementPlayer.startMovement(
           move === 'jump' ? JUMP_ANIMATION : DUCK_ANIMATION,
           actionTimeMs,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import type { MealEntry } from '@/core/schemas/meal';
 import type { SessionRecord } from '@/core/schemas/session';
 
@@ -24,7 +25,7 @@ export function createSampleSession(overrides: Partial<SessionRecord> = {}): Ses
     isCompleted: true,
     calories: durationSec / 5,
     seed: 1,
-    rulesVersion: 1,
+    rulesVersion: ACTIVITY_DEFINITIONS[overrides.activity ?? 'rope'].rulesVersion,
     countTimeline: createTimeline(count),
     scoreTimeline: createTimeline(score),
     frameCount: durationSec * 30,

@@ -1,5 +1,5 @@
 import { createFakeReceiptVerifier } from '@/dev/billing/fakeStore';
-import { getFakeStoreFirestore } from '@/dev/billing/getFakeStoreFirestore';
+import { getAdminFirestore } from '@/dev/getAdminFirestore';
 import { LOOPBACK_HOST, PORTS } from '@/dev/ports';
 import type { ServerDependencies } from '@/functions/dependencies';
 
@@ -13,7 +13,7 @@ export function createDevDependencies(): ServerDependencies {
       smsRouteUrl: `http://${LOOPBACK_HOST}:${PORTS.inbox}/sms`,
       smsRouteToken: 'development-sms-token',
     }),
-    receiptVerifier: createFakeReceiptVerifier(getFakeStoreFirestore),
+    receiptVerifier: createFakeReceiptVerifier(getAdminFirestore),
     mediaRemover: null,
   };
 }

@@ -5,7 +5,7 @@ import type { ScheduleFunction } from 'firebase-functions/scheduler';
 
 import { handleFakeStoreRequest } from '@/dev/billing/fakeStore';
 import type { FakeStoreRequest } from '@/dev/billing/fakeStoreProtocol';
-import { getFakeStoreFirestore } from '@/dev/billing/getFakeStoreFirestore';
+import { getAdminFirestore } from '@/dev/getAdminFirestore';
 import { createFakeMediaRemover } from '@/dev/media/createFakeMediaRemover';
 import { createFunctions } from '@/functions/createFunctions';
 import { SCHEDULED_JOBS } from '@/functions/scheduledJobs';
@@ -26,7 +26,7 @@ const runScheduledJobs = onRequest(async (_request, response) => {
 
 /** Stands in for the servers of an app store. */
 const fakeStore = onCall<FakeStoreRequest>(({ data }) =>
-  handleFakeStoreRequest(getFakeStoreFirestore(), data, Date.now()),
+  handleFakeStoreRequest(getAdminFirestore(), data, Date.now()),
 );
 
 export const functions = { ...appFunctions, fakeStore, runScheduledJobs };

@@ -20,6 +20,7 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => undefined,
   createAudioPlayer: () => ({
     currentTime: 0,
+    addListener: () => ({ remove: jest.fn() }),
     play: jest.fn(),
     pause: jest.fn(),
     seekTo: async () => undefined,

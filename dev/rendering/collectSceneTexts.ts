@@ -6,6 +6,7 @@ import { drawSessionPreview } from './drawSessionPreview';
 import { createNodeRenderer } from './nodeRenderer';
 
 const SCREEN = { width: 96, height: 54 };
+const LAYER_SCALE = 0.1;
 const FRAMES_PER_DRAWING = 45;
 
 /** Plays and draws a session, and returns every text that it shows or speaks. A missing key throws. */
@@ -28,7 +29,11 @@ export async function collectSceneTexts(
     onFrame(session) {
       for (const cue of session.audioCues.splice(0)) if (cue.type === 'speech') collectText(cue.message);
       if (frameCount++ % FRAMES_PER_DRAWING > 0) return;
-      renderImage(SCREEN, (painter) => drawSessionPreview(painter, SCREEN, session, overlay, collectText));
+      renderImage(
+        SCREEN,
+        (painter) => drawSessionPreview(painter, SCREEN, session, overlay, collectText),
+        LAYER_SCALE,
+      );
     },
   });
   return [...texts];

@@ -9,7 +9,7 @@ import { createSkiaPainter } from '@/overlays/painter/skiaPainter';
 import { createSkiaResources, type SkiaApi } from '@/overlays/painter/skiaResources';
 import type { Painter } from '@/overlays/painter/types';
 
-export interface RenderedImage {
+interface RenderedImage {
   /** RGBA, row by row. */
   pixels: Uint8Array;
   encodePng(): Uint8Array;

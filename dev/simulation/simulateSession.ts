@@ -1,5 +1,4 @@
 import type { ActivityRules } from '@/core/activities/types';
-import { createRandom } from '@/core/math/random';
 import type { SessionRecord } from '@/core/schemas/session';
 import { createRecord } from '@/core/session/createRecord';
 import { createSession } from '@/core/session/createSession';
@@ -7,8 +6,7 @@ import { createSessionRunner } from '@/core/session/sessionRunner';
 import type { Session, SessionSettings } from '@/core/session/types';
 import type { PoseFrame } from '@/core/pose/types';
 
-import { createSimulatedBody } from './simulatedBody';
-import { capturePose, getCameraAspectRatio, getPlacement } from './simulatedCamera';
+import { createSimulatedPlayers } from './simulatedPlayers';
 import type { Bot } from './types';
 
 export const SAMPLE_IDENTITY = {
@@ -37,10 +35,8 @@ export function simulateSession<State>(options: SimulationOptions<State>): {
 } {
   const { settings, posesPerSec = 30, maxDurationSec = 420 } = options;
   const session = createSession(settings, options.rules);
-  const { stage, players } = session;
   const runner = createSessionRunner(session, 0);
-  const noise = createRandom(settings.seed + 1);
-  const bodies = players.map((player) => createSimulatedBody(options.createBot(player.index)));
+  const players = createSimulatedPlayers(session, options.createBot);
   runner.dispatchInput({ type: 'start', countdownMs: 3000 });
 
   for (
@@ -49,11 +45,7 @@ export function simulateSession<State>(options: SimulationOptions<State>): {
     timestampMs += 1000 / posesPerSec
   ) {
     runner.advanceTo(timestampMs);
-    const poses = bodies.map((body, index) => {
-      const placement = getPlacement(stage, index, players.length, settings.heightCm);
-      return capturePose(body.getPosture(session, index, placement), placement, stage, noise);
-    });
-    const frame = { timestampMs, aspectRatio: getCameraAspectRatio(stage), poses };
+    const frame = players.captureFrame(timestampMs);
     const deliveredFrame = options.transformFrame ? options.transformFrame(frame) : frame;
     if (deliveredFrame) runner.processFrame(deliveredFrame, timestampMs + CAMERA_LATENCY_MS);
     options.onFrame?.(session, frame);

@@ -38,7 +38,7 @@ function limitSpeed(from: Posture, to: Posture, elapsedSec: number): Posture {
 }
 
 export function createSimulatedBody<State>(bot: Bot<State>): SimulatedBody<State> {
-  const intentions = [{ timeMs: 0, posture: STANDING_POSTURE }];
+  const queuedPostures = [{ timeMs: 0, posture: STANDING_POSTURE }];
   let posture = STANDING_POSTURE;
   let previousTimeMs = 0;
   return {
@@ -48,9 +48,12 @@ export function createSimulatedBody<State>(bot: Bot<State>): SimulatedBody<State
       if (timeMs === previousTimeMs) return posture;
       const actionTimeMs = timeMs + REACTION_TIME_MS;
       const player = session.players[playerIndex];
-      intentions.push({ timeMs: actionTimeMs, posture: bot({ session, player, placement, actionTimeMs }) });
-      while (intentions[1].timeMs <= timeMs) intentions.shift();
-      const [from, to] = intentions;
+      queuedPostures.push({
+        timeMs: actionTimeMs,
+        posture: bot({ session, player, placement, actionTimeMs }),
+      });
+      while (queuedPostures[1].timeMs <= timeMs) queuedPostures.shift();
+      const [from, to] = queuedPostures;
       const intended = interpolatePosture(
         from.posture,
         to.posture,

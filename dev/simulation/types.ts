@@ -1,7 +1,7 @@
 import type { Posture } from '@/core/animation/posture';
 import type { Placement } from '@/core/animation/projectPosture';
 import type { SessionRecord } from '@/core/schemas/session';
-import type { Session, SessionPlayer, SessionSettings } from '@/core/session/types';
+import type { Session, SessionPlayer } from '@/core/session/types';
 
 export interface BotView<State> {
   session: Readonly<Session<State>>;
@@ -18,6 +18,4 @@ export type Bot<State = unknown> = (view: BotView<State>) => Posture;
 export interface SkilledPlayer<State = unknown> {
   createBot(): Bot<State>;
   hasWon(record: SessionRecord): boolean;
-  /** Overrides of the activity's standard mode. */
-  settings?: Partial<SessionSettings>;
 }

@@ -10,11 +10,9 @@ import { STAGE_SIZES } from '@/core/session/stage';
 import type { Session, SessionPlayer } from '@/core/session/types';
 import { getConnectedController } from '@/lib/session/sessionController';
 
-import { SKILLED_PLAYERS } from '../bots/botRegistry';
-import { TRAINING_BOTS } from '../bots/trainingBots';
+import { createSkilledBot } from '../simulation/createSkilledBot';
 import { createSimulatedBody, type SimulatedBody } from '../simulation/simulatedBody';
 import { capturePose, getCameraAspectRatio, getPlacement } from '../simulation/simulatedCamera';
-import type { SkilledPlayer } from '../simulation/types';
 import { getManualPosture } from './manualControl';
 import { simulatorStore, type SimulatedPlayer } from './simulatorStore';
 
@@ -29,12 +27,9 @@ const startPostures = new WeakMap<SimulatedPlayer, Posture>();
 const latestPostures = [STANDING_POSTURE, STANDING_POSTURE];
 
 function getSkilledPosture(session: Session, playerIndex: number, placement: Placement): Posture {
-  const skilledPlayers: Partial<Record<string, SkilledPlayer>> = SKILLED_PLAYERS;
-  const { activityId } = session.settings;
-  const createBot = skilledPlayers[activityId]?.createBot ?? TRAINING_BOTS[activityId];
-  if (!createBot) return STANDING_POSTURE;
   const player = session.players[playerIndex];
-  const body = skilledBodies.get(player) ?? createSimulatedBody(createBot());
+  const body =
+    skilledBodies.get(player) ?? createSimulatedBody(createSkilledBot(session.settings.activityId));
   skilledBodies.set(player, body);
   return body.getPosture(session, playerIndex, placement);
 }

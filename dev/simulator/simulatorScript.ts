@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import type { SessionPhase } from '@/core/session/types';
 import { getDatabase } from '@/lib/db/currentDatabase';
 import { getConnectedController } from '@/lib/session/sessionController';
@@ -22,6 +24,10 @@ export const SIMULATOR_SCRIPT = {
   advanceTime,
   /** Resolves once every queued database write has been committed. */
   waitForDatabase: (): Promise<void> => getDatabase().write('silent', async () => undefined),
+  /** Makes SQLite refuse every write, as it does on a full disk. */
+  async setDatabaseReadOnly(isReadOnly: boolean): Promise<void> {
+    await getDatabase().read((executor) => executor.run(sql.raw(`PRAGMA query_only = ${isReadOnly}`)));
+  },
   getController: getConnectedController,
 };
 

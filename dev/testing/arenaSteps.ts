@@ -3,7 +3,7 @@ import type { Progress } from '@/core/arena/progress';
 import { ARENA_RULES_VERSION, type RoomOptions } from '@/core/arena/room';
 import { MATCH_COUNTDOWN_MS } from '@/core/arena/timing';
 
-import type { TestServer, TestUser } from './createTestServer';
+import type { TestServer, TestUser } from './createInProcessServer';
 import { grantMembership } from './grantMembership';
 
 export const TEST_ROOM_OPTIONS: RoomOptions = {

@@ -1,11 +1,10 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-
-import { expect } from 'vitest';
 
 import type { SessionRecord } from '@/core/schemas/session';
 import { storeSampleSessions } from '@/dev/seed/storeSampleSessions';
 
-import type { TestServer, TestUser } from './createTestServer';
+import type { TestServer, TestUser } from './createInProcessServer';
 
 export function uploadSessions(
   server: TestServer,
@@ -26,10 +25,13 @@ export async function deleteSessions(
     sentAt: new Date(server.clock.nowMs).toISOString(),
     changes: sessions.map(({ id }) => ({ type: 'session', id, revision: 1, data: null })),
   });
-  expect(results).toEqual(sessions.map(() => ({ status: 'applied' })));
+  assert.deepEqual(
+    results,
+    sessions.map(() => ({ status: 'applied' })),
+  );
 }
 
-export async function makeFriends(sender: TestUser, recipient: TestUser): Promise<void> {
+export async function createFriendship(sender: TestUser, recipient: TestUser): Promise<void> {
   const { code } = await recipient.call('getFriends', {});
   await sender.call('requestFriend', { code });
   await recipient.call('updateFriend', { userId: sender.userId, action: 'accept' });

@@ -4,6 +4,6 @@ import type { SessionSettings } from '@/core/session/types';
 import type { UnitSystem } from '@/core/units/units';
 
 export function createFitnessTestSettings(unitSystem: UnitSystem = 'metric'): SessionSettings {
-  const parameters: TestParameters = { subject: { gender: 'female', ageYears: 30 }, unitSystem };
-  return createSettings('fitness-test', { parameters });
+  const parameters: TestParameters = { subject: { gender: 'female', ageYears: 30 } };
+  return createSettings('fitness-test', { parameters, unitSystem });
 }

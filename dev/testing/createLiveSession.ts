@@ -3,14 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand';
 
 import { RULES_LOADERS } from '@/core/activities/rulesRegistry';
-import { createRandom } from '@/core/math/random';
 import { createSession } from '@/core/session/createSession';
 import { createSessionRunner } from '@/core/session/sessionRunner';
 import type { SessionSettings } from '@/core/session/types';
-import { SKILLED_PLAYERS, type GameId } from '@/dev/bots/botRegistry';
-import { TRAINING_BOTS } from '@/dev/bots/trainingBots';
-import { createSimulatedBody } from '@/dev/simulation/simulatedBody';
-import { capturePose, getCameraAspectRatio, getPlacement } from '@/dev/simulation/simulatedCamera';
+import { createSkilledBot } from '@/dev/simulation/createSkilledBot';
+import { createSimulatedPlayers } from '@/dev/simulation/simulatedPlayers';
 import { CAMERA_LATENCY_MS } from '@/dev/simulation/simulateSession';
 import type { SessionController } from '@/lib/session/sessionController';
 
@@ -24,16 +21,9 @@ export interface LiveSession extends Pick<SessionController, 'id' | 'session' | 
 }
 
 /** A session in Setup, in front of skilled simulated players. */
-export async function createLiveSession(settings: SessionSettings): Promise<LiveSession> {
+export function createLiveSession(settings: SessionSettings): LiveSession {
   const session = createSession(settings, RULES_LOADERS[settings.activityId]());
-  const { stage, players } = session;
-  const createBot =
-    TRAINING_BOTS[settings.activityId] ?? SKILLED_PLAYERS[settings.activityId as GameId].createBot;
-  const bodies = players.map(() => createSimulatedBody(createBot()));
-  const placements = players.map(({ index }) =>
-    getPlacement(stage, index, players.length, settings.heightCm),
-  );
-  const noise = createRandom(1);
+  const players = createSimulatedPlayers(session, () => createSkilledBot(settings.activityId));
   let timeMs = 1000;
   const runner = createSessionRunner(session, timeMs);
 
@@ -46,13 +36,7 @@ export async function createLiveSession(settings: SessionSettings): Promise<Live
     async playUntil(isDone) {
       while (!isDone() && session.phase !== 'finished') {
         timeMs += POSE_INTERVAL_MS;
-        const poses = placements.map((placement, index) =>
-          capturePose(bodies[index].getPosture(session, index, placement), placement, stage, noise),
-        );
-        runner.processFrame(
-          { timestampMs: timeMs - CAMERA_LATENCY_MS, aspectRatio: getCameraAspectRatio(stage), poses },
-          timeMs,
-        );
+        runner.processFrame(players.captureFrame(timeMs - CAMERA_LATENCY_MS), timeMs);
         await Promise.resolve();
       }
     },

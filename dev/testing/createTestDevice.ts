@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { profileSchema } from '@/core/schemas/profile';
 import { openMemoryDatabase } from '@/dev/database/openMemoryDatabase';
 import { getUserReference } from '@/functions/userDocuments';
 import type { SyncOptions } from '@/lib/sync/syncAccount';
 
-import type { TestServer, TestUser } from './createTestServer';
+import type { TestServer, TestUser } from './createInProcessServer';
 
 /** Returns the options of `syncAccount` for a new device of `user`, whose clock is `clockSkewMs` ahead. */
 export async function createTestDevice(
@@ -30,7 +29,6 @@ export async function createTestDevice(
         const entries = Object.entries(fields).map(([field, value]) => [field, value ?? FieldValue.delete()]);
         await userReference.set(Object.fromEntries(entries), { merge: true });
       },
-      downloadProfile: async () => profileSchema.optional().parse((await userReference.get()).data()) ?? null,
     },
   };
 }

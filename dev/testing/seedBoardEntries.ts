@@ -1,5 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
+import { ROPE_DEFINITION } from '@/core/activities/rope/definition';
 import { LEADERBOARD_ROW_COUNT } from '@/core/competition/leaderboard';
 import { getBoardEntries } from '@/functions/leaderboard/boardEntries';
 import { HISTOGRAM_SHARD_COUNT, updateHistogram } from '@/functions/leaderboard/histogram';
@@ -23,7 +24,7 @@ export async function seedBoardEntries(board: DocumentReference, values: number[
           userId,
           value,
           sessionId: '',
-          rulesVersion: 1,
+          rulesVersion: ROPE_DEFINITION.rulesVersion,
           level: 1,
           isListed: true,
           deleteAt: null,

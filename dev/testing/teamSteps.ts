@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { TaskGoal } from '@/core/teams/teamTask';
 
-import type { TestUser } from './createTestServer';
+import type { TestUser } from './createInProcessServer';
 
 /** Returns the id of a new listed team that `members` joined in order. */
 export async function createTestTeam(owner: TestUser, ...members: TestUser[]): Promise<string> {

@@ -12,12 +12,11 @@ import { DEV_PANELS } from './devPanels';
 export function DevToolbar({ children }: { children: ReactNode }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [panelIndex, setPanelIndex] = useState(0);
-  const Panel = DEV_PANELS[panelIndex]?.Panel;
+  const { Panel } = DEV_PANELS[panelIndex];
 
   return (
     <View style={styles.root}>
       {children}
-      {DEV_PANELS.map(({ title, Overlay }) => Overlay && <Overlay key={title} />)}
       <Touchable
         aria-label="Developer tools"
         testID="dev-toolbar-handle"
@@ -38,7 +37,9 @@ export function DevToolbar({ children }: { children: ReactNode }): ReactElement 
             />
           ))}
         </View>
-        <Suspense fallback={<LoadingState />}>{Panel && <Panel onClose={() => setIsOpen(false)} />}</Suspense>
+        <Suspense fallback={<LoadingState />}>
+          <Panel onClose={() => setIsOpen(false)} />
+        </Suspense>
       </Sheet>
     </View>
   );

@@ -8,8 +8,6 @@ export interface DevPanelProps {
 interface DevPanel {
   title: string;
   Panel: ComponentType<DevPanelProps>;
-  /** Stays mounted above the app while the sheet is closed. */
-  Overlay?: ComponentType;
 }
 
 export const DEV_PANELS: DevPanel[] = [

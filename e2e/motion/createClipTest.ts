@@ -12,7 +12,10 @@ export function createClipTest(clipName: string): typeof test {
     permissions: ['camera'],
     launchOptions: [
       ({ launchOptions }, provide) =>
-        provide({ ...launchOptions, ...getChromiumLaunchOptions(createVideoCameraArguments(clipPath)) }),
+        provide({
+          ...launchOptions,
+          ...getChromiumLaunchOptions(createVideoCameraArguments(['-i', clipPath])),
+        }),
       { scope: 'worker' },
     ],
   });

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
-import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, createUserWithEmailAndPassword, getAuth } from 'firebase/auth';
 
 import type { Profile } from '@/core/schemas/profile';
-import { createEmulatorApp } from '@/dev/createEmulatorApp';
-import { createDevFirebaseSettings, DEV_PROJECT_ID } from '@/dev/firebaseSettings';
+import { createDevFirebaseSettings } from '@/dev/firebaseSettings';
+import { getAdminFirestore } from '@/dev/getAdminFirestore';
 import { LOOPBACK_HOST, PORTS } from '@/dev/ports';
 import { createTestProfile } from '@/dev/testing/createTestProfile';
 import { TEST_PASSWORD } from '@/dev/testLogins';
@@ -24,14 +23,6 @@ export interface TestAccount {
 
 const { options: FIREBASE_OPTIONS } = createDevFirebaseSettings(LOOPBACK_HOST);
 const USER_STORAGE_KEY = `firebase:authUser:${FIREBASE_OPTIONS.apiKey}:[DEFAULT]`;
-
-let adminFirestore: Firestore | undefined;
-
-/** Returns the app's emulated database with the server's privileges. */
-export function getAdminFirestore(): Firestore {
-  adminFirestore ??= getFirestore(createEmulatorApp(DEV_PROJECT_ID));
-  return adminFirestore;
-}
 
 export function createRandomEmail(): string {
   return `player-${randomUUID().slice(-12)}@example.com`;

@@ -6,7 +6,7 @@ import { pressButton } from './controls';
 
 const DOWNSCALE_FACTOR = 4;
 
-export interface DecodedFrame {
+interface DecodedFrame {
   timeMs: number;
   /** Returns red, green and blue at a position in the video's pixels. */
   getColor(x: number, y: number): number[];

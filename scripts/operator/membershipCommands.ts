@@ -29,7 +29,10 @@ export async function grantPeriod(
   const startMs = current && hasActiveMembership(current, nowMs) ? Date.parse(current.expiresAt) : nowMs;
   const grant = { active: true, period, expiresAt: addPeriod(startMs, period) };
   const { expiresAt } = await saveOperatorGrant(firestore, userId, grant, nowMs);
-  return `${userId} is a member until ${expiresAt}.`;
+  const warning = current?.willRenew
+    ? ' The store still bills the subscription until the user cancels it.'
+    : '';
+  return `${userId} is a member until ${expiresAt}.${warning}`;
 }
 
 /** Ends the grant and the paid period of each store subscription. Returns the operator's message. */

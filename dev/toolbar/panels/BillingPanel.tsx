@@ -10,6 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextField } from '@/components/ui/TextField';
 import { callFakeStore, fakeBillingStore, type FakePurchaseBehavior } from '@/dev/billing/fakeBilling';
 import type { FakeStoreCommand } from '@/dev/billing/fakeStoreProtocol';
+import { queryClient } from '@/lib/queryClient';
 
 import type { DevPanelProps } from '../devPanels';
 
@@ -19,6 +20,7 @@ const BEHAVIOR_OPTIONS: { value: FakePurchaseBehavior; label: string }[] = [
   { value: 'cancel', label: 'Cancel' },
   { value: 'defer', label: 'Defer' },
   { value: 'interrupt', label: 'Interrupt' },
+  { value: 'unavailable', label: 'Unavailable' },
 ];
 
 const SUBSCRIPTION_ACTIONS = [
@@ -27,6 +29,11 @@ const SUBSCRIPTION_ACTIONS = [
   { action: 'expire', label: 'Expire' },
   { action: 'refund', label: 'Refund' },
 ] as const;
+
+function selectBehavior(behavior: FakePurchaseBehavior): void {
+  fakeBillingStore.setState({ behavior });
+  void queryClient.invalidateQueries({ queryKey: ['billing'], exact: true });
+}
 
 async function changeSubscription(command: FakeStoreCommand): Promise<void> {
   if (!(await callFakeStore(command))) throw new Error('This store account has no subscription.');
@@ -42,12 +49,7 @@ export function BillingPanel({ onClose }: DevPanelProps): ReactElement {
   return (
     <>
       <SectionHeader title="Purchases" />
-      <ChipRow
-        label="Purchases"
-        options={BEHAVIOR_OPTIONS}
-        value={behavior}
-        onChange={(value) => fakeBillingStore.setState({ behavior: value })}
-      />
+      <ChipRow label="Purchases" options={BEHAVIOR_OPTIONS} value={behavior} onChange={selectBehavior} />
       {deferredPeriod && (
         <Button
           label="Approve deferred purchase"

@@ -11,6 +11,7 @@ const VARIANTS = [
   { name: 'desktop', language: 'en', size: { width: 1280, height: 800 } },
 ] as const;
 const LAYOUT_DELAY_MS = 200;
+const CHINESE_CHUNK_PATTERN = '**/simplifiedChinese*';
 
 async function saveScreenshot(page: Page, path: string): Promise<void> {
   await page.screenshot({
@@ -25,8 +26,10 @@ function replaceLanguage(page: Page, language: LanguagePreference): Promise<Lang
   return page.evaluate((value) => globalThis.replaceLanguage(value), language);
 }
 
-async function captureVariants(page: Page, outputDirectory: string, fileName: string): Promise<void> {
+async function saveVariants(page: Page, outputDirectory: string, fileName: string): Promise<void> {
   const originalSize = page.viewportSize()!;
+  // The test process fetches the translations, because the page may be offline.
+  await page.route(CHINESE_CHUNK_PATTERN, async (route) => route.fulfill({ response: await route.fetch() }));
   const originalLanguage = await replaceLanguage(page, 'en');
   for (const { name, language, size } of VARIANTS) {
     await page.setViewportSize(size);
@@ -36,12 +39,11 @@ async function captureVariants(page: Page, outputDirectory: string, fileName: st
   }
   await page.setViewportSize(originalSize);
   await replaceLanguage(page, originalLanguage);
+  await page.unroute(CHINESE_CHUNK_PATTERN);
 }
 
-/** Saves `<name>.png` in `SCREENSHOT_DIRECTORY`, and does nothing when that variable is unset. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
-  const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
-  if (!outputDirectory) return;
-  await saveScreenshot(page, join(outputDirectory, `${name}.png`));
-  if (process.env.SCREENSHOT_VARIANTS) await captureVariants(page, outputDirectory, `${name}.png`);
+/** Saves the page as it is, and in every variant if `SCREENSHOT_VARIANTS` is set. */
+export async function saveScreenshots(page: Page, outputDirectory: string, fileName: string): Promise<void> {
+  await saveScreenshot(page, join(outputDirectory, fileName));
+  if (process.env.SCREENSHOT_VARIANTS) await saveVariants(page, outputDirectory, fileName);
 }
