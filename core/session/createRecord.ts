@@ -6,8 +6,6 @@ import { getTotal } from './selectors';
 import { getPlayerCount } from './stage';
 import type { Session } from './types';
 
-const MIN_IDLE_DURATION_SEC = 10;
-
 export type SessionIdentity = Pick<SessionRecord, 'id' | 'startedAt' | 'localDate'>;
 
 /** Returns one value per second of `durationSec`, of which the last is `total`. */
@@ -67,9 +65,4 @@ export function createRecord(session: Session, identity: SessionIdentity): Sessi
     ...(arenaRoomId && { arenaRoomId }),
     ...(pkTargetId && { pkTargetId }),
   };
-}
-
-/** A short session in which nothing was counted is discarded. */
-export function isEmptyRecord(record: SessionRecord): boolean {
-  return record.count === 0 && record.durationSec < MIN_IDLE_DURATION_SEC;
 }

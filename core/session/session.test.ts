@@ -9,7 +9,8 @@ import { capturePose, getCameraAspectRatio, getPlacement } from '@/dev/simulatio
 import { SAMPLE_IDENTITY } from '@/dev/simulation/simulateSession';
 
 import { CONTROL_POSTURE, getControlChoice } from './controlGesture';
-import { createRecord, isEmptyRecord } from './createRecord';
+import { createRecord } from './createRecord';
+import { isEmptyRecord } from './isEmptyRecord';
 import { createSession } from './createSession';
 import { createSettings } from './createSettings';
 import { getUnrankedReason } from './ranking';

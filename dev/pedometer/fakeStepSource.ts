@@ -31,6 +31,7 @@ export const FAKE_STEP_SOURCE: StepSource = {
     return fakePedometerStore.getState().countsInBackground;
   },
   checkAccess: async () => fakePedometerStore.getState().access,
+  readStepHistory: async (fromMs, untilMs) => getStepCount(untilMs) - getStepCount(fromMs),
   subscribeToSteps(onStepCount) {
     const initialCount = getStepCount(Date.now());
     const timer = setInterval(

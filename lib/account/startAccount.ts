@@ -11,6 +11,7 @@ import { readProfile } from '@/lib/db/profileStore';
 import { retryUploads } from '@/lib/db/recordStore';
 import { recoverSession } from '@/lib/db/sessionStore';
 import { startMembership } from '@/lib/membership/startMembership';
+import { startRunRecovery } from '@/lib/running/startRunRecovery';
 import { getServices } from '@/lib/services';
 import { createFirebaseTransport } from '@/lib/sync/createFirebaseTransport';
 import { startRetryingTask } from '@/lib/sync/startRetryingTask';
@@ -39,7 +40,9 @@ export async function startAccount(database: AccountDatabase): Promise<() => voi
     updateState({ profile: replaceEqualDeep(accountStore.getState().profile, profile) });
   };
 
-  if (await recoverSession(database)) showToast(t('history.recovered'), 'info');
+  const announceRecovery = (): void => showToast(t('history.recovered'), 'info');
+  await startRunRecovery(database, announceRecovery);
+  if (await recoverSession(database)) announceRecovery();
   await retryUploads(database);
   const stopContent = await startContent(database);
   const stopMembership = await startMembership(database);

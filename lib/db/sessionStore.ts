@@ -1,6 +1,8 @@
+import type { RunContinuation } from '@/core/activities/outdoorRun/extendRun';
 import { isNewRecord, summarizeSession, type SessionSummary } from '@/core/history/sessionSummary';
 import { computeLevel } from '@/core/progress/xp';
 import { sessionRecordSchema, type SessionRecord } from '@/core/schemas/session';
+import { isEmptyRecord } from '@/core/session/isEmptyRecord';
 import { saveFitnessTest } from '@/lib/fitnessTest/saveFitnessTest';
 
 import { getDatabase } from './currentDatabase';
@@ -23,7 +25,12 @@ export interface SessionOutcome {
   levelAfter: number;
 }
 
-const sessionCheckpoint = defineLocalValue<SessionRecord>('sessionCheckpoint');
+interface SessionCheckpoint extends SessionRecord {
+  /** Present while an outdoor run is under way on a phone with a step history. */
+  continuation?: RunContinuation;
+}
+
+export const sessionCheckpoint = defineLocalValue<SessionCheckpoint>('sessionCheckpoint');
 
 /** Stores a finished session and clears its checkpoint. Saving it again adds nothing. */
 export function saveSession(session: SessionRecord, database = getDatabase()): Promise<SessionOutcome> {
@@ -33,7 +40,8 @@ export function saveSession(session: SessionRecord, database = getDatabase()): P
     const { achievements: previousAchievements } = await readAchievements(executor);
     const dailyGoalMin = (await readProfile(executor))?.dailyGoalMin;
     await writeEdit(executor, 'session', session.id, { dailyGoalMin, ...session });
-    await sessionCheckpoint.write(executor, null);
+    if ((await sessionCheckpoint.read(executor))?.id === session.id)
+      await sessionCheckpoint.write(executor, null);
     const totalXp = await readXp(executor);
     const { achievements } = await readAchievements(executor);
     return {
@@ -51,7 +59,7 @@ export function saveSession(session: SessionRecord, database = getDatabase()): P
 }
 
 /** Stores the running session as it would be saved if it ended now. */
-export function saveSessionCheckpoint(session: SessionRecord, database = getDatabase()): Promise<void> {
+export function saveSessionCheckpoint(session: SessionCheckpoint, database = getDatabase()): Promise<void> {
   return database.write('silent', (executor) => sessionCheckpoint.write(executor, session));
 }
 
@@ -62,7 +70,7 @@ export function clearSessionCheckpoint(database = getDatabase()): Promise<void> 
 /** Saves and returns the session that was running when the app was last terminated, if there was one. */
 export async function recoverSession(database = getDatabase()): Promise<SessionRecord | null> {
   const { data: session } = sessionRecordSchema.safeParse(await database.read(sessionCheckpoint.read));
-  if (session === undefined) return null;
+  if (session === undefined || isEmptyRecord(session)) return null;
   if (session.activity === 'fitness-test') {
     // A checkpoint that always fails would keep the account from ever opening.
     await saveFitnessTest(session, database).catch((error: unknown) =>

@@ -32,3 +32,8 @@ it('reads the step history on iOS, and the delivered count on Android', async ()
   expect(onStepCount).toHaveBeenCalledWith(40);
   expect(await subscription.readStepCount(Date.now())).toBe(Platform.OS === 'ios' ? 900 : 40);
 });
+
+it('passes the range of a history query as dates', async () => {
+  Pedometer.getStepCountAsync = async (start, end) => ({ steps: (end.getTime() - start.getTime()) / 500 });
+  expect(await createPedometerSource().readStepHistory(60_000, 120_000)).toBe(120);
+});

@@ -6,6 +6,10 @@ import type { StepSource } from './stepSource';
 /** iOS records steps while the app is suspended. Android stops the sensor in the background, and has no history. */
 const HAS_STEP_HISTORY = Platform.OS === 'ios';
 
+async function readStepHistory(fromMs: number, untilMs: number): Promise<number> {
+  return (await Pedometer.getStepCountAsync(new Date(fromMs), new Date(untilMs))).steps;
+}
+
 export function createPedometerSource(): StepSource {
   return {
     countsInBackground: HAS_STEP_HISTORY,
@@ -16,8 +20,9 @@ export function createPedometerSource(): StepSource {
         : Pedometer.getPermissionsAsync());
       return granted ? 'granted' : 'denied';
     },
+    readStepHistory,
     subscribeToSteps(onStepCount) {
-      const startDate = new Date();
+      const startMs = Date.now();
       let deliveredCount = 0;
       const subscription = Pedometer.watchStepCount(({ steps }) => {
         deliveredCount = steps;
@@ -25,9 +30,7 @@ export function createPedometerSource(): StepSource {
       });
       return {
         readStepCount: async (untilMs) =>
-          HAS_STEP_HISTORY
-            ? (await Pedometer.getStepCountAsync(startDate, new Date(untilMs))).steps
-            : deliveredCount,
+          HAS_STEP_HISTORY ? readStepHistory(startMs, untilMs) : deliveredCount,
         remove: () => subscription.remove(),
       };
     },

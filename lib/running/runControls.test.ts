@@ -29,7 +29,7 @@ function startRun({ countsInBackground = false } = {}) {
   const subscription = { readStepCount: vi.fn(), remove: vi.fn() };
   const subscribeToSteps = vi.fn(() => subscription);
   const controls = createRunControls(
-    { session, runner, dispatchInput },
+    { session, runner, dispatchInput, saveContinuation: vi.fn() },
     { subscribeToSteps, countsInBackground },
   );
   controls.startRun();

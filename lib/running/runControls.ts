@@ -1,4 +1,8 @@
-import { READING_TIME_COMMAND, STEP_COUNT_COMMAND } from '@/core/activities/outdoorRun/rules';
+import {
+  createReadingInputs,
+  HISTORY_INTERVAL_MS,
+  type OutdoorRunState,
+} from '@/core/activities/outdoorRun/rules';
 import { MAX_SESSION_DURATION_SEC } from '@/core/schemas/session';
 import { COUNTDOWN_DURATION_MS } from '@/core/session/timing';
 import type { SessionController } from '@/lib/session/sessionController';
@@ -7,8 +11,6 @@ import type { StepSource, StepSubscription } from './stepSource';
 
 /** Just short of the limit at which the session would finish and save itself. */
 const MAX_RUN_DURATION_MS = MAX_SESSION_DURATION_SEC * 1000 - 100;
-/** One reading for the whole time behind a locked screen would average running with walking and standing. */
-const HISTORY_INTERVAL_MS = 60_000;
 
 export interface RunControls {
   startRun(): void;
@@ -18,7 +20,10 @@ export interface RunControls {
 
 /** Feeds a pedometer's steps to an outdoor run from `startRun` until the session finishes. */
 export function createRunControls(
-  controller: Pick<SessionController, 'session' | 'runner' | 'dispatchInput'>,
+  controller: Pick<
+    SessionController<OutdoorRunState>,
+    'session' | 'runner' | 'dispatchInput' | 'saveContinuation'
+  >,
   stepSource: StepSource,
 ): RunControls {
   const { session, runner } = controller;
@@ -28,6 +33,8 @@ export function createRunControls(
   let originMs = 0;
   /** On the wall clock. */
   let latestReadingMs = 0;
+  /** True from a countdown until the next pause or the finish. */
+  let isActive = false;
 
   function getDeadlineMs(): number {
     return originMs + MAX_RUN_DURATION_MS;
@@ -35,15 +42,13 @@ export function createRunControls(
 
   /** Steps that arrive during a pause or countdown only move the baseline: the session ignores the commands. */
   function applyReading(count: number, timeMs: number): void {
-    const value = session.players[0].count + Math.max(0, count - sensorCount);
+    const stepCount = session.players[0].count + Math.max(0, count - sensorCount);
     sensorCount = Math.max(sensorCount, count);
     latestReadingMs = Math.max(latestReadingMs, timeMs);
-    controller.dispatchInput({ type: 'command', name: READING_TIME_COMMAND, value: timeMs - originMs });
-    controller.dispatchInput({ type: 'command', name: STEP_COUNT_COMMAND, value });
+    for (const input of createReadingInputs(timeMs - originMs, stepCount)) controller.dispatchInput(input);
   }
 
   function hasUnreadHistory(untilMs: number): boolean {
-    const isActive = subscription !== null && session.phase !== 'paused';
     return isActive && stepSource.countsInBackground && untilMs - latestReadingMs > HISTORY_INTERVAL_MS;
   }
 
@@ -68,9 +73,15 @@ export function createRunControls(
     applyReading(count, timeMs);
   }
 
-  function resetOrigin(): void {
-    latestReadingMs = Date.now() + COUNTDOWN_DURATION_MS;
-    originMs = latestReadingMs - session.elapsedMs;
+  function setActive(value: boolean): void {
+    isActive = value;
+    if (isActive) {
+      latestReadingMs = Date.now() + COUNTDOWN_DURATION_MS;
+      originMs = latestReadingMs - session.elapsedMs;
+    }
+    if (!stepSource.countsInBackground) return;
+    const { settings, state } = session;
+    controller.saveContinuation(isActive ? { settings, state, originMs } : undefined);
   }
 
   /** Stops the session's clock until the steps of a locked screen have been read. */
@@ -85,6 +96,7 @@ export function createRunControls(
       if (session.elapsedMs >= MAX_RUN_DURATION_MS) void finishAtDeadline();
     },
     onInput() {
+      if (isActive !== (session.phase === 'countdown' || session.phase === 'running')) setActive(!isActive);
       if (session.phase !== 'finished') return;
       subscription?.remove();
       subscription = null;
@@ -95,7 +107,6 @@ export function createRunControls(
     startRun() {
       if (session.phase !== 'setup') return;
       controller.dispatchInput({ type: 'start', countdownMs: COUNTDOWN_DURATION_MS });
-      resetOrigin();
       subscription = stepSource.subscribeToSteps((count) => void handleDelivery(count));
     },
     async pauseRun() {
@@ -105,7 +116,6 @@ export function createRunControls(
     async resumeRun() {
       await flushSteps(Date.now());
       controller.dispatchInput({ type: 'resume' });
-      resetOrigin();
     },
   };
 }

@@ -11,6 +11,8 @@ export interface StepSource {
   readonly countsInBackground: boolean;
   /** Shows the system's permission prompt only if `canPrompt` is true. */
   checkAccess(canPrompt: boolean): Promise<StepSourceAccess>;
+  /** Returns the steps between two epoch times. It needs `countsInBackground`. */
+  readStepHistory(fromMs: number, untilMs: number): Promise<number>;
   /** `onStepCount` receives the total since the subscription. */
   subscribeToSteps(onStepCount: (stepCount: number) => void): StepSubscription;
 }

@@ -20,7 +20,7 @@ const UPDATE_INTERVAL_MS = 100;
 /** Runs one session against the device: its clock, camera, speaker, lifecycle and database. */
 export interface SessionController<State = unknown> extends Pick<
   SessionSaver,
-  'endingStore' | 'saveRecord' | 'discardRecord'
+  'endingStore' | 'saveContinuation' | 'saveRecord' | 'discardRecord'
 > {
   /** Also the id of the session's record. */
   readonly id: string;
@@ -107,6 +107,7 @@ export function createSessionController<State>(
     connect,
     update,
     dispatchInput,
+    saveContinuation: saver.saveContinuation,
     saveRecord: saver.saveRecord,
     discardRecord: saver.discardRecord,
   };

@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { RunContinuation } from '@/core/activities/outdoorRun/extendRun';
 import type { SessionRecord } from '@/core/schemas/session';
-import { createRecord, isEmptyRecord } from '@/core/session/createRecord';
+import { createRecord } from '@/core/session/createRecord';
+import { isEmptyRecord } from '@/core/session/isEmptyRecord';
 import type { Session } from '@/core/session/types';
 import { getLocalDate } from '@/core/time/localDate';
 import { getDatabase } from '@/lib/db/currentDatabase';
@@ -27,6 +29,8 @@ export interface SessionSaver {
   /** Saves the record of a finished session once, and otherwise a checkpoint when one is due. */
   saveProgress(): void;
   saveCheckpoint(): void;
+  /** Saves a checkpoint now, even of an empty session. It and the later ones carry `continuation`. */
+  saveContinuation(continuation: RunContinuation | undefined): void;
   /** Called automatically at the finish; call it again after a `failed` ending. */
   saveRecord(): Promise<void>;
   /** Keeps the next start from recovering a session with a `failed` ending. */
@@ -43,21 +47,25 @@ export function createSessionSaver<State>(
   const endingStore = createStore<SessionEnding | null>(() => null);
   let startDate: Date | undefined;
   let nextCheckpointMs = 0;
+  let continuation: RunContinuation | undefined;
 
   function getRecord(): SessionRecord {
     // A run whose countdown ends with the app suspended is first updated long after its start.
-    startDate ??= new Date(Date.now() - (session.elapsedMs - session.joinTimeMs));
-    return createRecord(session, {
-      id,
-      startedAt: startDate.toISOString(),
-      localDate: getLocalDate(startDate),
-    });
+    const date = startDate ?? new Date(Date.now() - (session.elapsedMs - session.joinTimeMs));
+    if (session.elapsedMs > 0) startDate = date;
+    return createRecord(session, { id, startedAt: date.toISOString(), localDate: getLocalDate(date) });
   }
 
   function saveCheckpoint(): void {
     const record = getRecord();
     nextCheckpointMs = session.elapsedMs + CHECKPOINT_INTERVAL_MS;
-    if (!isEmptyRecord(record)) saveSessionCheckpoint(record, database).catch(console.error);
+    if (!isEmptyRecord(record))
+      saveSessionCheckpoint({ ...record, continuation }, database).catch(console.error);
+  }
+
+  function saveContinuation(nextContinuation: RunContinuation | undefined): void {
+    continuation = nextContinuation;
+    saveSessionCheckpoint({ ...getRecord(), continuation }, database).catch(console.error);
   }
 
   async function saveRecord(): Promise<void> {
@@ -84,6 +92,7 @@ export function createSessionSaver<State>(
     endingStore,
     saveProgress,
     saveCheckpoint,
+    saveContinuation,
     saveRecord,
     discardRecord: () => clearSessionCheckpoint(database).catch(console.error),
   };

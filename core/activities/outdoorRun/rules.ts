@@ -7,15 +7,17 @@ import {
   type Odometer,
 } from '@/core/running/odometer';
 import { addCount } from '@/core/session/feedback';
-import type { ActivityContext } from '@/core/session/types';
+import type { ActivityContext, SessionInput } from '@/core/session/types';
 
 import type { ActivityRules } from '../types';
 import { OUTDOOR_RUN_DEFINITION } from './definition';
 
 /** Its value is the run's cumulative step count. */
-export const STEP_COUNT_COMMAND = 'stepCount';
+const STEP_COUNT_COMMAND = 'stepCount';
 /** Its value is the `elapsedMs` at which the next step count was reached. */
-export const READING_TIME_COMMAND = 'readingTime';
+const READING_TIME_COMMAND = 'readingTime';
+/** One reading for the whole time behind a locked screen would average running with walking and standing. */
+export const HISTORY_INTERVAL_MS = 60_000;
 const WALKING_MET = 3.8;
 /** A pedometer can hold steps back for several seconds. */
 const CADENCE_TIMEOUT_MS = 10_000;
@@ -27,6 +29,14 @@ export interface OutdoorRunState {
   runningDurationMs: number;
   /** Reaches the latest reading, with the steps of each reading spread evenly over the time before it. */
   countTimeline: number[];
+}
+
+/** Returns the inputs that report the run's cumulative `stepCount` at `elapsedMs`. */
+export function createReadingInputs(elapsedMs: number, stepCount: number): SessionInput[] {
+  return [
+    { type: 'command', name: READING_TIME_COMMAND, value: elapsedMs },
+    { type: 'command', name: STEP_COUNT_COMMAND, value: stepCount },
+  ];
 }
 
 export function getOutdoorCadencePerMin({ odometer }: OutdoorRunState, elapsedMs: number): number {
