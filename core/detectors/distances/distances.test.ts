@@ -17,12 +17,25 @@ import {
   runDetector,
   type DetectorRun,
 } from '@/dev/testing/detectorRuns';
+import { createPerspectiveFrames, type Camera } from '@/dev/testing/perspectiveCamera';
+import { addNoise } from '@/dev/testing/recordedMotion';
 import { createFrames, createPose } from '@/dev/testing/syntheticMotion';
 
 /** As fractions of stature. */
 const FOOT_LENGTH = 0.152;
 const HAND_LENGTH = 0.108;
 const ANKLE_TO_SOLE = 0.039;
+
+const LEVEL_CAMERA: Camera = { heightM: 0.9, distanceM: 3.5, pitchDeg: 0 };
+const FLOOR_CAMERA: Camera = { heightM: 0.05, distanceM: 2.5, pitchDeg: 20 };
+const CAMERAS: Camera[] = [
+  LEVEL_CAMERA,
+  FLOOR_CAMERA,
+  { heightM: 0.05, distanceM: 3, pitchDeg: 15, offsetM: 0.4, verticalFieldOfViewDeg: 42 },
+  { heightM: 0.05, distanceM: 3, pitchDeg: 25 },
+  { heightM: 0.5, distanceM: 3, pitchDeg: 10, offsetM: -0.4 },
+  { heightM: 1.2, distanceM: 4, pitchDeg: 5 },
+];
 
 function expectDistance({ repetitions }: DetectorRun, expectedCm: number, toleranceCm: number) {
   expect(repetitions).toHaveLength(1);
@@ -65,6 +78,55 @@ describe('long jump', () => {
       rightFoot: shortenTravel(rightFoot),
     }));
     expectDistance(runDetector('long-jump', createAnimationFrames(animation)), (0.6 - FOOT_LENGTH) * 170, 2);
+  });
+
+  it.each(CAMERAS)(
+    'measures within 3 percent from a height of $heightM m at a pitch of $pitchDeg°',
+    (camera) => {
+      const expectedCm = (1 - FOOT_LENGTH) * 170;
+      for (const yawDeg of [90, -90]) {
+        const tiltedFrames = createPerspectiveFrames(turnAnimation(LONG_JUMP_ANIMATION, yawDeg), camera);
+        expectDistance(
+          runDetector('long-jump', addNoise(tiltedFrames, 0.003, 1)),
+          expectedCm,
+          0.03 * expectedCm,
+        );
+      }
+    },
+  );
+
+  it('corrects the tilt although the knees are misplaced in every eighth pose', () => {
+    const faultyFrames = changePoses(
+      createPerspectiveFrames(LONG_JUMP_ANIMATION, FLOOR_CAMERA),
+      (pose, index) =>
+        index % 8 === 0
+          ? pose
+              .with(KEYPOINT.leftKnee, pose[KEYPOINT.leftHip])
+              .with(KEYPOINT.rightKnee, pose[KEYPOINT.rightHip])
+          : pose,
+    );
+    expectDistance(runDetector('long-jump', faultyFrames), (1 - FOOT_LENGTH) * 170, 4);
+  });
+
+  it.each(['leftFoot', 'rightFoot'] as const)('measures to the heel of a %s that lands behind', (foot) => {
+    const stagger = 0.12;
+    const animation = changePostures(LONG_JUMP_ANIMATION, ({ [foot]: [x, y, z] }) => ({
+      [foot]: [x, y, Math.min(z, 0.5 - stagger)],
+    }));
+    for (const camera of [LEVEL_CAMERA, FLOOR_CAMERA]) {
+      expectDistance(
+        runDetector('long-jump', createPerspectiveFrames(animation, camera)),
+        (1 - FOOT_LENGTH - stagger) * 170,
+        4,
+      );
+    }
+  });
+
+  it('subtracts no stagger for a landing with a twisted trunk', () => {
+    const animation = changePostures(LONG_JUMP_ANIMATION, ({ hip: [, , z] }) => ({
+      twistDeg: z > 0 ? 30 : 0,
+    }));
+    expectDistance(runAnimation('long-jump', animation), (1 - FOOT_LENGTH) * 170, 2);
   });
 
   it.each([
@@ -120,6 +182,18 @@ describe('sit and reach', () => {
       2,
     );
   });
+
+  it.each(CAMERAS)(
+    'changes by at most 3 cm from a height of $heightM m at a pitch of $pitchDeg°',
+    (camera) => {
+      const [{ distanceCm }] = runAnimation('sit-and-reach', SIT_AND_REACH_ANIMATION).repetitions;
+      expectDistance(
+        runDetector('sit-and-reach', createPerspectiveFrames(SIT_AND_REACH_ANIMATION, camera)),
+        distanceCm!,
+        3,
+      );
+    },
+  );
 
   it('measures a long hold once', () => {
     expect(runAnimation('sit-and-reach', changeSpeed(SIT_AND_REACH_ANIMATION, 0.3)).repetitions).toHaveLength(

@@ -1,3 +1,4 @@
+import { getMidpoint } from '@/core/math/geometry';
 import { computeMedian } from '@/core/math/scalar';
 import { JOINTS, SIDES } from '@/core/pose/keypoints';
 import { estimateBodyHeight, getAnkleCenter } from '@/core/pose/measurements';
@@ -10,7 +11,8 @@ import {
 } from '../skeleton/signals';
 import { createSkeletonTracker, type Skeleton } from '../skeleton/skeleton';
 import type { Detector, DetectorEvent, DetectorOptions, RejectionReason } from '../types';
-import { findStance, getFootCenterX, type Stance } from './stance';
+import { estimateCameraTilt, removeCameraTilt, type CameraTilt } from './cameraTilt';
+import { findStance, getFootCenterX, getStagger, type Stance } from './stance';
 
 // Lengths are in body heights.
 /** The model's heel and toe keypoints lie inside the shoe, only about 0.11 apart, so they cannot supply this. */
@@ -37,12 +39,19 @@ function getFeetLift({ pose, bodyHeight }: Skeleton, reference: Skeleton): numbe
   return Math.min(...rises) / bodyHeight;
 }
 
-function getStanceHeight(stance: Stance): number {
-  return computeMedian(stance.map(({ pose }) => estimateBodyHeight(pose)));
+function getStanceHeight(stance: Stance, tilt?: CameraTilt): number {
+  return computeMedian(
+    stance.map(({ pose }) => estimateBodyHeight(tilt ? removeCameraTilt(pose, tilt) : pose)),
+  );
 }
 
-/** Returns the distance from the toes at take-off to the heels at landing, or why there is none. */
-function measureJump(takeOff: Stance, landing: Stance): number | RejectionReason {
+/** Returns the centimetres from the toes at take-off to the rearmost heel at landing, or why there are none. */
+function measureJump(
+  takeOff: Stance,
+  landing: Stance,
+  recentSkeletons: readonly Skeleton[],
+  heightCm: number,
+): number | RejectionReason {
   const takeOffHeight = getStanceHeight(takeOff);
   const landingHeight = getStanceHeight(landing);
   const isSideView =
@@ -52,11 +61,16 @@ function measureJump(takeOff: Stance, landing: Stance): number | RejectionReason
   if (computeMedian(landing.map(getHipHeight)) < MIN_LANDING_HIP_HEIGHT) return 'landOnFeet';
 
   const bodyHeight = (takeOffHeight + landingHeight) / 2;
-  const ankleTravel = (getAnkleCenter(landing[0].pose).x - getAnkleCenter(takeOff[0].pose).x) / bodyHeight;
-  if (Math.abs(ankleTravel) < MIN_ANKLE_TRAVEL) return 'jumpForward';
-  const direction = Math.sign(ankleTravel);
-  const footTravel = getFootCenterX(landing, direction) - getFootCenterX(takeOff, direction);
-  return (direction * footTravel) / bodyHeight - FOOT_LENGTH;
+  const start = getAnkleCenter(takeOff[0].pose);
+  const end = getAnkleCenter(landing[0].pose);
+  if (Math.abs(end.x - start.x) < MIN_ANKLE_TRAVEL * bodyHeight) return 'jumpForward';
+
+  const poses = [...takeOff, ...recentSkeletons].map(({ pose }) => pose);
+  const tilt = estimateCameraTilt(poses, { origin: getMidpoint(start, end), bodyHeight }, heightCm);
+  const floorBodyHeight = (getStanceHeight(takeOff, tilt) + getStanceHeight(landing, tilt)) / 2;
+  const direction = Math.sign(end.x - start.x);
+  const footTravel = direction * (getFootCenterX(landing, direction) - getFootCenterX(takeOff, direction));
+  return (footTravel / floorBodyHeight - FOOT_LENGTH - getStagger(landing) / 2) * heightCm;
 }
 
 /** Measures standing long jumps in side view, in either direction. Walking back emits nothing. */
@@ -70,7 +84,7 @@ export function createLongJumpDetector({ heightCm }: DetectorOptions): Detector 
     const isReported = flight !== null && flight.peakLift >= MIN_REPORTED_LIFT;
     flight = takeOff = null;
     if (typeof result === 'number')
-      return [{ type: 'repetition', timestampMs, distanceCm: Math.round(result * heightCm) }];
+      return [{ type: 'repetition', timestampMs, distanceCm: Math.round(result) }];
     return isReported ? [{ type: 'rejection', timestampMs, reason: result }] : [];
   }
 
@@ -106,7 +120,10 @@ export function createLongJumpDetector({ heightCm }: DetectorOptions): Detector 
       const landing = hasDescended ? findStance(skeletons, LANDING_STANCE_MS) : null;
       if (!landing) return [];
       const isTwoFooted = flight.footSeparation <= MAX_FOOT_SEPARATION;
-      return endFlight(isTwoFooted ? measureJump(takeOff, landing) : 'feetTogether', timestampMs);
+      return endFlight(
+        isTwoFooted ? measureJump(takeOff, landing, skeletons, heightCm) : 'feetTogether',
+        timestampMs,
+      );
     },
   };
 }

@@ -1,10 +1,10 @@
 import { getDistance } from '@/core/math/geometry';
-import { computeMedian, computeSum } from '@/core/math/scalar';
+import { computeMedian, computeSum, getFraction } from '@/core/math/scalar';
 import { KEYPOINT } from '@/core/pose/keypoints';
 import { getAnkleCenter } from '@/core/pose/measurements';
 import { MIN_KEYPOINT_SCORE } from '@/core/pose/plausibility';
 
-import type { Skeleton } from '../skeleton/skeleton';
+import type { JointName, Skeleton } from '../skeleton/skeleton';
 
 /** Consecutive skeletons in which the feet do not move, oldest first. */
 export type Stance = readonly Skeleton[];
@@ -12,6 +12,10 @@ export type Stance = readonly Skeleton[];
 // In body heights.
 const ANKLE_TO_FOOT_CENTER = 0.039;
 const MAX_STANCE_DRIFT = 0.035;
+/** A smaller stagger can be keypoint noise. It counts in full from `FULL_STAGGER`. */
+const MIN_STAGGER = 0.04;
+const FULL_STAGGER = 0.07;
+const FOOT_TO_SHOULDER_SPACING_RATIO = 0.7;
 
 /** Returns the stance at the end of `skeletons`, or `null` if it has lasted less than `minDurationMs`. */
 export function findStance(skeletons: readonly Skeleton[], minDurationMs: number): Stance | null {
@@ -37,4 +41,14 @@ export function getFootCenterX(stance: Stance, direction: number): number {
         : getAnkleCenter(pose).x + direction * ANKLE_TO_FOOT_CENTER * bodyHeight;
     }),
   );
+}
+
+/** Returns how far one foot is ahead of the other in side view, in body heights. */
+export function getStagger(stance: Stance): number {
+  const getOffset = (joint: JointName): number =>
+    computeMedian(stance.map(({ left, right }) => left[joint].x - right[joint].x));
+  // Perspective separates the shoulders as it does two feet that are side by side.
+  const stagger = Math.abs(getOffset('ankle') - FOOT_TO_SHOULDER_SPACING_RATIO * getOffset('shoulder'));
+  // A twist of the trunk moves only the shoulders, so the ankles must be apart too.
+  return stagger * getFraction(Math.min(stagger, Math.abs(getOffset('ankle'))), MIN_STAGGER, FULL_STAGGER);
 }
