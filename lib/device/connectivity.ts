@@ -1,11 +1,19 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
 /** Reports reconnection and foregrounding to TanStack Query, whose managers also trigger sync. */
 export function observeConnectivity(): void {
   onlineManager.setEventListener((setOnline) => {
-    const subscription = addNetworkStateListener((state) => setOnline(state.isConnected !== false));
+    let latestState: NetworkState | undefined;
+    function reportState(state: NetworkState): void {
+      latestState = state;
+      setOnline(state.isConnected !== false);
+    }
+
+    const subscription = addNetworkStateListener(reportState);
+    // Android and browsers send no event when the app starts without a network.
+    getNetworkStateAsync().then((initialState) => reportState(latestState ?? initialState), console.warn);
     return () => subscription.remove();
   });
   focusManager.setEventListener((setFocused) => {
