@@ -1,11 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { type ComponentType, useEffect } from 'react';
+import { type ComponentType, useEffect, useRef } from 'react';
 import { create } from 'zustand';
 
 import { LoadingState } from '@/components/ui/LoadingState';
 import { OfflineState } from '@/components/ui/OfflineState';
 import { Screen } from '@/components/ui/Screen';
+import { ApiError } from '@/core/api/errors';
+import { type RetryingTask, startRetryingTask } from '@/lib/sync/startRetryingTask';
 
 interface LoadState<Props> {
   LoadedScreen?: ComponentType<Props>;
@@ -23,21 +25,24 @@ export function createLazyScreen<Props extends object>(
 ): ComponentType<Props> {
   const useLoadState = create<LoadState<Props>>(() => ({}));
 
-  function startLoading(): void {
-    loadScreen().then(
-      (LoadedScreen) => useLoadState.setState({ LoadedScreen }),
-      (error: unknown) =>
-        useLoadState.setState({ failure: { error, needsConnection: isDownloadFailure(error) } }),
-    );
+  async function attemptLoad(): Promise<void> {
+    try {
+      useLoadState.setState({ LoadedScreen: await loadScreen() });
+    } catch (error) {
+      const needsConnection = isDownloadFailure(error);
+      useLoadState.setState({ failure: { error, needsConnection } });
+      if (needsConnection) throw new ApiError('needs-connection', 'Downloading the screen failed');
+    }
   }
 
   return function LazyScreen(props) {
     const { LoadedScreen, failure } = useLoadState();
+    const loadTask = useRef<RetryingTask>(undefined);
 
     useEffect(() => {
       if (LoadedScreen) return undefined;
-      startLoading();
-      return onlineManager.subscribe(startLoading);
+      loadTask.current = startRetryingTask(attemptLoad);
+      return loadTask.current.stop;
     }, [LoadedScreen]);
 
     if (LoadedScreen) return <LoadedScreen {...props} />;
@@ -45,7 +50,7 @@ export function createLazyScreen<Props extends object>(
     if (!failure.needsConnection) throw failure.error;
     return (
       <Screen title={t('common.appName')}>
-        <OfflineState onRetry={startLoading} />
+        <OfflineState onRetry={() => loadTask.current?.requestRun()} />
       </Screen>
     );
   };
