@@ -26,6 +26,11 @@ test('a link opened while signed out is followed once, after sign-in', async ({ 
   await expect(page).toHaveURL('/');
 });
 
+test('a link that repeats a parameter uses its last value', async ({ page }) => {
+  await page.goto('/reset-password?email=first%40example.com&email=last%2Btag%40example.com');
+  await expect(getField(page, 'E-mail')).toHaveValue('last+tag@example.com');
+});
+
 test('a screen that cannot be downloaded offline opens after reconnecting', async ({ page, account }) => {
   await page.goto('/');
   await expect(page.getByTestId('today-card')).toBeVisible();

@@ -16,6 +16,14 @@ function getPaths(routes: Record<string, { path: string }>): Record<string, stri
   return Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
 }
 
+/** Keeps the last value of each query parameter. Screens expect a string, and a repeated one parses as an array. */
+function removeRepeatedParameters(path: string): string {
+  return path.replace(
+    /\?[^#]*/,
+    (query) => `?${new URLSearchParams(Object.fromEntries(new URLSearchParams(query)))}`,
+  );
+}
+
 export const LINKING: LinkingOptions<AppParamList> = {
   prefixes: [createURL('')],
   // The default gives up after 150 ms, which loses the link on a slow cold start.
@@ -29,7 +37,7 @@ export const LINKING: LinkingOptions<AppParamList> = {
     },
   },
   getStateFromPath(path, config) {
-    const state = getStateFromPath(path, config);
+    const state = getStateFromPath(removeRepeatedParameters(path), config);
     if (state?.routes.every(({ name }) => name === 'Tabs' || name in STACK_ROUTES)) lastLinkState = state;
     return state;
   },
