@@ -21,7 +21,8 @@ export function AccountSettings(): ReactElement {
   const deletion = useMutation({
     async mutationFn() {
       // A user who cannot confirm with Apple must still be able to delete the account.
-      if (!(await disconnectApple()) && !(await confirmDeletion('settings.deleteAccount.apple'))) return;
+      if (!(await disconnectApple()) && !(await confirmAccountDeletion('settings.deleteAccount.apple')))
+        return;
       await deleteCurrentAccount();
       showToast(t('settings.deleteAccount.done'));
     },
@@ -46,7 +47,7 @@ export function AccountSettings(): ReactElement {
     if (isConfirmed) await signOutUser();
   }
 
-  function confirmDeletion(keyPrefix: string): Promise<boolean> {
+  function confirmAccountDeletion(keyPrefix: string): Promise<boolean> {
     return requestConfirmation({
       title: t(`${keyPrefix}.title`),
       message: t(`${keyPrefix}.message`),
@@ -56,7 +57,7 @@ export function AccountSettings(): ReactElement {
   }
 
   async function requestDeletion(): Promise<void> {
-    if (await confirmDeletion('settings.deleteAccount')) deletion.mutate();
+    if (await confirmAccountDeletion('settings.deleteAccount')) deletion.mutate();
   }
 
   return (

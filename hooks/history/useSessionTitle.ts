@@ -4,7 +4,7 @@ import { ACTIVITY_DEFINITIONS } from '@/core/activities/definitions';
 import { isVariantOfMove } from '@/core/fitness/moveVariant';
 import type { ResultCategory } from '@/core/history/sessionSummary';
 import { useContent } from '@/hooks/data/useContent';
-import { useRecords } from '@/hooks/data/useRecords';
+import { useRecord } from '@/hooks/data/useRecords';
 import { localizeText } from '@/lib/content/localizeText';
 
 /** Names a workout after its routine or move while that exists, and any other session after its activity. */
@@ -12,7 +12,7 @@ export function useSessionTitle(session: ResultCategory | null | undefined): str
   const { t } = useTranslation();
   const publishedRoutines = useContent('routines');
   const moves = useContent('moves');
-  const ownRoutines = useRecords('routine');
+  const ownRoutine = useRecord('routine', (session?.activity === 'workout' && session.variant) || '');
   if (!session) return t('history.detailTitle');
   const { activity, variant } = session;
   const activityTitle = t(`${ACTIVITY_DEFINITIONS[activity].textKey}.title`);
@@ -21,5 +21,5 @@ export function useSessionTitle(session: ResultCategory | null | undefined): str
     publishedRoutines.find(({ id }) => id === variant) ??
     moves.find(({ id }) => isVariantOfMove(variant, id));
   if (content) return localizeText(content.name);
-  return ownRoutines.data?.find(({ id }) => id === variant)?.name ?? activityTitle;
+  return ownRoutine.data?.name ?? activityTitle;
 }
