@@ -1,12 +1,19 @@
+import { cacheAppFiles } from '@/lib/offline/cacheAppFiles';
 import type { Services } from '@/lib/services';
 
 import { DEV_HOST } from './devHost';
 import { createDevFirebaseSettings } from './firebaseSettings';
 import { getDevTimeMs } from './simulator/devClock';
 
+declare global {
+  /** Set by a browser test. Metro's server has no service worker, and a cache would hide edits. */
+  var isAppCacheEnabled: boolean | undefined;
+}
+
 export function createDevServices(): Services {
   return {
     firebase: createDevFirebaseSettings(DEV_HOST),
+    cacheAppFiles: async () => (globalThis.isAppCacheEnabled ? cacheAppFiles() : undefined),
     getMonotonicTimeMs: getDevTimeMs,
     loadSocialAuthProvider: async () =>
       (await import('./auth/fakeSocialAuthProvider')).FAKE_SOCIAL_AUTH_PROVIDER,

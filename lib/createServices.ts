@@ -1,3 +1,4 @@
+import { cacheAppFiles } from './offline/cacheAppFiles';
 import type { Services } from './services';
 
 function requireSetting(name: string, value: string | undefined): string {
@@ -20,6 +21,7 @@ export function createServices(): Services {
       },
       functionsRegion: process.env.EXPO_PUBLIC_FIREBASE_FUNCTIONS_REGION || 'us-central1',
     },
+    cacheAppFiles,
     getMonotonicTimeMs: () => performance.now(),
     loadSocialAuthProvider: async () =>
       (await import('@/lib/auth/createSocialAuthProvider')).createSocialAuthProvider(),

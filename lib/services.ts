@@ -15,6 +15,8 @@ export interface Services {
   loadMediaStore(): Promise<MediaStore | null>;
   loadPoseSource(): Promise<PoseSource>;
   loadStepSource(): Promise<StepSource>;
+  /** Stores the app's own files on the device, so that it starts without a connection. */
+  cacheAppFiles(): Promise<void>;
   /** The clock of sessions and of `PoseFrame.timestampMs`. */
   getMonotonicTimeMs(): number;
 }

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -7,6 +7,7 @@ import type { ActivityFlowProps } from '@/components/activity/types';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import type { Action } from '@/components/ui/types';
+import { getServices } from '@/lib/services';
 import type { SessionController } from '@/lib/session/sessionController';
 import { requestConfirmation } from '@/lib/ui/confirmation';
 
@@ -32,6 +33,9 @@ export function ResultPhase({ controller, title, primaryAction, ...props }: Resu
   const navigation = useNavigation();
   const ending = useStore(controller.endingStore) ?? { status: 'saving' };
   const canContinue = ending.status === 'saved' || ending.status === 'discarded';
+
+  // The download waits for the first result, so that it slows neither Home nor the first session.
+  useEffect(() => void getServices().cacheAppFiles().catch(console.warn), []);
 
   usePreventRemove(ending.status === 'failed', async ({ data }) => {
     const isConfirmed = await requestConfirmation({

@@ -13,6 +13,7 @@ import { DEV_DIRECTORY } from '@/dev/paths';
 import { LOOPBACK_HOST } from '@/dev/ports';
 import { ensureBackend } from '@/dev/runner/startBackend';
 import { EXPO_ENVIRONMENT } from '@/dev/runner/startMetro';
+import { buildServiceWorker } from '@/scripts/buildServiceWorker';
 
 export interface WebApp {
   baseUrl: string;
@@ -26,6 +27,7 @@ export async function startWebApp(): Promise<WebApp> {
     cwd: DEV_DIRECTORY,
     env: { ...process.env, ...EXPO_ENVIRONMENT },
   });
+  buildServiceWorker(outputDirectory);
   const stopBackend = await ensureBackend();
   const server = createServer(sirv(outputDirectory, { single: true, etag: true })).listen(0, LOOPBACK_HOST);
   await once(server, 'listening');
