@@ -24,6 +24,7 @@ function applyTrackedBody(tracker: Tracker, job: TrackerJob, body: Body): Pose |
     if (!track.body || otherTrack.seenAtMs === job.timestampMs) return null;
   }
   updateTrack(track, body, job.timestampMs);
+  if (!tracker.isPlayerLocked) track.setupAppearance = body.appearance;
   return body.pose;
 }
 

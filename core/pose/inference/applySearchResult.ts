@@ -1,5 +1,5 @@
+import { admitBody } from './admitBody';
 import { getAnchorMismatch } from './anchor';
-import { getAppearanceDistance } from './appearance';
 import { isPlausibleBody, isSameBodyRoi } from './plausibility';
 import { getProminence, getSearchRange } from './searchRange';
 import { releaseTrack, updateTrack } from './tracker';
@@ -28,24 +28,26 @@ const MIN_BODY_SEPARATION = 0.14;
 const TAKEOVER_DURATION_MS = 1000;
 const TAKEOVER_PROMINENCE_RATIO = 1.4;
 
-/** One person's colours vary by about 0.01, and two people in dark clothes can differ by only 0.04. */
-const MAX_SAME_CLOTHES_DISTANCE = 0.03;
-/** In ROI sizes, about 45 cm. */
-const MAX_RETURN_OFFSET = 0.2;
-const MIN_LYING_TILT_RAD = 1;
+/** A refused stranger is skipped for this long, so that a less prominent player becomes the candidate. */
+const STRANGER_RECHECK_INTERVAL_MS = 1000;
+
+function isOverlapping(first: Roi, second: Roi): boolean {
+  'worklet';
+  return Math.abs(first.x - second.x) < (MIN_BODY_SEPARATION * (first.size + second.size)) / 2;
+}
 
 function isTracked(tracker: Tracker, roi: Roi): boolean {
   'worklet';
-  return tracker.tracks.some(
-    ({ body }) =>
-      body && Math.abs(body.roi.x - roi.x) < (MIN_BODY_SEPARATION * (body.roi.size + roi.size)) / 2,
-  );
+  return tracker.tracks.some(({ body }) => body && isOverlapping(body.roi, roi));
 }
 
 function selectCandidate(tracker: Tracker, job: TrackerJob, detections: Detection[]): Candidate | null {
   'worklet';
   const range = getSearchRange(tracker, job.trackIndex);
+  const { stranger } = tracker.tracks[job.trackIndex];
+  const skipsStranger = stranger && job.timestampMs - stranger.seenAtMs < STRANGER_RECHECK_INTERVAL_MS;
   const [best] = detections
+    .filter(({ roi }) => !skipsStranger || !isOverlapping(stranger.roi, roi))
     .filter((detection) => getProminence(detection, range) > 0 && !isTracked(tracker, detection.roi))
     .sort((first, second) => getProminence(second, range) - getProminence(first, range));
   if (!best) return null;
@@ -72,22 +74,6 @@ function refineCandidate(tracker: Tracker, job: TrackerJob, body: Body): Candida
     : null;
 }
 
-/**
- * Returns whether `body` must not take the track of a locked player who is missing. The player is known by
- * their colours, by lying down for a floor exercise, or by standing where they were or in the middle.
- */
-function isSpectator(tracker: Tracker, trackIndex: number, body: Body): boolean {
-  'worklet';
-  const { anchor } = tracker.tracks[trackIndex];
-  if (!tracker.isPlayerLocked || !anchor) return false;
-  if (getAppearanceDistance(anchor.appearance, body.appearance) <= MAX_SAME_CLOTHES_DISTANCE) return false;
-  if (tracker.framing === 'floor' && Math.abs(body.roi.rotationRad) >= MIN_LYING_TILT_RAD) return false;
-  const { minX, maxX } = getSearchRange(tracker, trackIndex);
-  return [anchor.roi.x, (minX + maxX) / 2].every(
-    (x) => Math.abs(body.roi.x - x) > MAX_RETURN_OFFSET * body.roi.size,
-  );
-}
-
 /** Decides between a confirmed `body` and the one that the track follows now. */
 function judgeCandidate(
   tracker: Tracker,
@@ -99,7 +85,7 @@ function judgeCandidate(
   const { body: trackedBody, anchor, lastMovement } = tracker.tracks[job.trackIndex];
   const mismatch = anchor ? getAnchorMismatch(anchor, body) : Infinity;
   if (mismatch >= 1 && candidate.confirmationCount < REQUIRED_CONFIRMATION_COUNT) return 'wait';
-  if (!trackedBody || !anchor) return isSpectator(tracker, job.trackIndex, body) ? 'reject' : 'accept';
+  if (!trackedBody || !anchor) return admitBody(tracker, job, body) ? 'accept' : 'reject';
 
   const trackedMismatch = getAnchorMismatch(anchor, trackedBody);
   if (trackedMismatch >= 1) return mismatch < trackedMismatch ? 'accept' : 'reject';

@@ -10,13 +10,17 @@ const ASPECT_RATIO = 16 / 9;
 const FRAME_INTERVAL_MS = 40;
 const OPTIONS = { playerCount: 1, framing: 'full-body' };
 
-function createPerson(name, x, { brightness = 0.5, bodyHeight = 0.6, hasFace = true } = {}) {
+function createPerson(
+  name,
+  x,
+  { brightness = 0.5, appearance = Array(6).fill(brightness), bodyHeight = 0.6, hasFace = true } = {},
+) {
   return {
     pose: Object.assign([...createPose(undefined, { x, bodyHeight })], { name }),
     roi: { x, y: 0.9 - bodyHeight / 2, size: 1.4 * bodyHeight, rotationRad: 0 },
     presence: 1,
     confidence: 0.95,
-    appearance: Array(6).fill(brightness),
+    appearance,
     hasFace,
   };
 }
@@ -37,6 +41,7 @@ function trackScene(durationMs, getPeople, options = {}) {
   const tracker = resolveTracker(null, { ...OPTIONS, ...options }, ASPECT_RATIO);
   const frames = [];
   for (let timeMs = 0; timeMs < durationMs; timeMs += FRAME_INTERVAL_MS) {
+    if (timeMs >= options.lockTimeMs) tracker.isPlayerLocked = true;
     const jobs = planJobs(tracker, timeMs);
     const poses = jobs.map((job) => applyResult(tracker, job, runIdealModel(job, getPeople(timeMs))));
     frames.push({ timeMs, jobs, names: poses.flatMap((pose) => pose?.name ?? []).sort() });
@@ -87,7 +92,7 @@ it('waits for a hidden player instead of taking a spectator', () => {
 
 it.each([
   ['at the side', createPerson('player', 0.35)],
-  ['to the middle in other clothes', createPerson('player', 0.8, { brightness: 0.1 })],
+  ['to the middle in dimmer light', createPerson('player', 0.8, { brightness: 0.2 })],
 ])('leaves a spectator alone until a locked player returns %s', (_description, returnedPlayer) => {
   const spectator = createPerson('spectator', 1.35, { brightness: 0.9 });
   const getPeople = (timeMs) =>
@@ -95,6 +100,56 @@ it.each([
   const frames = trackScene(12_000, getPeople, { isPlayerLocked: true });
   expect(getTrackedNames(frames, 0)).toEqual(['', 'player']);
   expect(getTrackedNames(frames, 11_000)).toEqual(['player']);
+});
+
+const OTHER_CLOTHES = [0.8, 0.1, 0.1, 0.1, 0.2, 0.4];
+const STRANGER = createPerson('stranger', 0.9, { appearance: OTHER_CLOTHES });
+const RETURN_TIME_MS = 10_000;
+
+/** `PLAYER` is locked, looks like `lastSighting` from 1 s and leaves at 8 s. `getPeople` applies from 10 s. */
+function findFirstReturn(getPeople, { lastSighting = PLAYER, ...options } = {}) {
+  const getScene = (timeMs) => {
+    if (timeMs >= RETURN_TIME_MS) return getPeople(timeMs - RETURN_TIME_MS);
+    return timeMs < 1000 ? [PLAYER] : timeMs < 8000 ? [lastSighting] : [];
+  };
+  const frame = trackScene(90_000, getScene, { lockTimeMs: 500, ...options }).find(
+    ({ timeMs, names }) => timeMs >= RETURN_TIME_MS && names.length > 0,
+  );
+  return frame && { name: frame.names[0], delaySec: (frame.timeMs - RETURN_TIME_MS) / 1000 };
+}
+
+it.each([
+  ['in warmer light', 0, [0.58, 0.5, 0.38, 0.58, 0.5, 0.38]],
+  ['with a shaded back', 0, [0.35, 0.35, 0.35, 0.5, 0.5, 0.5]],
+  ['without a jacket', 6, [0.8, 0.1, 0.1, 0.5, 0.5, 0.5]],
+  ['in other clothes', 30, OTHER_CLOTHES],
+])('admits a locked player who returns %s after %i s', (_description, expectedDelaySec, appearance) => {
+  for (const hasFace of [true, false]) {
+    const { delaySec } = findFirstReturn(() => [createPerson('player', 0.9, { appearance, hasFace })]);
+    expect(delaySec).toBeGreaterThanOrEqual(expectedDelaySec);
+    expect(delaySec).toBeLessThan(expectedDelaySec + 2.5);
+  }
+});
+
+it('never admits a stranger who stands in the middle for 20 s at a time', () => {
+  expect(findFirstReturn((timeMs) => (timeMs % 26_000 < 20_000 ? [STRANGER] : []))).toBeUndefined();
+});
+
+it('finds a player who returns beside a more prominent stranger', () => {
+  const player = createPerson('player', 0.3);
+  const { name, delaySec } = findFirstReturn((timeMs) => (timeMs < 10_000 ? [STRANGER] : [STRANGER, player]));
+  expect(name).toBe('player');
+  expect(delaySec).toBeLessThan(11);
+});
+
+it('knows a player by their colours in Setup after a close-up', () => {
+  const lastSighting = { ...PLAYER, appearance: [0.7, 0.5, 0.4, 0, 0, 0] };
+  expect(findFirstReturn(() => [PLAYER], { lastSighting }).delaySec).toBeLessThan(1);
+});
+
+it('admits a player who lies down for a floor exercise, in any colours', () => {
+  const player = { ...PLAYER, appearance: OTHER_CLOTHES, roi: { ...PLAYER.roi, rotationRad: Math.PI / 2 } };
+  expect(findFirstReturn(() => [player], { framing: 'floor' }).delaySec).toBeLessThan(1);
 });
 
 it('returns to the player after a passer-by has dragged the track away', () => {

@@ -30,6 +30,8 @@ export function resolveTracker(
     generation: 0,
     seenAtMs: -Infinity,
     anchor: null,
+    setupAppearance: null,
+    stranger: null,
     lastMovement: null,
     candidate: null,
     searchCount: 0,
@@ -68,6 +70,7 @@ export function releaseTrack(track: Track): void {
   track.generation++;
   track.lastMovement = null;
   track.candidate = null;
+  track.stranger = null;
   track.searchCount = 0;
 }
 

@@ -84,6 +84,10 @@ export interface Track {
   generation: number;
   seenAtMs: number;
   anchor: Anchor | null;
+  /** The player's colours when they were locked. */
+  setupAppearance: number[] | null;
+  /** The consecutive sightings of somebody in the missing player's position who does not look like them. */
+  stranger: { roi: Roi; sinceMs: number; seenAtMs: number } | null;
   lastMovement: { pose: Pose; timestampMs: number } | null;
   candidate: Candidate | null;
   searchCount: number;
