@@ -7,6 +7,7 @@ import { createSettings } from '@/core/session/createSettings';
 import { getUnrankedReason } from '@/core/session/ranking';
 import { SKILLED_PLAYERS } from '@/dev/bots/botRegistry';
 import { createFlailingBot } from '@/dev/bots/flailingBot';
+import { createSlowPipeline } from '@/dev/simulation/createSlowPipeline';
 import { simulateSession } from '@/dev/simulation/simulateSession';
 
 import { ACTIVITY_DEFINITIONS } from './definitions';
@@ -23,14 +24,23 @@ function expectScoresWithin15Percent(...recordLists) {
 
 describe.each(Object.entries(SKILLED_PLAYERS))('%s', (activityId, skilledPlayer) => {
   /** The defaults are the baseline, a skilled adult on a slow camera. Each test changes one of them. */
-  function playGame(seed, { createBot = skilledPlayer.createBot, posesPerSec = 15, ...overrides } = {}) {
+  function playGame(
+    seed,
+    { createBot = skilledPlayer.createBot, posesPerSec = 15, transformFrame, ...overrides } = {},
+  ) {
     const settings = createSettings(activityId, {
       heightCm: 190,
       ...overrides,
       seed,
     });
     const rules = RULES_LOADERS[activityId]();
-    return simulateSession({ settings, rules, posesPerSec, createBot: () => createBot(seed) }).record;
+    return simulateSession({
+      settings,
+      rules,
+      posesPerSec,
+      transformFrame,
+      createBot: (playerIndex) => createBot(seed, playerIndex),
+    }).record;
   }
   const playSeeds = (options) => SEEDS.map((seed) => playGame(seed, options));
 
@@ -75,12 +85,31 @@ describe.each(Object.entries(SKILLED_PLAYERS))('%s', (activityId, skilledPlayer)
     expectScoresWithin15Percent(baselineRecords, playSeeds({ heightCm: 110 }));
   });
 
-  it.each(ACTIVITY_DEFINITIONS[activityId].playerModes.slice(1))(
-    'lets both %s players score',
+  describe.each(ACTIVITY_DEFINITIONS[activityId].playerModes.slice(1))(
+    'with two %s players',
     (playerMode) => {
-      const record = playGame(SEEDS[0], { playerMode });
-      expect(record.isCompleted).toBe(true);
-      expect(Math.min(...record.playerResults.map((result) => result.score))).toBeGreaterThan(0);
+      const playOnSlowDevice = (seed, createBot = skilledPlayer.createBot) =>
+        playGame(seed, {
+          playerMode,
+          createBot,
+          posesPerSec: 30,
+          transformFrame: createSlowPipeline(10, seed),
+        });
+
+      it('lets both score', () => {
+        const record = playGame(SEEDS[0], { playerMode });
+        expect(record.isCompleted).toBe(true);
+        expect(Math.min(...record.playerResults.map((result) => result.score))).toBeGreaterThan(0);
+      });
+
+      if (playerMode !== 'competitive') return;
+
+      it('scores skill three times as high as a flailing rival at 10 late poses per second', () => {
+        const { playerResults } = playOnSlowDevice(SEEDS[0], (seed, playerIndex) =>
+          playerIndex === 0 ? skilledPlayer.createBot() : createFlailingBot(seed),
+        );
+        expect(playerResults[0].score).toBeGreaterThan(3 * playerResults[1].score);
+      });
     },
   );
 });

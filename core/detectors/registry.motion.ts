@@ -103,6 +103,38 @@ describe.each<[DetectorName, string]>([
   });
 });
 
+describe.each([10, 15])('at %i poses per second', (poseRateHz) => {
+  const VARIANT_COUNT = 20;
+  const createVariants = (frames: PoseFrame[]) =>
+    Array.from({ length: VARIANT_COUNT }, (_, index) => limitPoseRate(frames, poseRateHz, index + 1));
+
+  it('racket-swing finds 85% of the swings, and 70% within 100 ms', () => {
+    const errorsMs = getTraces('sword-swing', 'bat-swing', 'throw').flatMap(({ frames, eventTimesMs }) =>
+      createVariants(frames).flatMap((variant) => {
+        const { repetitions } = runDetector('racket-swing', variant);
+        return eventTimesMs.map((timeMs) =>
+          Math.min(...repetitions.map(({ timestampMs }) => Math.abs(timestampMs - timeMs))),
+        );
+      }),
+    );
+    const getShareWithin = (maxErrorMs: number) =>
+      errorsMs.filter((errorMs) => errorMs <= maxErrorMs).length / errorsMs.length;
+    expect(getShareWithin(300)).toBeGreaterThanOrEqual(0.85);
+    expect(getShareWithin(MAX_DELAY_MS)).toBeGreaterThanOrEqual(0.7);
+  });
+
+  it('jump finds 95% of the jumps', () => {
+    const jumpTraces = getTraces('jump-in-place');
+    const counts = jumpTraces.flatMap(({ frames }) =>
+      createVariants(frames).map((variant) => countRepetitions('jump', variant)),
+    );
+    const expectedCount =
+      VARIANT_COUNT * computeSum(jumpTraces.map(({ expectedCounts }) => expectedCounts[0]));
+    expect(computeSum(counts)).toBeGreaterThanOrEqual(0.95 * expectedCount);
+    expect(computeSum(counts)).toBeLessThanOrEqual(expectedCount);
+  });
+});
+
 it.each(getTraces('throw'))(
   'racket-swing follows the throwing arm of $id, and fires last within 100 ms of the release',
   ({ frames, eventTimesMs }) => {

@@ -9,6 +9,7 @@ import { KEYPOINT } from '@/core/pose/keypoints';
 import { createSettings } from '@/core/session/createSettings';
 import { GOALKEEPER_PLAYER } from '@/dev/bots/goalkeeper';
 import { shiftPosture } from '@/dev/bots/movementPlayer';
+import { createSlowPipeline } from '@/dev/simulation/createSlowPipeline';
 import { simulateSession } from '@/dev/simulation/simulateSession';
 import type { Bot } from '@/dev/simulation/types';
 
@@ -99,4 +100,15 @@ describe('goalkeeper rules', () => {
     // The keeper moves into the posture during the first attempt.
     expect(record.count).toBe(savedAttempts.filter(({ shot }) => shot.index === 0).length);
   });
+});
+
+it('waits for a block that a slow device delivers late', () => {
+  const { record } = simulateSession({
+    settings: createSettings('goalkeeper', { seed: 11 }),
+    rules: GOALKEEPER_RULES,
+    createBot: GOALKEEPER_PLAYER.createBot,
+    transformFrame: createSlowPipeline(10, 11),
+  });
+  expect(record.count).toBeGreaterThanOrEqual(15);
+  expect(record.missCount).toBe(0);
 });

@@ -33,6 +33,8 @@ interface Attempt {
   /** The latest pose would block the shot. */
   isCovered: boolean;
   blockingPart: BlockingPart | null;
+  /** The latest pose was captured too late to block the shot. */
+  isBlockWindowOver: boolean;
   outcome: 'saved' | 'goal' | null;
 }
 
@@ -47,8 +49,8 @@ const SAVE_POINTS: Record<ShotKind, number> = { placed: 20, lob: 25, curved: 30,
 const SAVES_PER_MULTIPLIER = 3;
 /** Poses captured this close to the ball's arrival can block it. */
 const BLOCK_WINDOW_MS = 120;
-/** The goal decision is delayed this long for poses that the camera has not delivered yet. */
-const GOAL_DELAY_MS = 170;
+/** The goal decision waits at most this long for poses that the camera has not delivered yet. */
+const POSE_DELIVERY_TIMEOUT_MS = 400;
 const REST_DURATION_MS = 850;
 /** In body heights. */
 const MIN_MOVEMENT = 0.12;
@@ -65,6 +67,7 @@ function createAttempt(shot: Shot): Attempt {
     hasMoved: false,
     isCovered: false,
     blockingPart: null,
+    isBlockWindowOver: false,
     outcome: null,
   };
 }
@@ -104,7 +107,8 @@ function advanceShot(attempt: Attempt, context: ActivityContext): void {
   }
   attempt.ball = getShotBall(attempt.shot, elapsedMs);
   if (elapsedMs >= arrivalMs && attempt.blockingPart) saveShot(attempt, context);
-  else if (elapsedMs >= arrivalMs + GOAL_DELAY_MS) concedeGoal(attempt, context);
+  else if (attempt.isBlockWindowOver || elapsedMs >= arrivalMs + POSE_DELIVERY_TIMEOUT_MS)
+    concedeGoal(attempt, context);
 }
 
 export const GOALKEEPER_RULES: ActivityRules<GoalkeeperState> = {
@@ -123,7 +127,9 @@ export const GOALKEEPER_RULES: ActivityRules<GoalkeeperState> = {
     const target = projectPoint(GOAL_CAMERA, attempt.shot.target);
     const part = findBlockingPart(pose, state.previousPose ?? pose, placement.bodyHeight, target);
     attempt.isCovered = part !== null;
-    if (Math.abs(captureTimeMs - attempt.shot.arrivalMs) <= BLOCK_WINDOW_MS) attempt.blockingPart ??= part;
+    const sinceArrivalMs = captureTimeMs - attempt.shot.arrivalMs;
+    if (Math.abs(sinceArrivalMs) <= BLOCK_WINDOW_MS) attempt.blockingPart ??= part;
+    attempt.isBlockWindowOver = sinceArrivalMs > BLOCK_WINDOW_MS;
     state.previousPose = pose;
   },
   advanceState(state, context) {

@@ -8,9 +8,6 @@ import { hitServe } from './hitBall';
 import { getIncomingContact } from './shot';
 import type { RallySport, RallyState } from './types';
 
-/** The detector sees the hand's peak speed only once the speed of a later pose has stopped rising. */
-const DETECTION_DELAY_POSE_COUNT = 1.3;
-const MAX_DETECTION_DELAY_MS = 130;
 /** Keeps the celebration of the preceding point from serving. */
 const MIN_SERVE_DELAY_MS = 400;
 /** One empty swing costs nothing, because a brisk backswing is detected as a swing too. */
@@ -41,9 +38,7 @@ export function applySwing(
   const contact = getIncomingContact(state, player.index);
   if (!contact || !state.shot) return;
   playSound(context, 'swing');
-  const poseIntervalMs = timestampMs - athlete.lastCaptureTimeMs;
-  const peakMs = timestampMs - Math.min(MAX_DETECTION_DELAY_MS, DETECTION_DELAY_POSE_COUNT * poseIntervalMs);
-  const timing = (peakMs - contact.timeMs) / state.shot.swingWindowMs;
+  const timing = (timestampMs - contact.timeMs) / state.shot.swingWindowMs;
   if (Math.abs(timing) > 1) {
     state.missReason = timing < 0 ? 'tooEarly' : 'tooLate';
   } else if (!isWithinReach(sport, athlete, contact.position)) {

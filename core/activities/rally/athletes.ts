@@ -15,7 +15,6 @@ export function createAthlete(sport: RallySport): Athlete {
     position: [0, 0, -sport.homeDepthM],
     stanceXM: 0,
     racketHand: 'right',
-    lastCaptureTimeMs: 0,
     emptySwingTimesMs: [],
     swing: null,
   };

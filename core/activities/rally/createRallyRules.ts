@@ -65,7 +65,6 @@ export function createRallyRules(sport: RallySport): ActivityRules<RallyState> {
       for (const event of state.detectors[player.index].processPose(player.pose, captureTimeMs)) {
         if (event.type === 'repetition') applySwing(state, context, sport, player, event);
       }
-      athlete.lastCaptureTimeMs = captureTimeMs;
     },
     advanceState(state, context) {
       const { phase, shot, serverIndex } = state;

@@ -6,6 +6,7 @@ import { createSettings } from '@/core/session/createSettings';
 import type { SessionSettings } from '@/core/session/types';
 import { shiftPosture } from '@/dev/bots/movementPlayer';
 import { BADMINTON_PLAYER, TABLE_TENNIS_PLAYER } from '@/dev/bots/rally';
+import { createSlowPipeline } from '@/dev/simulation/createSlowPipeline';
 import { simulateSession } from '@/dev/simulation/simulateSession';
 import type { Bot } from '@/dev/simulation/types';
 
@@ -189,6 +190,18 @@ describe.each(GAMES)('rally rules of $activityId', ({ activityId, sport, player 
       { playerMode: 'competitive' },
     );
     expect(statistics).toMatchObject({ winnerIndex, wins: 1 - winnerIndex });
+  });
+
+  // A mishit starts at 238 ms, and the sampling adds up to 67 ms to the error.
+  it.each([-160, 160])('accepts swings that are %i ms off at 10 poses per second', (errorMs) => {
+    const bot = player.createBot();
+    const { record } = simulateSession({
+      settings: createSettings(activityId),
+      rules: createRallyRules(sport),
+      createBot: () => (view) => bot({ ...view, actionTimeMs: view.actionTimeMs - errorMs }),
+      transformFrame: createSlowPipeline(10, 1),
+    });
+    expect(record.statistics).toMatchObject({ wins: 1, pointsLost: 0 });
   });
 
   it('reports no winner for an unfinished game', () => {

@@ -5,8 +5,9 @@ import { aimOverNet, sampleTrajectory, traceTrajectory, type Trajectory } from '
 import type { RallySport, RallyState, Shot, ShotPlan } from './types';
 
 /** The ball passes a player in slow motion, so it is still in reach when the camera reports a late swing. */
-const SLOW_MOTION_RATE = 0.2;
-const MAX_SWING_LATENCY_MS = 230;
+const SLOW_MOTION_RATE = 0.15;
+/** At 10 poses per second: two poses to see the peak speed, then the camera's latency and the inference. */
+const MAX_SWING_LATENCY_MS = 400;
 const FAULT_CALL_DELAY_MS = 250;
 
 /** Converts a position between the two athletes' frames. */

@@ -60,8 +60,7 @@ export interface Athlete {
   /** The x from which reach is measured; `position` follows it with smoothing. */
   stanceXM: number;
   racketHand: Side;
-  lastCaptureTimeMs: number;
-  /** The capture times of the recent swings that hit nothing. */
+  /** The times of the recent swings that hit nothing. */
   emptySwingTimesMs: number[];
   /** The computer's animated stroke. */
   swing: { stroke: RacketStroke; contactMs: number } | null;

@@ -33,6 +33,8 @@ export interface LimbGestureRule {
 /** A wrist within this many body heights of its shoulder belongs to a bent arm. */
 const MAX_BENT_ARM_REACH = 0.23;
 const MAX_AWAITED_POSE_INTERVAL_MS = 45;
+/** The `holdMs` of a backswing's furthest point, which at a low pose rate only one pose shows. */
+export const BACKSWING_HOLD_MS = 40;
 
 /** At a low pose rate a quick gesture is over by the next pose, so a rule cannot wait for its peak. */
 export function canAwaitNextPose({ skeleton }: LimbContext): boolean {

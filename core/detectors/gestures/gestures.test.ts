@@ -66,10 +66,12 @@ describe.each<[string, DetectorName, Animation, number]>([
 });
 
 describe.each(GESTURE_NAMES)('%s', (name) => {
-  it('ignores a walk across the image', () => {
-    const frames = createFrames(3500, (timeMs) => [
-      createPose(createWalkingPosture(timeMs, 90), { x: 0.15 + timeMs / 2400 }),
-    ]);
+  it.each([10, 15, 30])('ignores a walk across the image at %i poses per second', (poseRateHz) => {
+    const frames = createFrames(
+      3500,
+      (timeMs) => [createPose(createWalkingPosture(timeMs, 90), { x: 0.15 + timeMs / 2400 })],
+      { poseRateHz },
+    );
     expect(runDetector(name, frames).repetitions).toEqual([]);
   });
 
@@ -96,6 +98,32 @@ it.each<[RacketStroke, Animation]>([
     const { repetitions } = runAnimation('racket-swing', variant, { loopCount: 3 });
     expect(repetitions.map(({ stroke }) => stroke)).toEqual(Array(3).fill(expectedStroke));
   }
+});
+
+describe.each([10, 15, 30, 60])('at %i poses per second, with noise', (poseRateHz) => {
+  const options = { poseRateHz, loopCount: 20, noise: 0.003 };
+
+  describe.each<[RacketStroke, Animation, number]>([
+    ['forehand', getAnimation('racket-swing'), 850],
+    ['backhand', BACKHAND_ANIMATION, 850],
+    ['overhead', OVERHEAD_ANIMATION, 1100],
+  ])('%s', (expectedStroke, animation, contactMs) => {
+    it.each([0.8, 1.5])('is reported within 100 ms of each contact at %f times the speed', (speedFactor) => {
+      const { repetitions } = runAnimation('racket-swing', changeSpeed(animation, speedFactor), options);
+      expect(repetitions.map(({ stroke }) => stroke)).toEqual(Array(options.loopCount).fill(expectedStroke));
+      repetitions.forEach(({ timestampMs }, index) => {
+        const expectedMs = REST_DURATION_MS + (index * animation.durationMs + contactMs) / speedFactor;
+        expect(Math.abs(timestampMs - expectedMs)).toBeLessThanOrEqual(MAX_TIMING_ERROR_MS);
+      });
+    });
+  });
+
+  it('finds at least 80% of short kicks straight at the camera', () => {
+    const animation = changeRange(turnAnimation(getAnimation('kick'), 0), 0.8);
+    const { repetitions } = runAnimation('kick', animation, options);
+    expect(repetitions.length).toBeGreaterThanOrEqual(0.8 * options.loopCount);
+    expect(repetitions.length).toBeLessThanOrEqual(options.loopCount);
+  });
 });
 
 it.each([0, 45, 90, -90])('counts each kick once at a yaw of %i°, after its backswing', (yawDeg) => {

@@ -2,7 +2,12 @@ import type { Motion } from '../skeleton/motionHistory';
 import { getJointLift, getKneeAngleDeg, getLimbPosition, isStanding } from '../skeleton/signals';
 import type { Skeleton } from '../skeleton/skeleton';
 import type { Detector } from '../types';
-import { canAwaitNextPose, createLimbGestureDetector, type LimbContext } from './createLimbGestureDetector';
+import {
+  BACKSWING_HOLD_MS,
+  canAwaitNextPose,
+  createLimbGestureDetector,
+  type LimbContext,
+} from './createLimbGestureDetector';
 
 // Lifts are in body heights above the same joint of the standing leg; speeds in body heights per second.
 const MIN_KNEE_LIFT = 0.03;
@@ -18,7 +23,7 @@ const MIN_TOTAL_LIFT = 0.17;
 const MIN_ANKLE_TO_KNEE_SPEED_RATIO = 1.25;
 const PEAK_SPEED_GAIN = 1.25;
 const BACKSWING_MS = 500;
-const MIN_BACKSWING_HEEL_LIFT = 0.13;
+const MIN_BACKSWING_HEEL_LIFT = 0.08;
 const MIN_BACKSWING_DESCENT = 0.03;
 const MIN_FOLLOW_THROUGH_KNEE_LIFT = 0.12;
 const DOWNSWING_MS = 250;
@@ -55,7 +60,7 @@ function isExtending(context: LimbContext): boolean {
 function getBackswingLift({ side, history }: LimbContext, windowMs: number): number {
   const getHeelLift = (sample: Skeleton): number =>
     getJointLift(sample, side, 'knee') < MIN_KNEE_LIFT ? getJointLift(sample, side, 'ankle') : 0;
-  return history.getMaximum(getHeelLift, windowMs);
+  return history.getMaximum(getHeelLift, windowMs, BACKSWING_HOLD_MS);
 }
 
 /** A ball on the floor is struck as the heel falls under a rising knee. A runner's heel and knee fall together. */

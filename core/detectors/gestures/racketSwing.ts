@@ -8,11 +8,10 @@ import { createSkeletonDetector } from '../skeleton/createSkeletonDetector';
 import { getLimbPosition, getOppositeSide } from '../skeleton/signals';
 import { MIN_VISIBLE_SCORE } from '../skeleton/skeleton';
 import type { Detector, RacketStroke } from '../types';
-import { getRise, type LimbContext } from './createLimbGestureDetector';
+import { BACKSWING_HOLD_MS, type LimbContext } from './createLimbGestureDetector';
 import { createMotionHistory, type Motion, type PointSelector } from '../skeleton/motionHistory';
 
 interface Swing extends Motion {
-  timestampMs: number;
   side: Side;
   stroke: RacketStroke;
   position: Point;
@@ -23,10 +22,13 @@ const MIN_SPEED = 1.05;
 /** No backswing is this fast, so a faster movement inwards or upwards counts wherever it starts. */
 const UNAMBIGUOUS_SPEED = 2.3;
 const FULL_SPEED = 4.5;
-/** The hand is at its peak speed, which stands for the contact, once it gains less than this per pose. */
+/** The hand is at its peak speed, which stands for the contact, once it gains less than this factor. */
 const PEAK_SPEED_GAIN = 1.1;
+/** The gain is measured over at least this time, so that noise at high pose rates is not taken for a peak. */
+const MIN_GAIN_INTERVAL_MS = 25;
 const PEAK_SPEED_WINDOW_MS = 120;
-const SWING_MS = 350;
+/** The longest time from the backswing to the peak speed. */
+const SWING_MS = 320;
 const MIN_SIDEWAYS_TRAVEL = 0.16;
 const MIN_DOWNWARD_TRAVEL = 0.1;
 const MIN_UNDERARM_TRAVEL = 0.3;
@@ -41,6 +43,7 @@ const MAX_WIND_UP_DEPTH = 0.1;
 const FACING_TIME_MS = 1000;
 
 const MIN_SWING_INTERVAL_MS = 200;
+const MIN_REPEAT_INTERVAL_MS = 470;
 const FOLLOW_THROUGH_MS = 600;
 const RECOVERY_MS = 1500;
 /** A movement this much faster than the preceding one shows that the preceding one was its backswing. */
@@ -48,20 +51,26 @@ const BACKSWING_SPEED_RATIO = 1.3;
 const MAX_RECOVERY_SPEED_RATIO = 0.85;
 
 /** `outwardSign` is the direction along x from the body's centre line towards the arm's own side. */
-function classifyStroke(context: LimbContext, velocity: Point, outwardSign: number): RacketStroke | null {
-  const { skeleton, history, selectLimb } = context;
+function classifyStroke(
+  { skeleton, history, selectLimb }: LimbContext,
+  { velocity, timestampMs }: Motion,
+  outwardSign: number,
+): RacketStroke | null {
   const position = selectLimb(skeleton);
+  const windowMs = skeleton.timestampMs - timestampMs + SWING_MS;
+  const getBackswing = (axis: keyof Point, sign: number): number =>
+    history.getMaximum((sample) => sign * selectLimb(sample)[axis], windowMs, BACKSWING_HOLD_MS);
   if (velocity.y > Math.abs(velocity.x) / 2) {
-    const height = history.getMaximum((sample) => -selectLimb(sample).y, SWING_MS);
+    const height = getBackswing('y', -1);
     if (height >= (velocity.y >= UNAMBIGUOUS_SPEED ? MIN_FAST_OVERHEAD_BACKSWING : MIN_OVERHEAD_BACKSWING))
       return height + position.y >= MIN_DOWNWARD_TRAVEL ? 'overhead' : null;
   }
   const direction = Math.sign(velocity.x);
   const isRisingFast = -velocity.y >= UNAMBIGUOUS_SPEED && outwardSign * velocity.x < MIN_SPEED;
-  if (isRisingFast && getRise(context, selectLimb, SWING_MS) >= MIN_UNDERARM_TRAVEL) {
+  if (isRisingFast && getBackswing('y', 1) - position.y >= MIN_UNDERARM_TRAVEL) {
     return Math.abs(position.x) <= MAX_UNDERARM_OFFSET ? 'forehand' : null;
   }
-  const backswing = history.getMaximum((sample) => -direction * selectLimb(sample).x, SWING_MS);
+  const backswing = getBackswing('x', -direction);
   if (backswing + direction * position.x < MIN_SIDEWAYS_TRAVEL) return null;
   if (direction === outwardSign) {
     const isOverheadWindUp = -position.y >= MIN_OVERHEAD_BACKSWING && -velocity.y < Math.abs(velocity.x);
@@ -82,7 +91,8 @@ function isAtContact({ skeleton, history, selectLimb }: LimbContext, outwardSign
   const isSweepingInwards = -outwardSign * velocity.x >= Math.max(MIN_SPEED, 2 * Math.abs(velocity.y));
   if (isSweepingInwards && outwardSign * selectLimb(skeleton).x <= 0) return true;
   if (velocity.y >= UNAMBIGUOUS_SPEED && selectLimb(skeleton).y >= 0) return true;
-  return speed <= history.getMotion(selectLimb, 1).speed * PEAK_SPEED_GAIN;
+  const frameOffset = Math.ceil(MIN_GAIN_INTERVAL_MS / skeleton.elapsedMs);
+  return speed <= history.getMotion(selectLimb, frameOffset).speed * PEAK_SPEED_GAIN;
 }
 
 /** Before an overhead stroke the free arm points at the ball, and falls aside while the other hand winds up. */
@@ -99,13 +109,11 @@ function isPointingArm({ skeleton, side, history, selectLimb }: LimbContext, vel
 function findSwing(context: LimbContext, outwardSign: number): Swing | null {
   const { skeleton, side, history, selectLimb } = context;
   if (skeleton[side].wrist.score < MIN_VISIBLE_SCORE) return null;
-  const motion = history.getPeakMotion(selectLimb, PEAK_SPEED_WINDOW_MS);
+  const motion = history.getPeakMotion(selectLimb, Math.max(PEAK_SPEED_WINDOW_MS, skeleton.elapsedMs));
   if (motion.speed < MIN_SPEED || !isAtContact(context, outwardSign)) return null;
   if (isPointingArm(context, motion.velocity)) return null;
-  const stroke = classifyStroke(context, motion.velocity, outwardSign);
-  return (
-    stroke && { ...motion, timestampMs: skeleton.timestampMs, side, stroke, position: selectLimb(skeleton) }
-  );
+  const stroke = classifyStroke(context, motion, outwardSign);
+  return stroke && { ...motion, side, stroke, position: selectLimb(skeleton) };
 }
 
 /** Tells a new swing from the follow-through of `previous`, the return to rest and the balancing arm. */
@@ -113,12 +121,12 @@ function isNewSwing(swing: Swing, previous: Swing): boolean {
   const intervalMs = swing.timestampMs - previous.timestampMs;
   const isSameStroke = swing.side === previous.side && swing.stroke === previous.stroke;
   if (intervalMs < MIN_SWING_INTERVAL_MS) return false;
-  if (isSameStroke) return intervalMs > SWING_MS + PEAK_SPEED_WINDOW_MS;
+  if (isSameStroke) return intervalMs > MIN_REPEAT_INTERVAL_MS;
   if (intervalMs < FOLLOW_THROUGH_MS) return swing.speed >= previous.speed * BACKSWING_SPEED_RATIO;
   return intervalMs >= RECOVERY_MS || swing.speed >= previous.speed * MAX_RECOVERY_SPEED_RATIO;
 }
 
-/** Fires at the contact of a forehand, backhand or overhead swing of either hand. */
+/** Reports a forehand, backhand or overhead swing of either hand, with the time of its peak speed. */
 export function createRacketSwingDetector(): Detector {
   return createSkeletonDetector(() => {
     const history = createMotionHistory();

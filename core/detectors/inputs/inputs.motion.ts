@@ -6,6 +6,8 @@ import { addNoise, limitPoseRate, readLabeledTraces } from '@/dev/testing/record
 
 import type { DetectorName } from '../registry';
 
+const NO_JUMP_PATTERN = /^(idle|wave|walk|heel-raise|squat|lunge|toe-touch|run-in-place|side-|kick|golf)/;
+
 it.each(readLabeledTraces(/^jump-in-place$/))(
   'jump fires once before each apex of $id',
   ({ frames, eventTimesMs }) => {
@@ -44,7 +46,7 @@ it.each(readLabeledTraces(/^side-step$/))(
 );
 
 it.each<[DetectorName, RegExp]>([
-  ['jump', /^(idle|wave|walk|heel-raise|squat|lunge|toe-touch|run-in-place|side-|kick|golf)/],
+  ['jump', NO_JUMP_PATTERN],
   ['duck', /^(idle|wave|walk|heel-raise|rope|jumping-jack|run-in-place|side-|kick)/],
   ['side-step', /^(heel-raise|squat|toe-touch|run-in-place|jump-in-place|side-lean|side-twist)/],
   ['lean', /^(idle|wave|heel-raise|rope|jumping-jack|run-in-place|side-step|side-twist)/],
@@ -54,4 +56,9 @@ it.each<[DetectorName, RegExp]>([
   expect(
     traces.filter(({ frames }) => runDetector(name, frames).repetitions.length > 0).map(({ id }) => id),
   ).toEqual([]);
+});
+
+it.each([10, 15])('jump never fires without a jump at %i poses per second', (poseRateHz) => {
+  for (const { id, frames } of readLabeledTraces(/./).filter(({ id }) => NO_JUMP_PATTERN.test(id)))
+    expect(runDetector('jump', limitPoseRate(frames, poseRateHz, 1)).repetitions, id).toEqual([]);
 });

@@ -53,6 +53,15 @@ describe('jump', () => {
     expect(Math.max(...delaysMs)).toBeLessThanOrEqual(100);
   });
 
+  it.each([10, 15])('counts each low jump at %i poses per second', (poseRateHz) => {
+    const series = { count: 40, height: 0.06, periodMs: 700 };
+    const frames = createFrames(30_000, (timeMs) => [createJumpingPose(timeMs, series)], {
+      poseRateHz,
+      noise: 0.003,
+    });
+    expect(runDetector('jump', frames).repetitions).toHaveLength(series.count);
+  });
+
   it('reports a higher intensity for a higher jump', () => {
     expect(detectJumps(0.2)[1].intensity).toBeGreaterThan(detectJumps(0.08)[1].intensity!);
   });
@@ -91,5 +100,6 @@ it.each<[DetectorName, string, Animation]>([
     createAnimation(1500, { 0: { hip: [-0.07, 0.5, 0] }, 750: { hip: [0.07, 0.5, 0] } }),
   ],
 ])('%s ignores %s', (name, _description, animation) => {
-  expect(runAnimation(name, animation, { loopCount: 4 }).repetitions).toEqual([]);
+  for (const poseRateHz of [10, 15, 30])
+    expect(runAnimation(name, animation, { loopCount: 4, poseRateHz }).repetitions).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { clamp, getFraction } from '@/core/math/scalar';
+import { clamp, getFraction, interpolate } from '@/core/math/scalar';
 
 import { GRAVITY } from '../gravity';
 import type { Detector } from '../types';
@@ -17,15 +17,27 @@ const MIN_ONE_FOOT_JUMP_HEIGHT = 0.085;
 const MAX_LEVEL_FEET_DIFFERENCE = 0.05;
 const FULL_JUMP_HEIGHT = 0.2;
 const PUSH_DURATION_MS = 320;
+/** The thresholds apply up to this interval between poses; a longer one hides part of the take-off. */
+const REFERENCE_POSE_INTERVAL_MS = 35;
 
 /** Returns the height that the feet will reach on a ballistic path, or `undefined` if this is no take-off. */
 function predictJumpHeight({ samples, latest, stance, velocity, hasFeet }: BodyWindow): number | undefined {
-  if (-velocity.y < MIN_TAKE_OFF_SPEED) return undefined;
+  const intervalMs = Math.max(
+    REFERENCE_POSE_INTERVAL_MS,
+    latest.timestampMs - samples[samples.length - 2].timestampMs,
+  );
+  const feetDifference = (2 * (latest.lowerAnkleY - latest.ankleCenter.y)) / stance.bodyHeight;
+  const isOneFooted = hasFeet && feetDifference > MAX_LEVEL_FEET_DIFFERENCE;
+  // Gravity slows a jump before a late pose shows it. Uneven feet can be a step out of a lunge, with no flight.
+  const speedLoss = isOneFooted ? 0 : (GRAVITY * (intervalMs - REFERENCE_POSE_INTERVAL_MS)) / 2000;
+  if (-velocity.y <= Math.max(0, MIN_TAKE_OFF_SPEED - speedLoss)) return undefined;
+
   const push = samples.filter(({ timestampMs }) => latest.timestampMs - timestampMs <= PUSH_DURATION_MS);
+  // The second lowest sample reduces noise, but at a low pose rate it is already far above the lowest.
+  const secondWeight = (REFERENCE_POSE_INTERVAL_MS / intervalMs) ** 2 / 2;
   const getRise = (getY: (sample: BodySample) => number): number => {
-    // The mean of the two lowest samples is less sensitive to noise than the lowest alone.
     const [lowestY, secondLowestY = lowestY] = push.map(getY).sort((first, second) => second - first);
-    return ((lowestY + secondLowestY) / 2 - getY(latest)) / stance.bodyHeight;
+    return (interpolate(lowestY, secondLowestY, secondWeight) - getY(latest)) / stance.bodyHeight;
   };
   const trunkRise = Math.min(
     getRise(({ hipCenter }) => hipCenter.y),
@@ -36,8 +48,6 @@ function predictJumpHeight({ samples, latest, stance, velocity, hasFeet }: BodyW
   const minLift = clamp(MIN_FOOT_LIFT - hipElevation, MIN_FOOT_LIFT, MIN_CROUCHED_FOOT_LIFT);
   if (trunkRise < MIN_TRUNK_RISE || lift < minLift) return undefined;
 
-  const feetDifference = (2 * (latest.lowerAnkleY - latest.ankleCenter.y)) / stance.bodyHeight;
-  const isOneFooted = hasFeet && feetDifference > MAX_LEVEL_FEET_DIFFERENCE;
   const height = lift + velocity.y ** 2 / (2 * GRAVITY);
   return height >= (isOneFooted ? MIN_ONE_FOOT_JUMP_HEIGHT : MIN_JUMP_HEIGHT) ? height : undefined;
 }

@@ -1,4 +1,5 @@
 import type { Point } from '@/core/math/geometry';
+import { interpolate } from '@/core/math/scalar';
 
 import type { Skeleton } from './skeleton';
 
@@ -8,6 +9,8 @@ export type PointSelector = (skeleton: Skeleton) => Point;
 export interface Motion {
   velocity: Point;
   speed: number;
+  /** The middle of the interval over which the motion is measured. */
+  timestampMs: number;
 }
 
 /** The most recent skeletons of one player. */
@@ -16,8 +19,11 @@ export interface MotionHistory {
   /** Returns the motion of a point at the newest skeleton, or `frameOffset` skeletons before it. */
   getMotion(selectPoint: PointSelector, frameOffset?: number): Motion;
   getPeakMotion(selectPoint: PointSelector, windowMs: number): Motion;
-  /** Returns the largest value that two consecutive skeletons reach, which excludes a one-frame outlier. */
-  getMaximum(getValue: (skeleton: Skeleton) => number, windowMs: number): number;
+  /**
+   * Returns the largest value that two consecutive skeletons reach, which excludes a one-frame outlier.
+   * Between skeletons more than `holdMs` apart, it takes the interpolated value that lasts for `holdMs`.
+   */
+  getMaximum(getValue: (skeleton: Skeleton) => number, windowMs: number, holdMs?: number): number;
 }
 
 const HISTORY_DURATION_MS = 1200;
@@ -38,9 +44,10 @@ export function createMotionHistory(): MotionHistory {
       const from = selectPoint(skeletons[index]);
       const to = selectPoint(skeletons[frameOffset]);
       const velocity = { x: ((to.x - from.x) * 1000) / intervalMs, y: ((to.y - from.y) * 1000) / intervalMs };
-      return { velocity, speed: Math.hypot(velocity.x, velocity.y) };
+      const timestampMs = skeletons[index].timestampMs + intervalMs / 2;
+      return { velocity, speed: Math.hypot(velocity.x, velocity.y), timestampMs };
     }
-    return { velocity: { x: 0, y: 0 }, speed: 0 };
+    return { velocity: { x: 0, y: 0 }, speed: 0, timestampMs: skeletons[skeletons.length - 1].timestampMs };
   }
 
   return {
@@ -57,12 +64,14 @@ export function createMotionHistory(): MotionHistory {
       }
       return peakMotion;
     },
-    getMaximum(getValue, windowMs) {
+    getMaximum(getValue, windowMs, holdMs = Infinity) {
       let newerValue = getValue(skeletons[0]);
       let maximum = -Infinity;
       for (let index = 1; index < skeletons.length && isInWindow(index - 1, windowMs); index++) {
         const value = getValue(skeletons[index]);
-        maximum = Math.max(maximum, Math.min(value, newerValue));
+        const fraction = Math.max(0, 1 - holdMs / skeletons[index - 1].elapsedMs);
+        const heldValue = interpolate(Math.min(value, newerValue), Math.max(value, newerValue), fraction);
+        maximum = Math.max(maximum, heldValue);
         newerValue = value;
       }
       return maximum;

@@ -96,4 +96,12 @@ describe('createMotionHistory', () => {
     const history = recordWrist((_timeMs, frameIndex) => (frameIndex === 20 ? 0.3 : 0.1));
     expect(history.getMaximum(({ right }) => getWristHeight(right), 1000)).toBeCloseTo(0.1);
   });
+
+  it.each([
+    [30, 0.1],
+    [10, 0.22],
+  ])('at %i poses per second, a one-frame peak lasts for holdMs at %f', (poseRateHz, expectedHeight) => {
+    const history = recordWrist((_timeMs, frameIndex) => (frameIndex === 5 ? 0.3 : 0.1), poseRateHz);
+    expect(history.getMaximum(({ right }) => getWristHeight(right), 1000, 40)).toBeCloseTo(expectedHeight, 1);
+  });
 });
