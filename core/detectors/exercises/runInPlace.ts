@@ -1,5 +1,7 @@
-import { clamp, getFraction } from '@/core/math/scalar';
+import { getDistance } from '@/core/math/geometry';
+import { clamp, computeSum, getFraction } from '@/core/math/scalar';
 import { smoothValue } from '@/core/math/smoothing';
+import { SIDES } from '@/core/pose/keypoints';
 import { getHipCenter, getTorsoLength } from '@/core/pose/measurements';
 import type { Side } from '@/core/pose/types';
 
@@ -8,12 +10,15 @@ import { createMotionHistory, type MotionHistory, type PointSelector } from '../
 import { getJointLift, getLimbPosition, isStanding } from '../skeleton/signals';
 import type { Skeleton } from '../skeleton/skeleton';
 import type { Detector, RepetitionEvent } from '../types';
+import { hasExchangedLegs } from './legExchange';
+import { markEarlySteps, type CadenceStep } from './stepCadence';
 
-interface Step {
+interface Step extends CadenceStep {
   event: RepetitionEvent;
   skeleton: Skeleton;
   peakLift: number;
-  isCounted: boolean;
+  /** Neither counted nor discarded yet. */
+  isPending: boolean;
 }
 
 // Lengths are in body heights.
@@ -29,6 +34,7 @@ const MIN_STEP_INTERVAL_MS = 90;
 const MAX_STEP_INTERVAL_MS = 900;
 /** Shifting the weight lifts each foot once, so a run starts with the third step and then counts all three. */
 const RHYTHM_STEP_COUNT = 3;
+const MAX_STORED_STEP_COUNT = 16;
 const MAX_STRIDE_RANGE = 0.42;
 const MAX_STRIDE_TO_LIFT_RATIO = 2;
 const MAX_HIP_TRAVEL = 0.55;
@@ -37,6 +43,24 @@ const MAX_SCALE_CHANGE = 0.15;
 /** Positive while the left ankle is higher. */
 function getAnkleLift(skeleton: Skeleton): number {
   return getJointLift(skeleton, 'left', 'ankle');
+}
+
+function getLegTravel(from: Skeleton, to: Skeleton): number {
+  return computeSum(
+    SIDES.map(
+      (side) => getDistance(from[side].knee, to[side].knee) + getDistance(from[side].ankle, to[side].ankle),
+    ),
+  );
+}
+
+/** Undoes an exchange of the legs in front view. It exchanges the whole sides, of which only the legs are read. */
+function restoreLegs(skeleton: Skeleton, previous: Skeleton | undefined): Skeleton {
+  if (!hasExchangedLegs(skeleton.pose)) return skeleton;
+  const restored = { ...skeleton, left: skeleton.right, right: skeleton.left };
+  // A leg that really crosses the other gets there gradually.
+  return previous && getLegTravel(previous, skeleton) < getLegTravel(previous, restored)
+    ? skeleton
+    : restored;
 }
 
 /** A walker crosses the image or changes size, and moves the feet further forwards than upwards. */
@@ -55,16 +79,31 @@ function isRunningInPlace(first: Skeleton, last: Skeleton, history: MotionHistor
   );
 }
 
+/** Returns the events of the pending `steps` if the latest ones are a run, and otherwise discards the oldest. */
+function countPendingSteps(steps: readonly Step[], history: MotionHistory): RepetitionEvent[] {
+  if (steps.length < RHYTHM_STEP_COUNT) return [];
+  const [first, second, last] = steps.slice(-RHYTHM_STEP_COUNT);
+  const isRun =
+    first.peakLift + second.peakLift >= MIN_LIFT_RANGE &&
+    isRunningInPlace(first.skeleton, last.skeleton, history);
+  const events = isRun ? steps.filter(({ isPending }) => isPending).map(({ event }) => event) : [];
+  for (const step of isRun ? steps : steps.slice(0, steps.indexOf(second))) step.isPending = false;
+  return events;
+}
+
 /** Fires once per step as a foot lifts. `side` is that foot; the preceding step's height sets `intensity`. */
 export function createRunInPlaceDetector(): Detector {
   return createSkeletonDetector(() => {
     const history = createMotionHistory();
     let steps: Step[] = [];
+    let previousSkeleton: Skeleton | undefined;
     let bias = 0;
     let lift = 0;
 
-    return (skeleton) => {
-      if (!isStanding(skeleton)) return [];
+    return (trackedSkeleton) => {
+      if (!isStanding(trackedSkeleton)) return [];
+      const skeleton = restoreLegs(trackedSkeleton, previousSkeleton);
+      previousSkeleton = skeleton;
       history.addSkeleton(skeleton);
       const { timestampMs, elapsedMs } = skeleton;
       const rawLift = getAnkleLift(skeleton);
@@ -92,16 +131,22 @@ export function createRunInPlaceDetector(): Detector {
         velocity: history.getMotion(selectAnkle).velocity,
         intensity: getFraction(previousLift, MIN_ANKLE_LIFT, FULL_ANKLE_LIFT),
       };
-      steps = [...steps, { event, skeleton, peakLift: Math.abs(lift), isCounted: false }].slice(
-        -RHYTHM_STEP_COUNT,
-      );
-      const hasRhythm =
-        steps.length === RHYTHM_STEP_COUNT && steps[0].peakLift + steps[1].peakLift >= MIN_LIFT_RANGE;
-      if (!hasRhythm || !isRunningInPlace(steps[0].skeleton, skeleton, history)) return [];
-
-      const uncountedSteps = steps.filter(({ isCounted }) => !isCounted);
-      for (const step of uncountedSteps) step.isCounted = true;
-      return uncountedSteps.map((step) => step.event);
+      const step: Step = {
+        timestampMs,
+        event,
+        skeleton,
+        peakLift: Math.abs(lift),
+        isEarly: false,
+        isPending: true,
+      };
+      steps = [...steps, step].slice(-MAX_STORED_STEP_COUNT);
+      markEarlySteps(steps, elapsedMs);
+      return step.isEarly
+        ? []
+        : countPendingSteps(
+            steps.filter(({ isEarly }) => !isEarly),
+            history,
+          );
     };
   });
 }

@@ -1,14 +1,11 @@
 import { getDirectionDeg } from '@/core/math/geometry';
 import { computeMedian, interpolate } from '@/core/math/scalar';
 import { smoothValue } from '@/core/math/smoothing';
-import { JOINTS, KEYPOINT } from '@/core/pose/keypoints';
-import {
-  estimateBodyHeight,
-  getHipCenter,
-  getShoulderCenter,
-  getTorsoLength,
-} from '@/core/pose/measurements';
-import type { Keypoint, Pose } from '@/core/pose/types';
+import { KEYPOINT } from '@/core/pose/keypoints';
+import { estimateBodyHeight, getHipCenter, getShoulderCenter } from '@/core/pose/measurements';
+import type { Pose } from '@/core/pose/types';
+
+import { hasExchangedLegs, isFrontView } from '../exercises/legExchange';
 
 /** What rope counting needs from one pose, in the pose's units. A level is a height: it grows upwards. */
 export interface MotionSample {
@@ -46,22 +43,6 @@ const SHOULDER_WEIGHT = 0.67;
 const MAX_UPRIGHT_TILT_DEG = 45;
 /** The two height averages differ by this fraction at a slow walk towards a camera 3 m away. */
 const MAX_SCALE_CHANGE = 0.1;
-/** In torso lengths. */
-const MIN_FRONT_VIEW_SHOULDER_WIDTH = 0.55;
-
-/** Returns the left x minus the right x. */
-function getWidth(pose: Pose, joint: 'shoulder' | 'knee' | 'ankle'): number {
-  return pose[JOINTS.left[joint]].x - pose[JOINTS.right[joint]].x;
-}
-
-/** Returns the left and the right ankle, undoing the model's occasional exchange of the legs in front view. */
-function getAnkles(pose: Pose, isFrontView: boolean): [Keypoint, Keypoint] {
-  const shoulderWidth = getWidth(pose, 'shoulder');
-  const isExchanged =
-    isFrontView && shoulderWidth * getWidth(pose, 'knee') < 0 && shoulderWidth * getWidth(pose, 'ankle') < 0;
-  const { leftAnkle, rightAnkle } = KEYPOINT;
-  return isExchanged ? [pose[rightAnkle], pose[leftAnkle]] : [pose[leftAnkle], pose[rightAnkle]];
-}
 
 /** Appends the sample of `pose` to `history` and drops those older than `HISTORY_DURATION_MS`. */
 export function appendSample(history: MotionSample[], pose: Pose, timestampMs: number): void {
@@ -71,9 +52,8 @@ export function appendSample(history: MotionSample[], pose: Pose, timestampMs: n
     smoothValue(previous?.[signal] ?? value, value, intervalMs, timeConstantMs);
   const shoulderCenter = getShoulderCenter(pose);
   const hipCenter = getHipCenter(pose);
-  const isFrontView =
-    Math.abs(getWidth(pose, 'shoulder')) >= MIN_FRONT_VIEW_SHOULDER_WIDTH * getTorsoLength(pose);
-  const [leftAnkle, rightAnkle] = getAnkles(pose, isFrontView);
+  const ankles = [pose[KEYPOINT.leftAnkle], pose[KEYPOINT.rightAnkle]];
+  const [leftAnkle, rightAnkle] = hasExchangedLegs(pose) ? ankles.reverse() : ankles;
   const bodyHeight = estimateBodyHeight(pose);
   const hipTilt = pose[KEYPOINT.leftHip].y - pose[KEYPOINT.rightHip].y;
 
@@ -98,7 +78,7 @@ export function appendSample(history: MotionSample[], pose: Pose, timestampMs: n
     ankleSeparation: leftAnkle.x - rightAnkle.x,
     ankleScore: Math.max(leftAnkle.score, rightAnkle.score),
     isUpright: Math.abs(getDirectionDeg(hipCenter, shoulderCenter)) <= MAX_UPRIGHT_TILT_DEG,
-    isFrontView,
+    isFrontView: isFrontView(pose),
   });
   while (timestampMs - history[0].timestampMs > HISTORY_DURATION_MS) history.shift();
 }
