@@ -58,14 +58,16 @@ describe.each<[string, (frames: PoseFrame[], seed: number) => PoseFrame[]]>([
         .reverse(),
     );
 
-  it(`has at most ${MAX_ERROR_PERCENT}% error`, () => {
-    const errors = skippingTraces.flatMap((trace) =>
+  it.each([
+    { name: 'all skipping', traces: skippingTraces },
+    { name: 'speed skipping', traces: skippingTraces.filter(({ id }) => id === 'rope-12') },
+  ])(`has at most ${MAX_ERROR_PERCENT}% error in $name`, ({ traces }) => {
+    const errors = traces.flatMap((trace) =>
       countJumps(trace).flatMap((counts) =>
         counts.map((count, index) => Math.abs(count - trace.expectedCounts[index])),
       ),
     );
-    const expectedTotal =
-      SEEDS.length * computeSum(skippingTraces.flatMap(({ expectedCounts }) => expectedCounts));
+    const expectedTotal = SEEDS.length * computeSum(traces.flatMap(({ expectedCounts }) => expectedCounts));
     expect((100 * computeSum(errors)) / expectedTotal).toBeLessThanOrEqual(MAX_ERROR_PERCENT);
   });
 

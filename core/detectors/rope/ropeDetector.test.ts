@@ -10,6 +10,7 @@ import { createSettings } from '@/core/session/createSettings';
 import { createSessionRunner } from '@/core/session/sessionRunner';
 import { createWalkingPosture } from '@/dev/testing/createWalkingPosture';
 import { runAnimation, runDetector } from '@/dev/testing/detectorRuns';
+import { exchangeLegs } from '@/dev/testing/exchangeLegs';
 import {
   createFrames,
   createJumpingPose,
@@ -78,6 +79,23 @@ describe.each([10, 15, 30, 60])('at %i poses per second', (poseRateHz) => {
     );
     expect(Math.abs(count - 60)).toBeLessThanOrEqual(1);
   });
+});
+
+it.each([0, 20, 40, 60, 80, 100])(
+  'counts 60 ± 2 steps at 8 a second and 10 poses per second, delayed by %i ms',
+  (delayMs) => {
+    const getPose = (timeMs: number) => createPose(createSteppingPosture(timeMs - delayMs, 60, 8));
+    expect(Math.abs(countJumps(10_000, getPose, { poseRateHz: 10 }) - 60)).toBeLessThanOrEqual(2);
+  },
+);
+
+it.each([1, 2, 3])('counts 80 steps in side view while the legs are exchanged with seed %i', (seed) => {
+  const frames = createFrames(22_500, (timeMs) => {
+    const trunkRise = getJumpRise(timeMs, { count: 80, height: 0.02, periodMs: 250 });
+    const { hip } = createRaisedPosture(trunkRise - 0.03);
+    return [createPose({ ...createSteppingPosture(timeMs, 80, 4), hip, yawDeg: 90 })];
+  });
+  expect(runDetector('rope', exchangeLegs(frames, 130, seed)).repetitions).toHaveLength(80);
 });
 
 it('counts a single full jump, but not two low bounces', () => {

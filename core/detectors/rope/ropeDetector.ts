@@ -9,8 +9,6 @@ interface Jump {
   counter: JumpCounter;
 }
 
-/** Steps that are this much quicker than the trunk's bounce contradict it. */
-const MIN_CONFLICTING_TEMPO_RATIO = 1.1;
 /** With longer intervals between poses, the bounce of fast steps aliases to a slower one. */
 const MAX_UNALIASED_INTERVAL_MS = 75;
 
@@ -29,14 +27,10 @@ export function createRopeDetector(): Detector {
 
   function selectLeader({ timestampMs, isFrontView }: MotionSample): JumpCounter {
     if (stepCounter.getPeriodMs(timestampMs) === undefined) return bounceCounter;
-    const bouncePeriodMs = bounceCounter.getPeriodMs(timestampMs);
-    if (bouncePeriodMs === undefined) return stepCounter;
+    if (bounceCounter.getPeriodMs(timestampMs) === undefined) return stepCounter;
     // In side view the model exchanges the legs now and then, which looks like additional steps.
-    const hasFalseSteps =
-      !isFrontView &&
-      bouncePeriodMs >= MIN_CONFLICTING_TEMPO_RATIO * stepPeriodMs &&
-      getPoseIntervalMs(history) <= MAX_UNALIASED_INTERVAL_MS;
-    return stepCounter.hasDistinctSteps() && !hasFalseSteps ? stepCounter : bounceCounter;
+    const isTrunkClearer = !isFrontView && getPoseIntervalMs(history) <= MAX_UNALIASED_INTERVAL_MS;
+    return stepCounter.hasDistinctSteps() && !isTrunkClearer ? stepCounter : bounceCounter;
   }
 
   /** Both counters report the same jump within half a period of each other. */

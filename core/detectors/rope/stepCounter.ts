@@ -78,6 +78,7 @@ export function createStepCounter(): StepCounter {
   const findExtremum = createExtremumFinder('ankleDifference', MIN_HYSTERESIS);
   const rhythm = createRhythm(STEP_RULES);
   let previousEnd: MotionSample | undefined;
+  let previousDurationMs = Infinity;
   let recentExchanges: number[] = [];
 
   return {
@@ -86,11 +87,12 @@ export function createStepCounter(): StepCounter {
     processSample(history) {
       const { timestampMs, intervalMs } = history[history.length - 1];
       // With under two poses per step, real extrema are often sampled far from their peaks.
-      const isUndersampled = 2 * intervalMs > (rhythm.getPeriodMs(timestampMs) ?? Infinity);
+      const isUndersampled = 2 * intervalMs > (rhythm.getPeriodMs(timestampMs) ?? previousDurationMs);
       const extremum = findExtremum(history, isUndersampled ? undefined : HYSTERESIS_FRACTION);
       if (!extremum) return [];
       const start = previousEnd ?? history[0];
       previousEnd = extremum.sample;
+      previousDurationMs = previousEnd.timestampMs - start.timestampMs;
       const step = measureStep(history, start, extremum);
       recentExchanges = [...recentExchanges, step.exchange].slice(-RECENT_STEP_COUNT);
       const extremumTimesMs = rhythm.addBeat(step, history);
