@@ -102,6 +102,13 @@ describe.each(Object.entries(SKILLED_PLAYERS))('%s', (activityId, skilledPlayer)
         expect(Math.min(...record.playerResults.map((result) => result.score))).toBeGreaterThan(0);
       });
 
+      it('keeps 85% of the score at 10 late poses per second', () => {
+        const fastScore = getTotalScore(playSeeds({ playerMode, posesPerSec: 30 }));
+        expect(getTotalScore(SEEDS.map((seed) => playOnSlowDevice(seed)))).toBeGreaterThanOrEqual(
+          0.85 * fastScore,
+        );
+      });
+
       if (playerMode !== 'competitive') return;
 
       it('scores skill three times as high as a flailing rival at 10 late poses per second', () => {

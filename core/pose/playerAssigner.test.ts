@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
+import { DUCK_ANIMATION } from '@/core/animation/movements/duck';
 import { STANDING_POSTURE } from '@/core/animation/posture';
 import { replayDetector } from '@/core/detectors/replayDetector';
 import { createRopeDetector } from '@/core/detectors/rope/ropeDetector';
 import { getFraction, interpolate } from '@/core/math/scalar';
 import { createWalkingPosture } from '@/dev/testing/createWalkingPosture';
+import { changeSpeed, createAnimationFrames } from '@/dev/testing/detectorRuns';
 import {
   CENTER_X,
   createFrames,
@@ -170,4 +172,10 @@ describe.each([10, 15, 30])('rope counts at %i poses per second', (poseRateHz) =
     );
     expect(Math.abs(countJumps(frames, 1)[0] - 20)).toBeLessThanOrEqual(2);
   });
+});
+
+it.each([10, 15, 30])('keeps a player who ducks quickly at %i poses per second', (poseRateHz) => {
+  const assigner = createPlayerAssigner(1);
+  const frames = createAnimationFrames(changeSpeed(DUCK_ANIMATION, 1.7), { loopCount: 20, poseRateHz });
+  expect(frames.filter((frame) => !assigner.assignPlayers(frame, true)[0])).toHaveLength(0);
 });

@@ -33,7 +33,8 @@ const MAX_PREDICTION_MS = 300;
 const SMOOTHING_TIME_CONSTANT_MS = 120;
 /** The largest location difference within a track is the base plus the rate times the frame interval. */
 const MAX_DIFFERENCE_BASE = 0.45;
-const MAX_DIFFERENCE_PER_MS = 0.002;
+/** A quick duck towards the camera foreshortens the body, which changes its size this fast. */
+const MAX_DIFFERENCE_PER_MS = 0.004;
 /** Added for a hidden track, so that the person who hides it keeps their own. */
 const HIDDEN_TRACK_PENALTY = 0.1;
 
