@@ -7,6 +7,7 @@ import { getRecordCollection } from '@/functions/sync/syncDocuments';
 import { enableSimulator, playToResult, readResult, setBehavior, startSession } from './support/activity';
 import { checkScreen } from './support/checkScreen';
 import { getField, pressButton, selectOption } from './support/controls';
+import { SCREEN_SIZES } from './support/games';
 import { expect, test } from './support/test';
 import { uploadRecords } from './support/uploadRecords';
 
@@ -113,7 +114,13 @@ test.describe('at 00:55 on 18 December in Kolkata', () => {
       await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(message);
     }
     await checkScreen(page, 'weight-sheet');
-    await submitEntry(page, { Weight: ' ６５,５ ' });
+    await getField(page, 'Weight').fill(' ６５,５ ');
+    await test.step('a rotation keeps the typed text', async () => {
+      await page.setViewportSize(SCREEN_SIZES.landscape);
+      await checkScreen(page, 'weight-sheet-landscape');
+      await page.setViewportSize(SCREEN_SIZES.portrait);
+    });
+    await pressButton(page, 'Save');
     await expect(page.getByTestId('body-card')).toContainText(/65\.5 kg.*22\.7Healthy range/);
     await expect(page.getByTestId('weight-change')).toContainText('−3 kgTrend: −0.5 kg a week');
     await checkScreen(page, 'weight');

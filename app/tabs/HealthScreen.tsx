@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { AddWeightButton } from '@/components/weight/AddWeightButton';
 import { BodyCard } from '@/components/weight/BodyCard';
+import { WeightSheet } from '@/components/weight/WeightSheet';
 import type { ActivityId } from '@/core/activities/ids';
 import { useToday } from '@/hooks/time/useToday';
 
@@ -19,6 +20,7 @@ export function HealthScreen(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const [activity, setActivity] = useState<ActivityId>();
+  const [isAddingWeight, setIsAddingWeight] = useState(false);
 
   return (
     <Screen
@@ -36,9 +38,10 @@ export function HealthScreen(): ReactElement {
         action={{ label: t('health.weight.open'), onPress: () => navigation.navigate('Weight') }}
       />
       <BodyCard />
-      <AddWeightButton variant="secondary" />
+      <AddWeightButton variant="secondary" onPress={() => setIsAddingWeight(true)} />
       <FitnessTestSummary />
       <RecentSessions />
+      {isAddingWeight && <WeightSheet onClose={() => setIsAddingWeight(false)} />}
     </Screen>
   );
 }

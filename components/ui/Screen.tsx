@@ -25,7 +25,10 @@ interface ScreenProps {
   onBack?(): void;
   /** Pass false when a child scrolls by itself, such as a `FlatList`. */
   isScrollable?: boolean;
-  /** Stays below the content and above the keyboard. On a short screen it scrolls with the content. */
+  /**
+   * Stays below the content and above the keyboard. On a short screen it scrolls with the content, so a
+   * rotation remounts it: keep its state in the screen.
+   */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
