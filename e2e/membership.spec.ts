@@ -51,6 +51,10 @@ test('a purchase fails, is cancelled and succeeds; the membership renews and exp
   await expect(screen.getByRole('alert')).toContainText('could not complete the purchase');
   await attemptPurchase(page, 'Cancel');
   await expect(screen).toContainText('Purchase cancelled');
+  await page.context().setOffline(true);
+  await attemptPurchase(page, 'Succeed');
+  await expect(screen.getByRole('alert')).toContainText('Purchases need a connection');
+  await page.context().setOffline(false);
   expect(await readServerEntitlement(account)).toBeNull();
 
   await screen.getByRole('radio', { name: 'Quarterly' }).click();

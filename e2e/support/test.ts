@@ -27,6 +27,12 @@ function isStreamTransferNotice(message: ConsoleMessage): boolean {
   );
 }
 
+/** On a host with only a loopback interface, Chromium starts offline although the local servers are reachable. */
+function reportInitialConnection(): void {
+  Object.defineProperty(navigator, 'onLine', { value: true, configurable: true });
+  addEventListener('offline', () => Reflect.deleteProperty(navigator, 'onLine'));
+}
+
 async function prepareContext(context: BrowserContext, pageErrors: string[], baseUrl = ''): Promise<void> {
   context.on('weberror', (event) => pageErrors.push(event.error().stack || String(event.error())));
   context.on('console', (message) => {
@@ -38,6 +44,7 @@ async function prepareContext(context: BrowserContext, pageErrors: string[], bas
       pageErrors.push(`${message.text()} (${message.location().url})`);
     }
   });
+  await context.addInitScript(reportInitialConnection);
   await blockHotReload(context);
 }
 

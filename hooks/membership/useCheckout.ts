@@ -39,13 +39,14 @@ export function useCheckout(billing: Billing): Checkout {
 
   const mutation = useMutation({
     async mutationFn(operation: CheckoutOperation): Promise<CheckoutOutcome> {
-      if (!onlineManager.isOnline()) return 'offline';
       try {
         return operation === 'purchase' && selectedProduct
           ? await purchaseMembership(getDatabase(), billing, selectedProduct.id)
           : await submitReceipts(getDatabase(), await billing.restore());
       } catch (error) {
-        return isApiError(error, 'needs-connection') ? 'offline' : `${operation}Failed`;
+        // The reported network state can be wrong, as behind a VPN, so it only explains a failure.
+        const isOffline = isApiError(error, 'needs-connection') || !onlineManager.isOnline();
+        return isOffline ? 'offline' : `${operation}Failed`;
       }
     },
     onSuccess(outcome) {
