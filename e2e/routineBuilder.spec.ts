@@ -19,7 +19,9 @@ async function dragElement(page, source, target, offsetY) {
   await page.mouse.down();
   // A press is reported after a short delay, in which a movement would cancel it.
   await page.waitForTimeout(200);
-  await page.mouse.move(from.x + from.width / 2, to.y + offsetY, { steps: 20 });
+  await page.mouse.move(Math.min(from.x + from.width / 2, to.x + to.width - 20), to.y + offsetY, {
+    steps: 20,
+  });
   await page.mouse.up();
 }
 
@@ -107,6 +109,18 @@ test(
     await checkScreen(page, 'fitness-routines');
   },
 );
+
+test('in landscape, a move is dragged sideways into the routine', async ({ page, account: _account }) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await page.goto('/routine-builder');
+  const entries = page.getByTestId('routine-entry');
+  await pressButton(page, 'Add Jumping Jacks');
+  await dragElement(page, page.getByRole('button', { name: 'Add High Knees' }), entries.first(), 20);
+  await expect(entries).toHaveText([/High Knees/, /Jumping Jacks/]);
+  await expect(entries.first()).toBeInViewport({ ratio: 1 });
+  await expect(entries.last()).toBeInViewport({ ratio: 1 });
+  await checkScreen(page, 'routine-builder-landscape');
+});
 
 test('a timed move is performed alone, and enters the history by name without a count', async ({
   page,

@@ -9,6 +9,7 @@ import { COLORS, LAYOUT, RADII, SPACING } from '@/constants/theme';
 import { clamp } from '@/core/math/scalar';
 import { usePaletteDrag } from '@/hooks/fitness/usePaletteDrag';
 import type { RoutineEntries } from '@/hooks/fitness/useRoutineEntries';
+import { useIsShortScreen } from '@/hooks/ui/useIsShortScreen';
 
 import { DragFeedback } from './DragFeedback';
 import { DRAG_SCROLLER_STYLE } from './dragStyles';
@@ -29,7 +30,7 @@ interface EntryEditorProps extends RoutineEntries {
   footer: ReactElement;
 }
 
-/** A routine's reorderable list, above the palette from which moves are dragged into it. */
+/** A routine's reorderable list, above or beside the palette from which moves are dragged into it. */
 export function EntryEditor({
   entries,
   insertMove,
@@ -40,6 +41,7 @@ export function EntryEditor({
   footer,
 }: EntryEditorProps): ReactElement {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const rowHeight = ROW_PADDING + ROW_TEXT_HEIGHT * clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   const { listFrameRef, setHeaderHeight, setScrollOffset, dragHandlers, ...feedback } = usePaletteDrag(
@@ -56,7 +58,7 @@ export function EntryEditor({
   }
 
   return (
-    <GestureHandlerRootView style={styles.editor}>
+    <GestureHandlerRootView style={[styles.editor, isShortScreen && styles.columns]}>
       <View ref={listFrameRef} collapsable={false} style={styles.list}>
         <DraggableFlatList
           ref={listRef}
@@ -99,6 +101,7 @@ export function EntryEditor({
         />
       </View>
       <MovePalette
+        isVertical={isShortScreen}
         dragHandlers={dragHandlers}
         onAdd={(move) => {
           isAppendingRef.current = true;
@@ -123,6 +126,7 @@ export function EntryEditor({
 
 const styles = StyleSheet.create({
   editor: { flex: 1, gap: SPACING.sm },
+  columns: { flexDirection: 'row' },
   // With the keyboard open, the name field keeps this height and the palette slides under the keyboard.
   list: { flex: 1, minHeight: 112 },
   scroller: DRAG_SCROLLER_STYLE,

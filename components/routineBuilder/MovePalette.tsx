@@ -14,13 +14,16 @@ import type { PaletteDragHandlers } from '@/hooks/fitness/usePaletteDrag';
 import { PaletteCard } from './PaletteCard';
 
 const NOMINAL_CARD_WIDTH = 78;
+const GRID_CARD_WIDTH = 84;
 
 interface MovePaletteProps {
+  /** A grid to the right of the list, instead of a row below it. */
+  isVertical: boolean;
   dragHandlers: PaletteDragHandlers;
   onAdd(move: Move): void;
 }
 
-export function MovePalette({ dragHandlers, onAdd }: MovePaletteProps): ReactElement {
+export function MovePalette({ isVertical, dragHandlers, onAdd }: MovePaletteProps): ReactElement {
   const { t } = useTranslation();
   const [category, setCategory] = useState<FitnessCategory>('hiit');
   const [cardWidth, setCardWidth] = useState(NOMINAL_CARD_WIDTH);
@@ -33,19 +36,26 @@ export function MovePalette({ dragHandlers, onAdd }: MovePaletteProps): ReactEle
   }
 
   return (
-    <Card style={styles.palette}>
+    <Card style={[styles.palette, isVertical && styles.column]}>
       <SegmentedControl<FitnessCategory>
         label={t('fitness.categoryLabel')}
         options={getCategoryOptions()}
         value={category}
         onChange={setCategory}
       />
-      <ScrollView key={category} horizontal keyboardShouldPersistTaps="handled" onLayout={fitCards}>
+      <ScrollView
+        key={category}
+        horizontal={!isVertical}
+        contentContainerStyle={isVertical && styles.grid}
+        keyboardShouldPersistTaps="handled"
+        onLayout={fitCards}
+      >
         {moves.map((move) => (
           <PaletteCard
             key={move.id}
             move={move}
-            width={cardWidth}
+            width={isVertical ? GRID_CARD_WIDTH : cardWidth}
+            dragDirection={isVertical ? 'left' : 'up'}
             dragHandlers={dragHandlers}
             onPress={() => onAdd(move)}
           />
@@ -55,4 +65,8 @@ export function MovePalette({ dragHandlers, onAdd }: MovePaletteProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ palette: { gap: SPACING.xs, padding: SPACING.sm } });
+const styles = StyleSheet.create({
+  palette: { gap: SPACING.xs, padding: SPACING.sm },
+  column: { width: 3 * GRID_CARD_WIDTH + 2 * SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});

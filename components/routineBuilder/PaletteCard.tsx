@@ -14,27 +14,36 @@ import { useMembership } from '@/hooks/membership/useMembership';
 import { localizeText } from '@/lib/content/localizeText';
 
 export const PALETTE_THUMBNAIL_SIZE = 64;
-/** An upward movement drags the card, and a sideways one scrolls the palette. */
-const DRAG_OFFSET_Y = -8;
-const SCROLL_OFFSET_X = 16;
+const DRAG_OFFSET = -8;
+const SCROLL_OFFSETS: [number, number] = [-16, 16];
 
 interface PaletteCardProps {
   move: Move;
   width: number;
+  /** A movement along the other axis scrolls the palette. */
+  dragDirection: 'up' | 'left';
   dragHandlers: PaletteDragHandlers;
   onPress(): void;
 }
 
-export function PaletteCard({ move, width, dragHandlers, onPress }: PaletteCardProps): ReactElement {
+export function PaletteCard({
+  move,
+  width,
+  dragDirection,
+  dragHandlers,
+  onPress,
+}: PaletteCardProps): ReactElement {
   const { t } = useTranslation();
   const isLocked = !useMembership().isActive && move.premium;
   const name = localizeText(move.name);
   // A browser sends a click to the card at the end of a drag.
   const [wasDragged, setWasDragged] = useState(false);
-  const gesture = Gesture.Pan()
+  const pan =
+    dragDirection === 'up'
+      ? Gesture.Pan().activeOffsetY(DRAG_OFFSET).failOffsetX(SCROLL_OFFSETS)
+      : Gesture.Pan().activeOffsetX(DRAG_OFFSET).failOffsetY(SCROLL_OFFSETS);
+  const gesture = pan
     .runOnJS(true)
-    .activeOffsetY(DRAG_OFFSET_Y)
-    .failOffsetX([-SCROLL_OFFSET_X, SCROLL_OFFSET_X])
     .onStart((event) => {
       setWasDragged(true);
       dragHandlers.startDrag(move, event);
@@ -43,7 +52,7 @@ export function PaletteCard({ move, width, dragHandlers, onPress }: PaletteCardP
     .onEnd((event, isReleased) => dragHandlers.endDrag(move, isReleased ? event : null));
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-x">
+    <GestureDetector gesture={gesture} touchAction={dragDirection === 'up' ? 'pan-x' : 'pan-y'}>
       <View collapsable={false}>
         <Touchable
           aria-label={[t('fitness.builder.add', { name }), isLocked && t('membership.premium')]

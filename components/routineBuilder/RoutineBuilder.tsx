@@ -17,6 +17,7 @@ import { formatClock } from '@/core/session/formatClock';
 import { useRoutineEntries } from '@/hooks/fitness/useRoutineEntries';
 import { useRoutineForm } from '@/hooks/fitness/useRoutineForm';
 import { useWorkoutEstimate } from '@/hooks/fitness/useWorkoutEstimate';
+import { useIsShortScreen } from '@/hooks/ui/useIsShortScreen';
 import { formatCalories } from '@/lib/fitness/formatWorkout';
 
 import { EntryEditor } from './EntryEditor';
@@ -30,6 +31,7 @@ interface RoutineBuilderProps {
 export function RoutineBuilder({ initialValues, savedRoutine }: RoutineBuilderProps): ReactElement {
   const { t } = useTranslation();
   const { form, isSaving, submitForm } = useRoutineForm(initialValues, savedRoutine);
+  const isShortScreen = useIsShortScreen();
   const { control } = form;
   const routineEntries = useRoutineEntries(control);
   const [moves, rounds] = useWatch({ control, name: ['moves', 'rounds'] });
@@ -44,6 +46,7 @@ export function RoutineBuilder({ initialValues, savedRoutine }: RoutineBuilderPr
       })}
       headerRight={<Button size="small" label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}
       isScrollable={false}
+      contentStyle={isShortScreen && styles.wideScreen}
     >
       <EntryEditor
         {...routineEntries}
@@ -60,7 +63,7 @@ export function RoutineBuilder({ initialValues, savedRoutine }: RoutineBuilderPr
           <View style={styles.footer}>
             <ListGroup>
               <ListRow
-                icon="repeat"
+                icon={isShortScreen ? undefined : 'repeat'}
                 title={t('fitness.routine.rounds')}
                 trailing={
                   <Stepper
@@ -80,4 +83,4 @@ export function RoutineBuilder({ initialValues, savedRoutine }: RoutineBuilderPr
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ wideScreen: { maxWidth: 720 }, footer: { gap: SPACING.sm } });

@@ -45,9 +45,10 @@ export function usePaletteDrag(
   const [indicatorY, setIndicatorY] = useState<number | null>(null);
   const pointer = useSharedValue({ x: 0, y: 0 });
 
-  function findDropTarget({ absoluteY }: WindowPosition): { index: number; y: number } | null {
+  function findDropTarget({ absoluteX, absoluteY }: WindowPosition): { index: number; y: number } | null {
     const pointerY = absoluteY - frameRef.current.y;
     if (pointerY < 0 || pointerY > frameRef.current.height) return null;
+    if (absoluteX > frameRef.current.x + frameRef.current.width) return null;
     const firstRowY = headerHeight - scrollOffsetRef.current;
     const index = clamp(Math.round((pointerY - firstRowY) / rowHeight), 0, rowCount);
     return { index, y: clamp(firstRowY + index * rowHeight, 0, frameRef.current.height) };
