@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PlayerRow } from '@/components/compete/PlayerRow';
 import { ServerRefreshControl } from '@/components/compete/ServerRefreshControl';
@@ -8,6 +8,7 @@ import { SPACING } from '@/constants/theme';
 import type { LeaderboardRow } from '@/core/competition/leaderboard';
 import { useBoardFilter } from '@/hooks/compete/useBoardFilter';
 import { useServerQuery } from '@/hooks/data/useServerQuery';
+import { useIsShortScreen } from '@/hooks/ui/useIsShortScreen';
 
 import { EmptyBoard } from './EmptyBoard';
 import { LeaderboardFilters } from './LeaderboardFilters';
@@ -18,6 +19,7 @@ export function LeaderboardSegment(): ReactElement {
   const filter = useBoardFilter();
   const query = useServerQuery('getLeaderboard', filter);
   const [selectedRow, setSelectedRow] = useState<LeaderboardRow | null>(null);
+  const isShortScreen = useIsShortScreen();
   const board = query.error?.code === 'needs-connection' ? undefined : query.data;
 
   const renderRow = (row: LeaderboardRow, testID?: string): ReactElement => (
@@ -30,13 +32,25 @@ export function LeaderboardSegment(): ReactElement {
     />
   );
 
+  const ownResult =
+    board &&
+    (board.ownRow ? renderRow(board.ownRow, 'own-rank-row') : <NoRecordCard activity={filter.activity} />);
+
   return (
     <>
       <FlatList
         data={board?.rows}
         keyExtractor={(row) => row.player.userId}
         renderItem={({ item }) => renderRow(item)}
-        ListHeaderComponent={<LeaderboardFilters endMs={board?.endMs ?? null} />}
+        ListHeaderComponent={
+          <>
+            <View>
+              <LeaderboardFilters endMs={board?.endMs ?? null} />
+            </View>
+            {isShortScreen && ownResult}
+          </>
+        }
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <QueryState query={query}>{() => <EmptyBoard scope={filter.scope} />}</QueryState>
         }
@@ -44,12 +58,7 @@ export function LeaderboardSegment(): ReactElement {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.list}
       />
-      {board &&
-        (board.ownRow ? (
-          renderRow(board.ownRow, 'own-rank-row')
-        ) : (
-          <NoRecordCard activity={filter.activity} />
-        ))}
+      {!isShortScreen && ownResult}
       {selectedRow && (
         <RecordSheet record={selectedRow} activity={filter.activity} onClose={() => setSelectedRow(null)} />
       )}
@@ -57,4 +66,4 @@ export function LeaderboardSegment(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { flexGrow: 1, gap: SPACING.sm } });
+const styles = StyleSheet.create({ list: { flexGrow: 1, gap: SPACING.sm }, header: { gap: SPACING.sm } });
