@@ -1,5 +1,5 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
@@ -11,12 +11,20 @@ interface GridProps {
 }
 
 export function Grid({ columnCount = 2, fillsLastRow = false, children }: GridProps): ReactElement {
-  const cellSize = { flexGrow: fillsLastRow ? 1 : 0, width: `${99.99 / columnCount}%` } as const;
+  const cells = Children.toArray(children).filter(isValidElement);
+  // Three cells above a single one look better as two rows of two.
+  const pairedCellCount = fillsLastRow && columnCount === 3 && cells.length % 3 === 1 ? 4 : 0;
+  const getCellSize = (index: number): ViewStyle => ({
+    flexGrow: fillsLastRow ? 1 : 0,
+    width: `${99.99 / (index < cells.length - pairedCellCount ? columnCount : 2)}%`,
+  });
   return (
     <View style={styles.grid}>
-      {Children.map(children, (child) =>
-        child ? <View style={[styles.cell, cellSize]}>{child}</View> : null,
-      )}
+      {cells.map((cell, index) => (
+        <View key={cell.key} style={[styles.cell, getCellSize(index)]}>
+          {cell}
+        </View>
+      ))}
     </View>
   );
 }
