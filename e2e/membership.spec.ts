@@ -52,6 +52,8 @@ test('a purchase fails, is cancelled and succeeds; the membership renews and exp
   await attemptPurchase(page, 'Cancel');
   await expect(screen).toContainText('Purchase cancelled');
   await page.context().setOffline(true);
+  // Chromium omits this event on a host without a network.
+  await page.evaluate(() => dispatchEvent(new Event('offline')));
   await attemptPurchase(page, 'Succeed');
   await expect(screen.getByRole('alert')).toContainText('Purchases need a connection');
   await page.context().setOffline(false);
