@@ -15,7 +15,7 @@ import { saveProfile } from '@/lib/db/profileStore';
 import { saveRecord } from '@/lib/db/recordStore';
 import { initializeI18n } from '@/lib/i18n/initializeI18n';
 import { queryClient } from '@/lib/queryClient';
-import { setServices } from '@/lib/services';
+import { getServices, setServices } from '@/lib/services';
 import { getConnectedController } from '@/lib/session/sessionController';
 
 import { AUTH_ROUTES, ONBOARDING_ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes';
@@ -35,13 +35,28 @@ const PATH_PARAMETERS = {
   planId: 'first-week',
   sessionId: SESSION.id,
 };
-const IDLE_POSE_SOURCE = { PreviewComponent: () => null, subscribeToFrames: () => jest.fn() };
+const frameListeners = new Set();
+const POSE_SOURCE = {
+  PreviewComponent: () => null,
+  subscribeToFrames(listener) {
+    frameListeners.add(listener);
+    return () => frameListeners.delete(listener);
+  },
+};
 
 const CASES = [
   ['signed-out', AUTH_ROUTES],
   ['needs-onboarding', ONBOARDING_ROUTES],
   ['ready', { ...TAB_ROUTES, ...STACK_ROUTES }],
 ].flatMap(([status, routes]) => Object.entries(routes).map(([name, { path }]) => ({ name, path, status })));
+
+function formatLink(path) {
+  const concretePath = path.replace(
+    /:(\w+)(\??)/g,
+    (_, name, isOptional) => PATH_PARAMETERS[name] ?? (isOptional ? '' : 'unknown'),
+  );
+  return `hopcade://${concretePath}`;
+}
 
 async function openLink(path, status) {
   const database = await openMemoryDatabase(USER.uid);
@@ -51,11 +66,7 @@ async function openLink(path, status) {
   }
   openDatabaseFile.mockResolvedValue(database);
   getAuthUser.mockReturnValue(status === 'signed-out' ? null : USER);
-  const concretePath = path.replace(
-    /:(\w+)(\??)/g,
-    (_, name, isOptional) => PATH_PARAMETERS[name] ?? (isOptional ? '' : 'unknown'),
-  );
-  Linking.getInitialURL.mockResolvedValue(`hopcade://${concretePath}`);
+  Linking.getInitialURL.mockResolvedValue(formatLink(path));
   render(<App />);
 }
 
@@ -82,7 +93,7 @@ function waitForContent(name, minimumTextCount) {
 beforeAll(() => {
   // The whole app runs on real timers, so it also updates outside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  setServices({ ...createDevServices(), loadPoseSource: async () => IDLE_POSE_SOURCE });
+  setServices({ ...createDevServices(), loadPoseSource: async () => POSE_SOURCE });
   initializeI18n();
   // Garbage collection timers would keep the process alive.
   queryClient.setQueryDefaults([], { gcTime: Infinity });
@@ -125,4 +136,19 @@ test('a rope session pauses and then ends on Result, on Android through the back
 
   expect(await findView('result-value')).toHaveTextContent('12');
   expect(consoleError.mock.calls.map(([message]) => String(message))).toEqual([]);
+});
+
+test('a session that a link has covered receives no frames from the camera of the screen above it', async () => {
+  await openLink(STACK_ROUTES.MoveWorkout.path, 'ready');
+  await waitForContent('MoveWorkout', 2);
+  const coveredSession = getConnectedController().session;
+
+  const [, handleLink] = Linking.addEventListener.mock.lastCall;
+  handleLink({ url: formatLink(STACK_ROUTES.Workout.path) });
+  await waitForContent('Workout', 2);
+  const frame = { timestampMs: getServices().getMonotonicTimeMs(), aspectRatio: 0.75, poses: [] };
+  frameListeners.forEach((listener) => listener(frame));
+
+  expect(getConnectedController().session.lastFrameMs).not.toBeNull();
+  expect(coveredSession.lastFrameMs).toBeNull();
 });

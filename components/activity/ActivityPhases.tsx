@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -44,10 +44,6 @@ export function ActivityPhases({
   useActivityEnvironment(orientation, t(`${definition.textKey}.howTo`));
   useSessionRecording(activity, controller);
   useScreenAwake(isFocused && !isIdle, phase);
-  // A link or a notification can open another screen over a running session.
-  useEffect(() => {
-    if (!isFocused) controller.dispatchInput({ type: 'pause', reason: 'background' });
-  }, [controller, isFocused]);
 
   function handleCameraStatus(status: CameraStatus): void {
     setCameraStatus(status);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { SessionRecord } from '@/core/schemas/session';
@@ -33,6 +34,7 @@ interface ControlledSession {
 /** `options` are read whenever a new session is created, and never change a session in progress. */
 export function useSessionController(activity: LoadedActivity, options: SessionOptions): ControlledSession {
   const { heightCm, weightKg } = useProfile();
+  const isFocused = useIsFocused();
   const { activityId, rules, poseSource } = activity;
 
   function createController(): SessionController {
@@ -51,7 +53,12 @@ export function useSessionController(activity: LoadedActivity, options: SessionO
   }
 
   const [controller, setController] = useState(createController);
-  useEffect(() => controller.connect(poseSource), [controller, poseSource]);
+  useEffect(() => controller.connect(), [controller]);
+  // A link or a notification can open another screen over this one, and screens of one activity share `poseSource`.
+  useEffect(() => {
+    if (isFocused) return poseSource.subscribeToFrames(controller.processFrame);
+    controller.dispatchInput({ type: 'pause', reason: 'background' });
+  }, [controller, poseSource, isFocused]);
 
   return {
     controller,

@@ -21,6 +21,6 @@ export function useOutdoorRun(stepSource: StepSource): OutdoorRun {
     );
     return { controller, ...createRunControls(controller, stepSource) };
   });
-  useEffect(() => run.controller.connect(null), [run]);
+  useEffect(() => run.controller.connect(), [run]);
   return run;
 }

@@ -64,7 +64,7 @@ function connectSession(startDelayMs, serverOverrides = {}) {
     ROPE_RULES,
   );
   const store = createStore(() => ({ room: getRoom(), status: 'online', earlierTotal: 0 }));
-  controller.connect(null);
+  controller.connect();
   const disconnect = connectToRoom({ userId: 'own', controller, store, sendReport });
   onTestFinished(disconnect);
   return { server, store, session: controller.session, disconnect };

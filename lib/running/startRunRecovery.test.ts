@@ -47,7 +47,7 @@ function startRun() {
   const subscribedMs = Date.now();
   const readStepCount = (untilMs) => stepSource.readStepHistory(subscribedMs, untilMs);
   stepSource.subscribeToSteps = vi.fn(() => ({ readStepCount, remove() {} }));
-  controller.connect(null);
+  controller.connect();
   controls.startRun();
   const [deliverSteps] = stepSource.subscribeToSteps.mock.lastCall;
   async function runInForeground(durationSec) {

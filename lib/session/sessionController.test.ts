@@ -26,7 +26,7 @@ async function startSession(activityId: ActivityId, onFinish?: () => Promise<voi
     RULES_LOADERS[activityId](),
     onFinish,
   );
-  const disconnect = controller.connect(null);
+  const disconnect = controller.connect();
   controller.dispatchInput({ type: 'start', countdownMs: 0 });
   async function leaveSession() {
     disconnect();

@@ -4,10 +4,10 @@ import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import type { ActivityRules } from '@/core/activities/types';
+import type { PoseFrame } from '@/core/pose/types';
 import { createSession } from '@/core/session/createSession';
 import { createSessionRunner, type SessionRunner } from '@/core/session/sessionRunner';
 import type { Session, SessionInput, SessionSettings } from '@/core/session/types';
-import type { PoseSource } from '@/lib/camera/types';
 import { getServices } from '@/lib/services';
 
 import { createStatusSpeaker, playAudioCues } from './sessionAudio';
@@ -28,9 +28,10 @@ export interface SessionController<State = unknown> extends Pick<
   readonly runner: SessionRunner<State>;
   readonly snapshotStore: StoreApi<SessionSnapshot>;
   /** Starts following the clock. The returned function stops that, and saves an unfinished session. */
-  connect(poseSource: PoseSource | null): () => void;
+  connect(): () => void;
   /** Advances the session to the present. */
   update(): void;
+  processFrame(frame: PoseFrame): void;
   dispatchInput(input: SessionInput): void;
 }
 
@@ -69,19 +70,20 @@ export function createSessionController<State>(
     if (session.tickCount > tickCount) publishChanges();
   }
 
+  function processFrame(frame: PoseFrame): void {
+    runner.processFrame(frame, getTimeMs());
+    publishChanges();
+  }
+
   function dispatchInput(input: SessionInput): void {
     runner.advanceTo(getTimeMs());
     runner.dispatchInput(input);
     publishChanges();
   }
 
-  function connect(poseSource: PoseSource | null): () => void {
+  function connect(): () => void {
     connectedController = controller;
     const timer = setInterval(update, UPDATE_INTERVAL_MS);
-    const unsubscribeFromFrames = poseSource?.subscribeToFrames((frame) => {
-      runner.processFrame(frame, getTimeMs());
-      publishChanges();
-    });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active' || session.phase === 'finished') return;
       if (usesCamera) dispatchInput({ type: 'pause', reason: 'background' });
@@ -90,7 +92,6 @@ export function createSessionController<State>(
     return () => {
       connectedController = null;
       clearInterval(timer);
-      unsubscribeFromFrames?.();
       appStateSubscription.remove();
       runner.dispatchInput({ type: 'finish' });
       session.audioCues.length = 0;
@@ -106,6 +107,7 @@ export function createSessionController<State>(
     endingStore: saver.endingStore,
     connect,
     update,
+    processFrame,
     dispatchInput,
     saveContinuation: saver.saveContinuation,
     saveRecord: saver.saveRecord,
