@@ -1,9 +1,11 @@
 import { useScreenSize } from './useScreenSize';
 
-const MIN_REGULAR_HEIGHT = 480;
+/** Between a phone's short side and its long side. */
+const BREAKPOINT = 480;
 
 /** True on a phone in landscape, where fixed bars would leave the content no room. */
 export function useIsShortScreen(): boolean {
   const { width, height } = useScreenSize();
-  return width > height && height < MIN_REGULAR_HEIGHT;
+  // A browser subtracts the keyboard from `height`, which can leave a portrait window wider than it is high.
+  return width >= BREAKPOINT && height < BREAKPOINT;
 }
