@@ -25,7 +25,7 @@ export const ARENA_ENDPOINTS = {
     input: roomKeySchema,
     output: z.object({ summary: roomSummarySchema, room: roomSchema.nullable() }),
   },
-  /** A repeated `requestId` returns the room that it created, while that is open. */
+  /** A repeated `requestId` returns its open lobby. With other options, the caller leaves that for a new one. */
   createArenaRoom: {
     input: roomOptionsSchema
       .extend({ requestId: z.uuid().optional() })

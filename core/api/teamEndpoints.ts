@@ -19,7 +19,7 @@ const codeInputSchema = z.object({ code: createShortCodeSchema(TEAM_CODE_FORMAT)
 const settingsSchema = createTeamSettingsSchema(
   (_key, { minimum, maximum }) => `Expected ${minimum} to ${maximum} characters`,
 );
-/** An idempotency key: a repeated request creates nothing more. */
+/** An idempotency key: a repeated request applies its values to what the first one created. */
 const requestIdSchema = z.uuid();
 
 export const TEAM_ENDPOINTS = {

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 import { millisecondsInDay } from 'date-fns/constants';
 
@@ -11,8 +12,8 @@ import { runUserTransaction, type TransactionContext } from '../competition/runU
 import type { Handler } from '../context';
 import { requireMembership } from '../membership/requireMembership';
 import { requireTeamAccess } from './readVisibleRoom';
-import { getRooms, queryOpenRooms, readRoom } from './roomDocuments';
-import { addPlayer } from './roster';
+import { getRooms, queryOpenRooms, readRoom, type StoredRoom } from './roomDocuments';
+import { addPlayer, removePlayer } from './roster';
 
 const ROOM_RETENTION_MS = 90 * millisecondsInDay;
 const CREATION_WINDOW = { maxCount: 10, durationSec: 600 };
@@ -41,23 +42,25 @@ export async function insertRoom(context: TransactionContext, options: RoomOptio
   return code;
 }
 
-async function findRequestedRoomCode(
+async function findRequestedRoom(
   { firestore, transaction, userId, getNowMs }: TransactionContext,
   requestId: string | undefined,
-): Promise<string | undefined> {
+): Promise<StoredRoom | undefined> {
   if (requestId === undefined) return undefined;
   const ownRooms = getRooms(firestore).where('playerIds', 'array-contains', userId);
   const { docs } = await transaction.get(queryOpenRooms(ownRooms, getNowMs()));
-  return docs.find((room) => room.data().requestId === requestId)?.id;
+  return docs
+    .map((room) => room.data())
+    .find((room) => room.requestId === requestId && room.startAtMs === null);
 }
 
 export const createArenaRoom: Handler<'createArenaRoom'> = async (context, options) => {
   await reserveUserRequest(context, 'arenaCreation', CREATION_WINDOW);
-  const code = await runUserTransaction(
-    context,
-    async (transactionContext) =>
-      (await findRequestedRoomCode(transactionContext, options.requestId)) ??
-      insertRoom(transactionContext, options),
-  );
-  return { code };
+  return runUserTransaction(context, async (transactionContext) => {
+    const previous = await findRequestedRoom(transactionContext, options.requestId);
+    if (previous && isDeepStrictEqual({ ...previous, ...options }, previous)) return { code: previous.code };
+    const code = await insertRoom(transactionContext, options);
+    if (previous) removePlayer(transactionContext, previous);
+    return { code };
+  });
 };

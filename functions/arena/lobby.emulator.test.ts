@@ -47,6 +47,15 @@ describe('creating', () => {
     expect(await host.call('createArenaRoom', options)).not.toEqual({ code });
   });
 
+  it('applies options that were edited before a repeated requestId', async () => {
+    const options = { ...TEST_ROOM_OPTIONS, requestId: randomUUID() };
+    const { host } = await createLobby(server, 0, { ...options, visibility: 'public' });
+    const { code } = await host.call('createArenaRoom', options);
+    expect(await readRoom(host, code)).toMatchObject({ visibility: 'private' });
+    expect(await host.call('createArenaRoom', options)).toEqual({ code });
+    expect(await listOpenCodes(await server.createUser())).toEqual([]);
+  });
+
   it('refuses invalid options, and an eleventh room in ten minutes', async () => {
     const { host } = await createLobby(server, 0);
     const createRoom = (options) => host.call('createArenaRoom', { ...TEST_ROOM_OPTIONS, ...options });

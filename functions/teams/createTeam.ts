@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { readDocument } from '../competition/readDocument';
 import { runUserTransaction } from '../competition/runUserTransaction';
 import type { Handler } from '../context';
 import { generateTeamCode } from './teamCodes';
@@ -14,7 +15,11 @@ export const createTeam: Handler<'createTeam'> = async (context, { requestId, se
   const teamId = createHash('sha256').update(`${userId}/${requestId}`).digest('hex').slice(0, TEAM_ID_LENGTH);
 
   await runUserTransaction(context, async (teamContext) => {
-    if ((await teamContext.transaction.get(getTeams(firestore).doc(teamId))).exists) return;
+    const previous = await readDocument(teamContext, getTeams(firestore).doc(teamId));
+    if (previous) {
+      if (previous.ownerId === userId) writeTeam(teamContext, { ...previous, ...settings });
+      return;
+    }
     const code = await generateTeamCode(teamContext);
     await reserveMembership(teamContext);
     writeTeam(teamContext, {

@@ -33,14 +33,15 @@ export const createTeamTask: Handler<'createTeamTask'> = async (context, { teamI
   const reference = getTasks(firestore).doc(`${teamId}-${requestId}`);
 
   await runOwnerTransaction(context, teamId, async ({ transaction }) => {
-    if ((await transaction.get(reference)).exists) return;
+    const previous = (await transaction.get(reference)).data();
+    if (previous && previous.progress > 0) return;
     const currentTasks = await transaction.get(
       queryTeamTasks(firestore, [teamId]).where('endMs', '>', nowMs),
     );
-    if (currentTasks.size >= MAX_CURRENT_TASK_COUNT) {
+    if (!previous && currentTasks.size >= MAX_CURRENT_TASK_COUNT) {
       throw new ApiError('too-many-tasks', `Team ${teamId} has ${currentTasks.size} current tasks.`);
     }
-    transaction.create(reference, {
+    transaction.set(reference, {
       id: reference.id,
       teamId,
       name,

@@ -174,6 +174,29 @@ test('goals out of range and tasks beyond the limit are refused', async () => {
   expect(await readTasks()).toHaveLength(MAX_CURRENT_TASK_COUNT + 1);
 });
 
+test('a repeated request applies an edited goal, also at the task limit, until a session has counted', async () => {
+  const { owner, teamId, readTasks } = await createTeam();
+  for (let count = 1; count < MAX_CURRENT_TASK_COUNT; count++) await createTestTask(owner, teamId);
+  const requestId = randomUUID();
+  const sendRequest = (activity) =>
+    owner.call('createTeamTask', {
+      teamId,
+      requestId,
+      goal: { activity, targetCount: 500, durationDays: 30 },
+    });
+
+  await sendRequest('kayak');
+  await sendRequest('rope');
+  await uploadSessions(server, owner, { count: 30 });
+  await sendRequest('golf');
+
+  const tasks = await readTasks();
+  expect(tasks).toHaveLength(MAX_CURRENT_TASK_COUNT);
+  expect(tasks.filter(({ targetCount }) => targetCount === 500)).toMatchObject([
+    { activity: 'rope', progress: 30 },
+  ]);
+});
+
 test("a task is copied once from the operator's template, and outlives it", async () => {
   // Later than every other test, whose content cache must have expired.
   setTime('2026-08-01T18:00Z');

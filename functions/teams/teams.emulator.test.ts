@@ -131,6 +131,21 @@ describe('creating and searching', () => {
     expect((await owner.call('listMyTeams', {})).teams).toHaveLength(1);
   });
 
+  test('a repeated request applies edited settings, while its caller owns the team', async () => {
+    const [owner, member] = await createUsers(2);
+    const requestId = randomUUID();
+    const sendRequest = (name, isListed) =>
+      owner.call('createTeam', { requestId, settings: { name, isListed } });
+    const { teamId } = await sendRequest('First', true);
+    await member.call('joinTeam', { teamId });
+
+    expect(await sendRequest('Second', false)).toEqual({ teamId });
+    await owner.call('transferTeam', { teamId, memberId: member.userId });
+    await sendRequest('Third', true);
+
+    expect(await member.call('getTeam', { teamId })).toMatchObject({ name: 'Second', isListed: false });
+  });
+
   test('a search matches any part of a listed name, however it is typed', async () => {
     const [owner, user] = await createUsers(2);
     const { id: teamId } = await createNamedTeam(owner, 'Zoë’s Café');

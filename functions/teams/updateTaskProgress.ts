@@ -29,7 +29,7 @@ function getCreditReference(
 
 /**
  * Reads outside the transaction, so that teammates who upload at once hold no lock on their task. A task's
- * scope never changes, and the deletion of one fails the commit, which the device retries.
+ * scope is fixed once it has progress, and the deletion of one fails the commit, which the device retries.
  */
 async function readCandidateTasks(
   { firestore, userId }: RecordContext,
