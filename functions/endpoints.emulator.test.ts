@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 
 import { DEFAULT_MAX_INPUT_BYTES, type EndpointDefinition } from '@/core/api/endpointDefinition';
@@ -38,7 +38,7 @@ describe.each(ENDPOINT_NAMES)('%s', (name) => {
     maxInputBytes = DEFAULT_MAX_INPUT_BYTES,
   }: EndpointDefinition = ENDPOINTS[name];
   let user: TestUser;
-  beforeAll(async () => {
+  beforeEach(async () => {
     user = name === 'deleteAccount' ? await server.createUser() : sharedUser;
   });
   const sendInput = (input: unknown) => user.call(name, input as never);

@@ -14,6 +14,7 @@ import { getUserReference } from '@/functions/userDocuments';
 
 import { createTestProfile } from './createTestProfile';
 import { getEmulatorProjectUrl } from './getEmulatorProjectUrl';
+import { retryAbortedReads } from './retryAbortedReads';
 
 export interface TestUser {
   userId: string;
@@ -53,6 +54,7 @@ export function createInProcessServer(overrides: Partial<ServerDependencies> = {
     ...createServerContext(app, { ...createDevDependencies(), ...overrides }),
     getNowMs: () => clock.nowMs,
   };
+  retryAbortedReads(context.firestore);
 
   const users: TestUser[] = [];
 
