@@ -31,6 +31,10 @@ export function findMissingPlayer(session: Session, minAbsenceMs: number): Sessi
   return player && getSegment(session).pausesOnBodyLoss ? player : undefined;
 }
 
+export function isSessionActive({ phase }: Session): boolean {
+  return phase === 'countdown' || phase === 'running';
+}
+
 /** Whether every player is in position. */
 export function isFramed({ players }: ActivityContext): boolean {
   return players.every((player) => player.framingHint === null);

@@ -3,7 +3,7 @@ import type { PoseFrame } from '@/core/pose/types';
 
 import { advanceSession } from './advanceSession';
 import { applyInput } from './applyInput';
-import { isPlayerLocked } from './selectors';
+import { isPlayerLocked, isSessionActive } from './selectors';
 import { getPlayerCount } from './stage';
 import { TICK_MS } from './timing';
 import type { Session, SessionInput } from './types';
@@ -44,8 +44,7 @@ export function createSessionRunner<State>(session: Session<State>, startMs: num
   function advanceTo(nowMs: number): void {
     while (nowMs - originMs - session.clockMs >= TICK_MS / 2) {
       const gapMs = nowMs - originMs - session.clockMs;
-      const isPlaying = session.phase === 'running' || session.phase === 'countdown';
-      if (!isPlaying && gapMs > MAX_IDLE_GAP_MS) originMs += gapMs - MAX_IDLE_GAP_MS;
+      if (!isSessionActive(session) && gapMs > MAX_IDLE_GAP_MS) originMs += gapMs - MAX_IDLE_GAP_MS;
       advanceSession(session);
       observers.forEach((observer) => observer.onTick?.());
     }

@@ -2,6 +2,7 @@ import { createBodyTracker } from '@/core/detectors/bodyTracker';
 
 import { createControlGesture } from './controlGesture';
 import { playSound, speakMessage } from './feedback';
+import { isSessionActive } from './selectors';
 import { announceCountdownSecond } from './timeCues';
 import { COUNTDOWN_DURATION_MS } from './timing';
 import type { PauseReason, Session, SessionPhase } from './types';
@@ -45,8 +46,7 @@ export function startRunning(session: Session): void {
 export function pauseSession(session: Session, reason: PauseReason): void {
   // The last pose before the camera stops would otherwise complete the automatic start.
   session.framedDurationMs = Math.min(0, session.framedDurationMs);
-  const isActive = session.phase === 'running' || session.phase === 'countdown';
-  if (!isActive || session.settings.arenaRoomId) return;
+  if (!isSessionActive(session) || session.settings.arenaRoomId) return;
   if (session.phase === 'running') session.pauseCount += 1;
   enterPhase(session, 'paused');
   session.pauseReason = reason;

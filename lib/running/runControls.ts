@@ -4,6 +4,7 @@ import {
   type OutdoorRunState,
 } from '@/core/activities/outdoorRun/rules';
 import { MAX_SESSION_DURATION_SEC } from '@/core/schemas/session';
+import { isSessionActive } from '@/core/session/selectors';
 import { COUNTDOWN_DURATION_MS } from '@/core/session/timing';
 import type { SessionController } from '@/lib/session/sessionController';
 
@@ -96,7 +97,7 @@ export function createRunControls(
       if (session.elapsedMs >= MAX_RUN_DURATION_MS) void finishAtDeadline();
     },
     onInput() {
-      if (isActive !== (session.phase === 'countdown' || session.phase === 'running')) setActive(!isActive);
+      if (isActive !== isSessionActive(session)) setActive(!isActive);
       if (session.phase !== 'finished') return;
       subscription?.remove();
       subscription = null;
