@@ -12,6 +12,7 @@ import { disconnectApple } from '@/lib/auth/disconnectApple';
 import { signOutUser } from '@/lib/auth/signOutUser';
 import { countUnsyncedChanges } from '@/lib/db/countUnsyncedChanges';
 import { getDatabase } from '@/lib/db/currentDatabase';
+import { confirmAction } from '@/lib/ui/confirmAction';
 import { requestConfirmation } from '@/lib/ui/confirmation';
 import { showToast } from '@/lib/ui/toast';
 
@@ -21,8 +22,7 @@ export function AccountSettings(): ReactElement {
   const deletion = useMutation({
     async mutationFn() {
       // A user who cannot confirm with Apple must still be able to delete the account.
-      if (!(await disconnectApple()) && !(await confirmAccountDeletion('settings.deleteAccount.apple')))
-        return;
+      if (!(await disconnectApple()) && !(await confirmAction('settings.deleteAccount.apple'))) return;
       await deleteCurrentAccount();
       showToast(t('settings.deleteAccount.done'));
     },
@@ -47,17 +47,8 @@ export function AccountSettings(): ReactElement {
     if (isConfirmed) await signOutUser();
   }
 
-  function confirmAccountDeletion(keyPrefix: string): Promise<boolean> {
-    return requestConfirmation({
-      title: t(`${keyPrefix}.title`),
-      message: t(`${keyPrefix}.message`),
-      confirmLabel: t(`${keyPrefix}.confirm`),
-      isDestructive: true,
-    });
-  }
-
   async function requestDeletion(): Promise<void> {
-    if (await confirmAccountDeletion('settings.deleteAccount')) deletion.mutate();
+    if (await confirmAction('settings.deleteAccount')) deletion.mutate();
   }
 
   return (

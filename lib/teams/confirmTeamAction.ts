@@ -1,16 +1,8 @@
-import { t } from 'i18next';
-
-import { requestConfirmation } from '@/lib/ui/confirmation';
+import { confirmAction } from '@/lib/ui/confirmAction';
 
 type TeamAction = 'leave' | 'leaveAsOwner' | 'disband' | 'remove' | 'transfer' | 'deleteTask';
 
 /** `name` is that of the team or the member that the question mentions. */
 export function confirmTeamAction(action: TeamAction, name?: string): Promise<boolean> {
-  const textKey = `teams.actions.${action}`;
-  return requestConfirmation({
-    title: t(`${textKey}.title`, { name }),
-    message: t(`${textKey}.message`, { name }),
-    confirmLabel: t(`${textKey}.confirm`),
-    isDestructive: action !== 'transfer',
-  });
+  return confirmAction(`teams.actions.${action}`, { name, isDestructive: action !== 'transfer' });
 }
