@@ -1,11 +1,11 @@
 import { extendRun, type InterruptedRun } from '@/core/activities/outdoorRun/extendRun';
 import { sessionRecordSchema, type SessionRecord } from '@/core/schemas/session';
 import { isEmptyRecord } from '@/core/session/isEmptyRecord';
+import { limitRequestDuration } from '@/lib/api/limitRequestDuration';
 import type { AccountDatabase, SqlExecutor } from '@/lib/db/accountDatabase';
 import { defineLocalValue } from '@/lib/db/localValue';
 import { saveSession, sessionCheckpoint } from '@/lib/db/sessionStore';
 import { getServices } from '@/lib/services';
-import { waitForDuration } from '@/lib/waitForDuration';
 
 const HISTORY_TIMEOUT_MS = 30_000;
 
@@ -24,16 +24,11 @@ async function enqueueInterruptedRun(executor: SqlExecutor): Promise<Interrupted
   return runs;
 }
 
-async function readExtendedRecord(run: InterruptedRun): Promise<SessionRecord | undefined> {
-  try {
-    const stepSource = await getServices().loadStepSource();
-    // A history query would itself prompt for a permission that has been reset.
-    if ((await stepSource.checkAccess(false)) !== 'granted') return undefined;
-    return sessionRecordSchema.parse(await extendRun(run, stepSource.readStepHistory));
-  } catch (error) {
-    console.warn(`extendRun failed; session ${run.record.id} ends at its checkpoint`, error);
-    return undefined;
-  }
+async function readExtendedRecord(run: InterruptedRun): Promise<SessionRecord> {
+  const stepSource = await getServices().loadStepSource();
+  // A history query would itself prompt for a permission that has been reset.
+  if ((await stepSource.checkAccess(false)) !== 'granted') return run.record;
+  return sessionRecordSchema.parse(await extendRun(run, stepSource.readStepHistory));
 }
 
 /**
@@ -43,8 +38,12 @@ async function readExtendedRecord(run: InterruptedRun): Promise<SessionRecord | 
 export async function startRunRecovery(database: AccountDatabase, onRecovered: () => void): Promise<void> {
   async function saveRuns(runs: InterruptedRun[]): Promise<void> {
     for (const [index, run] of runs.entries()) {
-      const record =
-        (await Promise.race([readExtendedRecord(run), waitForDuration(HISTORY_TIMEOUT_MS)])) ?? run.record;
+      const record = await limitRequestDuration(readExtendedRecord(run), HISTORY_TIMEOUT_MS).catch(
+        (error: unknown) => {
+          console.warn(`extendRun failed; session ${run.record.id} ends at its checkpoint`, error);
+          return run.record;
+        },
+      );
       if (!isEmptyRecord(record)) await saveSession(record, database).then(onRecovered);
       await database.write('silent', (executor) => interruptedRuns.write(executor, runs.slice(index + 1)));
     }
