@@ -28,6 +28,11 @@ export function roundToDecimals(value: number, decimalCount: number): number {
   return Math.round(value * factor) / factor;
 }
 
+/** Returns each value minus its predecessor. */
+export function computeDifferences(values: readonly number[]): number[] {
+  return values.slice(1).map((value, index) => value - values[index]);
+}
+
 export function computeSum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }

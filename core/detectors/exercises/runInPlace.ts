@@ -2,6 +2,7 @@ import { getDistance } from '@/core/math/geometry';
 import { clamp, computeSum, getFraction } from '@/core/math/scalar';
 import { smoothValue } from '@/core/math/smoothing';
 import { SIDES } from '@/core/pose/keypoints';
+import { hasExchangedLegs } from '@/core/pose/legExchange';
 import { getHipCenter, getTorsoLength } from '@/core/pose/measurements';
 import type { Side } from '@/core/pose/types';
 
@@ -10,7 +11,6 @@ import { createMotionHistory, type MotionHistory, type PointSelector } from '../
 import { getJointLift, getLimbPosition, isStanding } from '../skeleton/signals';
 import type { Skeleton } from '../skeleton/skeleton';
 import type { Detector, RepetitionEvent } from '../types';
-import { hasExchangedLegs } from './legExchange';
 import { markEarlySteps, type CadenceStep } from './stepCadence';
 
 interface Step extends CadenceStep {

@@ -1,4 +1,4 @@
-import { computeMedian, computeSum } from '@/core/math/scalar';
+import { computeDifferences, computeMedian, computeSum } from '@/core/math/scalar';
 
 export interface CadenceStep {
   timestampMs: number;
@@ -17,7 +17,7 @@ const MIN_PERIOD_MS = 140;
 const MAX_EVEN_INTERVAL_RATIO = 1.5;
 
 function getIntervalsMs(steps: readonly CadenceStep[]): number[] {
-  return steps.slice(1).map(({ timestampMs }, index) => timestampMs - steps[index].timestampMs);
+  return computeDifferences(steps.map(({ timestampMs }) => timestampMs));
 }
 
 /** Compares each foot with itself, because the step of the further foot can look shorter. */

@@ -2,10 +2,9 @@ import { getDirectionDeg } from '@/core/math/geometry';
 import { computeMedian, interpolate } from '@/core/math/scalar';
 import { smoothValue } from '@/core/math/smoothing';
 import { KEYPOINT } from '@/core/pose/keypoints';
+import { hasExchangedLegs, isFrontView } from '@/core/pose/legExchange';
 import { estimateBodyHeight, getHipCenter, getShoulderCenter } from '@/core/pose/measurements';
 import type { Pose } from '@/core/pose/types';
-
-import { hasExchangedLegs, isFrontView } from '../exercises/legExchange';
 
 /** What rope counting needs from one pose, in the pose's units. A level is a height: it grows upwards. */
 export interface MotionSample {

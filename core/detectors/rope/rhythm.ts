@@ -1,4 +1,4 @@
-import { computeSum } from '@/core/math/scalar';
+import { computeDifferences, computeSum } from '@/core/math/scalar';
 
 import { getPoseIntervalMs, getSamplesSince, type MotionSample } from './motionHistory';
 
@@ -73,7 +73,7 @@ function findRun<TBeat extends Beat>(
   const poseIntervalMs = getPoseIntervalMs(history);
   for (let run = beats.slice(-MAX_RUN_LENGTH); run.length > 1; run = run.slice(1)) {
     const timesMs = run.map(({ timestampMs }) => timestampMs);
-    const intervalsMs = timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
+    const intervalsMs = computeDifferences(timesMs);
     const periodMs = getMeanIntervalMs(timesMs);
     const isRun =
       periodMs >= rules.minPeriodMs &&

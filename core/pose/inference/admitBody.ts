@@ -1,4 +1,4 @@
-import { getAppearanceDistance, isSameInOtherLight, THIGH_COLOR_OFFSET } from './appearance';
+import { getAppearanceDistance, isIlluminationChange, THIGH_COLOR_OFFSET } from './appearance';
 import { getSearchRange } from './searchRange';
 import type { Body, Tracker, TrackerJob } from './types';
 
@@ -35,10 +35,14 @@ export function admitBody(tracker: Tracker, { trackIndex, timestampMs }: Tracker
 
   // The anchor's colours can be those of a close-up, from a player who came to tap the screen.
   const knownAppearances = [anchor.appearance, setupAppearance ?? anchor.appearance];
-  if (knownAppearances.some((known) => isSameInOtherLight(known, appearance))) return true;
+  if (knownAppearances.some((known) => isIlluminationChange(known, appearance))) return true;
 
-  const hasStayed = stranger && timestampMs - stranger.seenAtMs <= MAX_SIGHTING_INTERVAL_MS;
-  track.stranger = { roi, sinceMs: hasStayed ? stranger.sinceMs : timestampMs, seenAtMs: timestampMs };
+  const isConsecutiveSighting = stranger && timestampMs - stranger.seenAtMs <= MAX_SIGHTING_INTERVAL_MS;
+  track.stranger = {
+    roi,
+    sinceMs: isConsecutiveSighting ? stranger.sinceMs : timestampMs,
+    seenAtMs: timestampMs,
+  };
   const thighColor = appearance.slice(THIGH_COLOR_OFFSET);
   const hasSameThighs = knownAppearances.some(
     (known) => getAppearanceDistance(known.slice(THIGH_COLOR_OFFSET), thighColor) <= MAX_SAME_THIGH_DISTANCE,

@@ -41,7 +41,7 @@ export function getAppearanceDistance(first: number[], second: number[]): number
  * Returns whether a change of light can explain the difference between two appearances. Exposure scales all
  * channels of all garments by one factor, and white balance spreads those factors only a little.
  */
-export function isSameInOtherLight(first: number[], second: number[]): boolean {
+export function isIlluminationChange(first: number[], second: number[]): boolean {
   'worklet';
   const logGains = first.map((value, index) =>
     Math.log((second[index] + BLACK_LEVEL) / (value + BLACK_LEVEL)),

@@ -1,6 +1,6 @@
-import { JOINTS } from '@/core/pose/keypoints';
-import { getTorsoLength } from '@/core/pose/measurements';
-import type { Pose } from '@/core/pose/types';
+import { JOINTS } from './keypoints';
+import { getTorsoLength } from './measurements';
+import type { Pose } from './types';
 
 /** In torso lengths. */
 const MIN_FRONT_VIEW_SHOULDER_WIDTH = 0.55;
