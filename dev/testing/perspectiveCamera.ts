@@ -17,7 +17,7 @@ export interface Camera {
 }
 
 /** Projects a point in metres (right, up, and away from the camera) to image heights. */
-export function projectPoint([x, y, z]: readonly number[], camera: Camera): Point {
+function projectToImage([x, y, z]: readonly number[], camera: Camera): Point {
   const { heightM, distanceM, pitchDeg, offsetM = 0, verticalFieldOfViewDeg = 55 } = camera;
   const [sine, cosine] = [Math.sin(toRadians(pitchDeg)), Math.cos(toRadians(pitchDeg))];
   const depthM = (distanceM + z) * cosine + (y - heightM) * sine;
@@ -37,7 +37,7 @@ export function createPerspectiveFrames(animation: Animation, camera: Camera, he
     const turnedPose = projectPosture({ ...posture, yawDeg: posture.yawDeg + 90 }, placement);
     return [
       projectPosture(posture, placement).map(({ x, y, score }, index) => ({
-        ...projectPoint([x, -y, -turnedPose[index].x], camera),
+        ...projectToImage([x, -y, -turnedPose[index].x], camera),
         score,
       })),
     ];
