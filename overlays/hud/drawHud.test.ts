@@ -6,6 +6,7 @@ import { createSettings } from '@/core/session/createSettings';
 import { SKILLED_PLAYERS } from '@/dev/bots/botRegistry';
 import { createTranslator } from '@/dev/rendering/createTranslator';
 import { drawSessionPreview } from '@/dev/rendering/drawSessionPreview';
+import { getDrawnTextSize } from '@/dev/rendering/getDrawnTextSize';
 import { createNodeRenderer } from '@/dev/rendering/nodeRenderer';
 
 import { OVERLAY_LOADERS } from '../overlayRegistry';
@@ -22,8 +23,8 @@ function measureTexts(activityId, playerMode, playerValues) {
   session.players.forEach((player, index) => Object.assign(player, playerValues[index]));
   const sizes = {};
   renderImage({ width: 1, height: 1 }, (painter) => {
-    const drawText = (text, _position, { size, maxWidth = Infinity }) => {
-      const fittedSize = size * Math.min(1, maxWidth / painter.measureText(text, size));
+    const drawText = (text, _position, style) => {
+      const fittedSize = getDrawnTextSize(painter, text, style);
       sizes[text] = Math.round((fittedSize * SCREEN.height) / session.stage.height);
     };
     const textPainter = { ...painter, drawText, drawLayer: () => undefined };

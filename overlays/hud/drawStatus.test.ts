@@ -4,6 +4,7 @@ import { ROPE_RULES } from '@/core/activities/rope/rules';
 import { createSession } from '@/core/session/createSession';
 import { createSettings } from '@/core/session/createSettings';
 import { createTranslator } from '@/dev/rendering/createTranslator';
+import { getDrawnTextSize } from '@/dev/rendering/getDrawnTextSize';
 import { createNodeRenderer } from '@/dev/rendering/nodeRenderer';
 
 import { createViewport, NO_INSETS } from '../viewport';
@@ -24,10 +25,10 @@ it.each([
   });
   const lines = [];
   renderImage({ width: 1, height: 1 }, (painter) => {
-    const drawText = (text, _position, { size, maxWidth }) =>
+    const drawText = (text, _position, style) =>
       lines.push({
         text,
-        points: Math.round(scale * size * Math.min(1, maxWidth / painter.measureText(text, size))),
+        points: Math.round(scale * getDrawnTextSize(painter, text, style)),
       });
     for (const translate of ['en', 'zh-CN'].map(createTranslator)) {
       for (const hint of HINTS) {
