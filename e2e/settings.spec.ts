@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { getAdminFirestore } from '@/dev/getAdminFirestore';
-import { callAuthApi } from '@/dev/testing/httpClient';
+import { callAuthApi, signInWithClaims } from '@/dev/testing/httpClient';
 import { getUserReference } from '@/functions/userDocuments';
 
 import { createAccount, signIn } from './support/accounts';
@@ -32,8 +32,7 @@ const expectTextStored = (page, text, isStored) =>
 
 async function linkApple({ uid, email, password }) {
   const { idToken } = await callAuthApi('signInWithPassword', { email, password });
-  const postBody = `providerId=apple.com&id_token=${JSON.stringify({ sub: uid })}`;
-  await callAuthApi('signInWithIdp', { idToken, requestUri: 'http://localhost', postBody });
+  await signInWithClaims('apple.com', { sub: uid }, idToken);
 }
 
 test('a child is onboarded in pounds, changes settings and exports the result', async ({

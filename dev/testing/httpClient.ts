@@ -35,6 +35,16 @@ export function callAuthApi(method: string, body: object): Promise<Record<string
   });
 }
 
+/** The emulator accepts `claims` as the provider's token. With `idToken`, the provider is linked to that account. */
+export function signInWithClaims(
+  providerId: string,
+  claims: object,
+  idToken?: string,
+): Promise<Record<string, string>> {
+  const postBody = new URLSearchParams({ providerId, id_token: JSON.stringify(claims) }).toString();
+  return callAuthApi('signInWithIdp', { idToken, requestUri: 'http://localhost', postBody });
+}
+
 export async function refreshIdToken(refreshToken: string): Promise<string> {
   const url = `${AUTH_URL}/securetoken.googleapis.com/v1/token?key=${options.apiKey}`;
   const body = { grant_type: 'refresh_token', refresh_token: refreshToken };

@@ -3,13 +3,17 @@ import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 
 import { getOutcome } from '@/dev/testing/getOutcome';
-import { callAuthApi, callOverHttp, fetchPasswordResetCode, signUpOverHttp } from '@/dev/testing/httpClient';
+import {
+  callAuthApi,
+  callOverHttp,
+  fetchPasswordResetCode,
+  signInWithClaims,
+  signUpOverHttp,
+} from '@/dev/testing/httpClient';
 import { TEST_PASSWORD } from '@/dev/testLogins';
 
 function signInWithProvider(providerId: string, email: string) {
-  const claims = JSON.stringify({ sub: email, email, email_verified: true });
-  const postBody = new URLSearchParams({ providerId, id_token: claims }).toString();
-  return callAuthApi('signInWithIdp', { requestUri: 'http://localhost', postBody });
+  return signInWithClaims(providerId, { sub: email, email, email_verified: true });
 }
 
 function signInWithPassword(email: string, password = TEST_PASSWORD) {
